@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../refusal';
+
+export const bonusRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,3 @@
+import type { Route } from '../route';
+
+export const chatRoutes = {} as const satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../refusal';
+
+export const competeRefusals = {} as const satisfies RefusalTable;

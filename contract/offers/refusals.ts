@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../refusal';
+
+export const offerRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,1 @@
+export const supportEvents = [] as const;
