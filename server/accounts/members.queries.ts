@@ -1,0 +1,104 @@
+import type { DisplayUnit, Role } from '../../contract/accounts/schemas';
+import type { Language } from '../../contract/languages';
+import type { WalletTotals } from '../../contract/ledger/rules';
+import type { Sql, Transaction } from '../libs/database';
+
+export interface NewMember {
+  email: string;
+  birthDate: string;
+  displayName: string;
+  country: string;
+  language: Language;
+  timeZone: string;
+}
+
+export interface Member extends NewMember, WalletTotals {
+  id: string;
+  role: Role;
+  surveyLanguages: Language[];
+  timeZoneChangedAt: string | null;
+  previousTimeZone: string | null;
+  displayUnit: DisplayUnit;
+  confirmedSurveys: number;
+  streakDays: number;
+  lastDailyClaim: string | null;
+  mutedUntil: string | null;
+  createdAt: string;
+  deletionRequestedAt: string | null;
+}
+
+export type MemberChanges = Partial<
+  Pick<
+    Member,
+    | 'displayName'
+    | 'language'
+    | 'surveyLanguages'
+    | 'displayUnit'
+    | 'role'
+    | 'country'
+  >
+>;
+
+const COLUMNS = `id, email, birth_date, display_name, role, country, language, survey_languages,
+  time_zone, time_zone_changed_at, previous_time_zone, display_unit, confirmed_coins,
+  pending_coins, lifetime_coins, confirmed_surveys, wallet_version, streak_days,
+  last_daily_claim, muted_until, created_at, deletion_requested_at`;
+
+/** Returns nothing when the address already has an account. */
+export const insertMember = (
+  sql: Sql,
+  member: NewMember,
+  now: Date,
+): Promise<Member | undefined> =>
+  sql.row(
+    `INSERT INTO members
+       (email, birth_date, display_name, country, language, survey_languages, time_zone, created_at)
+     VALUES ($1, $2, $3, $4, $5, ARRAY[$5], $6, $7)
+     ON CONFLICT (email) DO NOTHING RETURNING ${COLUMNS}`,
+    [
+      member.email,
+      member.birthDate,
+      member.displayName,
+      member.country,
+      member.language,
+      member.timeZone,
+      now,
+    ],
+  );
+
+export const getMember = (sql: Sql, id: string): Promise<Member> =>
+  sql.one(`SELECT ${COLUMNS} FROM members WHERE id = $1`, [id]);
+
+/** The member's row is the lock on all that is theirs: take it before any other. */
+export const lockMember = (tx: Transaction, id: string): Promise<Member> =>
+  tx.one(`SELECT ${COLUMNS} FROM members WHERE id = $1 FOR NO KEY UPDATE`, [
+    id,
+  ]);
+
+export const findMemberByEmail = (
+  sql: Sql,
+  email: string,
+): Promise<Member | undefined> =>
+  sql.row(`SELECT ${COLUMNS} FROM members WHERE email = $1`, [email]);
+
+export const updateMember = (
+  sql: Sql,
+  id: string,
+  changes: MemberChanges,
+): Promise<Member> =>
+  sql.one(
+    `UPDATE members SET
+       display_name = coalesce($2, display_name), language = coalesce($3, language),
+       survey_languages = coalesce($4, survey_languages), display_unit = coalesce($5, display_unit),
+       role = coalesce($6, role), country = coalesce($7, country)
+     WHERE id = $1 RETURNING ${COLUMNS}`,
+    [
+      id,
+      changes.displayName,
+      changes.language,
+      changes.surveyLanguages,
+      changes.displayUnit,
+      changes.role,
+      changes.country,
+    ],
+  );

@@ -1,0 +1,36 @@
+import type { Caller } from '../libs/caller';
+import type { Sql } from '../libs/database';
+
+export const insertSession = (
+  sql: Sql,
+  memberId: string,
+  expiresAt: Date,
+): Promise<{ id: string }> =>
+  sql.one(
+    'INSERT INTO sessions (member_id, expires_at) VALUES ($1, $2) RETURNING id',
+    [memberId, expiresAt],
+  );
+
+export const findCaller = (
+  sql: Sql,
+  sessionId: string,
+): Promise<Caller | undefined> =>
+  sql.row(
+    `SELECT m.id, s.id AS session_id, m.role, m.country, m.language, m.time_zone,
+       m.display_name, m.deletion_requested_at IS NOT NULL AS locked
+     FROM sessions s JOIN members m ON m.id = s.member_id WHERE s.id = $1`,
+    [sessionId],
+  );
+
+export const deleteSessions = (
+  sql: Sql,
+  memberId: string,
+  sessionId?: string,
+): Promise<number> =>
+  sql.run(
+    'DELETE FROM sessions WHERE member_id = $1 AND ($2::uuid IS NULL OR id = $2)',
+    [memberId, sessionId],
+  );
+
+export const deleteExpiredSessions = (sql: Sql, now: Date): Promise<number> =>
+  sql.run('DELETE FROM sessions WHERE expires_at < $1', [now]);

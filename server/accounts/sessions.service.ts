@@ -1,0 +1,117 @@
+import { createSecretKey } from 'node:crypto';
+import { addHours } from 'date-fns';
+import { SignJWT, jwtVerify } from 'jose';
+import { LRUCache } from 'lru-cache';
+import type { Authenticator, Caller } from '../libs/caller';
+import type { Core } from '../libs/core';
+import type { Sql, Transaction } from '../libs/database';
+import { Refusal } from '../libs/refusal';
+import { noteDevice } from './devices.queries';
+import type { Member } from './members.queries';
+import { deleteSessions, findCaller, insertSession } from './sessions.queries';
+
+export interface Sessions extends Authenticator {
+  /** Signs a member in, and returns the token. */
+  issue(
+    sql: Sql,
+    member: Pick<Member, 'id' | 'role' | 'country'>,
+    deviceId: string | null,
+  ): Promise<string>;
+  /** Ends one of the member's sessions, or all of them. */
+  end(tx: Transaction, memberId: string, sessionId?: string): Promise<void>;
+  /** Call after changing anything that a `Caller` holds. */
+  refresh(tx: Transaction, memberId: string): Promise<void>;
+}
+
+interface Claims {
+  jti: string;
+  exp: number;
+  role: string;
+  country: string;
+}
+
+interface Verified {
+  caller: Caller;
+  expiresAtMs: number;
+  checkedAt: number;
+}
+
+const TOKEN_HOURS = 30 * 24;
+const CACHE_MS = 60_000;
+
+export const createSessions = ({
+  db,
+  bus,
+  clock,
+  settings,
+}: Core): Sessions => {
+  const key = createSecretKey(settings.TOKEN_SECRET, 'utf8');
+  const changes = bus.topic<string>('sessions');
+  const verified = new LRUCache<string, Verified>({
+    max: 20_000,
+    ttl: CACHE_MS,
+  });
+  // Outlives every cached check that began before the change.
+  const changedAt = new LRUCache<string, number>({
+    ttl: 2 * CACHE_MS,
+    ttlAutopurge: true,
+  });
+  changes.listen(memberId => changedAt.set(memberId, performance.now()));
+  bus.onGap(() => verified.clear());
+
+  const verify = async (token: string): Promise<Verified> => {
+    const checkedAt = performance.now();
+    const claims = await jwtVerify<Claims>(token, key, {
+      algorithms: ['HS256'],
+      currentDate: clock.now(),
+    }).then(
+      ({ payload }) => payload,
+      () => undefined,
+    );
+    const caller = claims && (await findCaller(db, claims.jti));
+    if (
+      !caller ||
+      caller.role !== claims.role ||
+      caller.country !== claims.country
+    ) {
+      throw new Refusal('signed_out');
+    }
+    return { caller, checkedAt, expiresAtMs: claims.exp * 1000 };
+  };
+
+  const stillHolds = ({ caller, checkedAt, expiresAtMs }: Verified): boolean =>
+    checkedAt > (changedAt.get(caller.id) ?? 0) &&
+    expiresAtMs > clock.now().getTime();
+
+  return {
+    authenticate: async (token = '') => {
+      let known = verified.get(token);
+      if (!known || !stillHolds(known)) {
+        known = await verify(token);
+        verified.set(token, known);
+      }
+      return known.caller;
+    },
+    onChange: changes.listen,
+    issue: async (sql, { id, role, country }, deviceId) => {
+      const now = clock.now();
+      const expiresAt = addHours(now, TOKEN_HOURS);
+      const session = await insertSession(sql, id, expiresAt);
+      if (deviceId) {
+        await noteDevice(sql, id, deviceId, now);
+      }
+      return new SignJWT({ role, country })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setSubject(id)
+        .setJti(session.id)
+        .setIssuedAt(now)
+        .setExpirationTime(expiresAt)
+        .sign(key);
+    },
+    end: async (tx, memberId, sessionId) => {
+      await deleteSessions(tx, memberId, sessionId);
+      await changes.sendWith(tx, memberId);
+    },
+    refresh: changes.sendWith,
+  };
+};

@@ -1,0 +1,5 @@
+import type { Ledger } from '../ledger/ledger.service';
+import type { Core } from '../libs/core';
+import type { Subject } from '../libs/subject';
+
+export const createBonuses = (_core: Core, _ledger: Ledger): Subject => ({});

@@ -1,0 +1,87 @@
+import { walletOf } from '../../contract/ledger/rules';
+import type { Core } from '../libs/core';
+import type { Transaction } from '../libs/database';
+import { createSignal, type Signal } from '../libs/signal';
+import { Book, type Entry, type Posting } from './book';
+import {
+  findEntriesOfRewards,
+  lockWallets,
+  saveEntries,
+} from './ledger.queries';
+
+/** The one module that moves coins. */
+export interface Ledger {
+  /** Adds one confirmed entry. For a debit, lock the member and check the balance first. */
+  post(tx: Transaction, posting: Posting): Promise<Entry>;
+  /** Locks the wallets, lets `work` change them, then saves and announces what it did. */
+  withBook<Result>(
+    tx: Transaction,
+    memberIds: string[],
+    work: (book: Book) => Result | Promise<Result>,
+  ): Promise<Result>;
+  /** Heard with the saved book, its wallets still locked. One book may hold many members' changes. */
+  saved: Signal<Book>;
+}
+
+export const createLedger = ({ clock, hub }: Core): Ledger => {
+  const saved = createSignal<Book>();
+
+  const save = async (tx: Transaction, book: Book): Promise<void> => {
+    const entries = [
+      ...new Map(book.changes.map(({ entry }) => [entry.id, entry])).values(),
+    ];
+    const firstEntries = new Map(
+      entries.toReversed().map(entry => [entry.memberId, entry]),
+    );
+    await saveEntries(
+      tx,
+      entries,
+      [...firstEntries.keys()].map(memberId => book.wallet(memberId)),
+    );
+    for (const [memberId, { id, source, coins, status }] of firstEntries) {
+      hub.publish(tx, `member:${memberId}`, {
+        type: 'balance',
+        ...walletOf(book.wallet(memberId)),
+        entry: { id, source, coins, status },
+      });
+    }
+    await saved.emit(tx, book);
+  };
+
+  const withBook: Ledger['withBook'] = async (tx, memberIds, work) => {
+    const book = new Book(
+      await lockWallets(tx, memberIds),
+      clock.now().toISOString(),
+    );
+    const result = await work(book);
+    if (book.changes.length > 0) {
+      await save(tx, book);
+    }
+    return result;
+  };
+
+  return {
+    saved,
+    withBook,
+    post: (tx, posting) =>
+      withBook(tx, [posting.memberId], async book => {
+        const posted = book.add(posting);
+        if (posting.source === 'support' && posting.rewardKey) {
+          // The partner will pay only the difference, so the same coins are no longer pending.
+          for (const entry of await findEntriesOfRewards(tx, [
+            posting.rewardKey,
+          ])) {
+            if (entry.status === 'pending') {
+              book.move(
+                entry,
+                'pending',
+                'paid_by_support',
+                Math.max(0, entry.coins - posting.coins),
+              );
+            }
+          }
+        }
+        return posted;
+      }),
+  };
+};

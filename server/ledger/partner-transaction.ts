@@ -1,0 +1,142 @@
+import { cashbackOn } from '../../contract/ledger/rules';
+import type {
+  EntryStatus,
+  PartnerStatus,
+  RewardKind,
+  Source,
+} from '../../contract/ledger/schemas';
+import type { Book, Entry } from './book';
+import { unpaidPartOf } from './reward-cap';
+
+/** The state of one (partner, transaction, step). */
+export interface PartnerTransaction {
+  refId: string;
+  memberId: string | null;
+  kind: RewardKind;
+  /** The attempt or offer step it pays for; its own `refId` when we know of none. */
+  rewardKey: string;
+  status: EntryStatus | null;
+  /** The amount that the partner last stated. */
+  coins: number;
+  /** Reversals and reinstatements already heard, whose repeats must not undo each other. */
+  spentCallIds: string[];
+}
+
+export interface PartnerWord {
+  status: PartnerStatus;
+  coins: number;
+  /** The same for every retry of one call. */
+  callId: string;
+}
+
+export interface Surroundings {
+  book: Book;
+  title: string | null;
+  /** Every entry under the transaction's reward key. New entries are added to it. */
+  entries: Entry[];
+  /** The least that a screen-out pays this member now. */
+  screenOutFloor(): number;
+}
+
+const nextStatus = (
+  stored: EntryStatus | null,
+  said: PartnerStatus,
+): EntryStatus => {
+  if (said === 'reversed') {
+    return 'reversed';
+  }
+  if (said === 'reinstated') {
+    return stored === 'pending' ? 'pending' : 'confirmed';
+  }
+  if (stored === 'confirmed' || stored === 'reversed') {
+    return stored;
+  }
+  return said === 'pending' || said === 'confirmed' ? said : 'reversed';
+};
+
+export const isScreenOut = (status: PartnerStatus): boolean =>
+  status === 'screened_out' || status === 'quota_full';
+
+const moveCoins = (
+  { refId, kind, rewardKey, status, coins }: PartnerTransaction,
+  memberId: string,
+  word: PartnerWord,
+  { book, title, entries, screenOutFloor }: Surroundings,
+): void => {
+  const own = (source: Source): Entry | undefined =>
+    entries.find(entry => entry.refId === refId && entry.source === source);
+  const put = (source: Source, to: EntryStatus, amount: number): void => {
+    const entry = own(source);
+    if (entry) {
+      book.move(entry, to, word.status, amount);
+    } else if (amount > 0 || source === kind) {
+      entries.push(
+        book.add(
+          { memberId, source, refId, rewardKey, title, coins: amount },
+          to,
+          word.status,
+        ),
+      );
+    }
+  };
+
+  if (status === 'pending') {
+    put(kind, 'pending', unpaidPartOf(coins, entries));
+  } else if (status === 'confirmed') {
+    const pay = unpaidPartOf(coins, entries);
+    const earlier = own(kind);
+    // A reinstatement gives back the cashback that was taken, whatever the tier is now.
+    const cashback =
+      earlier?.confirmedAt && earlier.coins === pay
+        ? (own('cashback')?.coins ?? 0)
+        : cashbackOn(pay, book.wallet(memberId).lifetimeCoins);
+    put(kind, 'confirmed', pay);
+    put('cashback', 'confirmed', cashback);
+  } else {
+    entries
+      .filter(entry => entry.refId === refId && entry.status !== 'reversed')
+      .forEach(entry => book.move(entry, 'reversed', word.status));
+    if (
+      isScreenOut(word.status) &&
+      !entries.some(entry => entry.source === 'screenout')
+    ) {
+      put(
+        'screenout',
+        'confirmed',
+        Math.max(word.coins, kind === 'survey' ? screenOutFloor() : 0),
+      );
+    }
+  }
+};
+
+/** Applies a partner's word to the transaction and the book. Returns whether anything changed. */
+export const applyWord = (
+  transaction: PartnerTransaction,
+  word: PartnerWord,
+  surroundings: Surroundings,
+): boolean => {
+  if (transaction.spentCallIds.includes(word.callId)) {
+    return false;
+  }
+  const before = transaction.status;
+  transaction.status = nextStatus(before, word.status);
+  const takesBackScreenOut =
+    word.status === 'reversed' &&
+    surroundings.entries.some(
+      entry =>
+        entry.refId === transaction.refId && entry.status === 'confirmed',
+    );
+  const changed = transaction.status !== before || takesBackScreenOut;
+
+  const credits = word.status === 'pending' || word.status === 'confirmed';
+  if (word.status === 'reinstated' ? changed : !credits) {
+    transaction.spentCallIds.push(word.callId);
+  }
+  if (changed && (credits || transaction.coins === 0)) {
+    transaction.coins = word.coins;
+  }
+  if (changed && transaction.memberId) {
+    moveCoins(transaction, transaction.memberId, word, surroundings);
+  }
+  return changed;
+};

@@ -1,0 +1,201 @@
+import type { RewardKind } from '../../contract/ledger/schemas';
+import type { Core } from '../libs/core';
+import type { Sql, Transaction } from '../libs/database';
+import { limitsSection } from '../libs/limits';
+import type { Book, Entry } from './book';
+import { findEntriesOfRewards } from './ledger.queries';
+import type { Ledger } from './ledger.service';
+import {
+  applyWord,
+  isScreenOut,
+  type PartnerTransaction,
+  type PartnerWord,
+} from './partner-transaction';
+import {
+  lockPartnerTransactions,
+  savePartnerTransactions,
+} from './rewards.queries';
+import { countScreenOutsToday } from './screen-outs.service';
+
+/** A verified call from a partner. */
+export interface RewardCall extends PartnerWord {
+  partnerId: string;
+  kind: RewardKind;
+  transactionId: string;
+  step: string;
+  memberId: string | null;
+  /** Our attempt or click as the partner echoed it, so any text at all. */
+  attemptId?: string;
+  /** The partner's own id for the survey or offer. */
+  itemId?: string;
+}
+
+export interface RewardMatch {
+  memberId: string;
+  rewardKey: string;
+  title: string | null;
+}
+
+export interface RewardOutcome {
+  call: RewardCall;
+  verdict: 'applied' | 'repeated' | 'unmatched';
+  /** As this call left it. */
+  transaction: PartnerTransaction;
+}
+
+/** How surveys and offers tie partners' calls to what members did. Both take whole batches. */
+export interface RewardSubject {
+  /** Finds each call's attempt or step. Runs before the wallets are locked, so it must lock nothing. */
+  match(sql: Sql, calls: RewardCall[]): Promise<Map<RewardCall, RewardMatch>>;
+  /** Hears the calls that changed something, in order, with their wallets locked. */
+  record(tx: Transaction, outcomes: RewardOutcome[]): Promise<void>;
+}
+
+export type SettleRewards = (
+  tx: Transaction,
+  calls: RewardCall[],
+) => Promise<RewardOutcome[]>;
+
+interface Matched {
+  call: RewardCall;
+  transaction: PartnerTransaction;
+  title: string | null;
+}
+
+const refIdOf = ({ partnerId, step, transactionId }: RewardCall): string =>
+  `${partnerId}:${encodeURIComponent(step)}:${transactionId}`;
+
+export const createRewards = (
+  { config, clock }: Core,
+  ledger: Ledger,
+  subjects: Record<RewardKind, RewardSubject>,
+): SettleRewards => {
+  const matchAll = async (
+    tx: Transaction,
+    calls: RewardCall[],
+  ): Promise<Matched[]> => {
+    const stored = await lockPartnerTransactions(tx, calls.map(refIdOf));
+    const transactions = new Map(
+      stored.map(transaction => [transaction.refId, transaction]),
+    );
+    const matches = new Map<RewardCall, RewardMatch>();
+    for (const [kind, subject] of Object.entries(subjects)) {
+      const own = calls.filter(
+        call => call.kind === kind && (call.attemptId || call.itemId),
+      );
+      if (own.length > 0) {
+        (await subject.match(tx, own)).forEach((match, call) =>
+          matches.set(call, match),
+        );
+      }
+    }
+
+    return calls.map(call => {
+      const refId = refIdOf(call);
+      const match = matches.get(call);
+      const transaction = transactions.get(refId) ?? {
+        refId,
+        memberId: null,
+        kind: call.kind,
+        rewardKey: refId,
+        status: null,
+        coins: 0,
+        spentCallIds: [],
+      };
+      transactions.set(refId, transaction);
+      // A transaction stays with the member it was first for, whoever later calls name.
+      if (!transaction.memberId) {
+        transaction.memberId = match?.memberId ?? call.memberId;
+        transaction.rewardKey = match?.rewardKey ?? refId;
+      }
+      return { call, transaction, title: match?.title ?? null };
+    });
+  };
+
+  const applyAll = async (
+    tx: Transaction,
+    book: Book,
+    matched: Matched[],
+  ): Promise<RewardOutcome[]> => {
+    const limits = config.get(limitsSection);
+    const entriesByReward = new Map(
+      matched.map(({ transaction }) => [transaction.rewardKey, [] as Entry[]]),
+    );
+    for (const entry of await findEntriesOfRewards(tx, [
+      ...entriesByReward.keys(),
+    ])) {
+      entriesByReward.get(entry.rewardKey ?? '')?.push(entry);
+    }
+    for (const { transaction } of matched) {
+      if (transaction.memberId && !book.has(transaction.memberId)) {
+        transaction.memberId = null;
+      }
+    }
+    const screenedOut = matched.flatMap(
+      ({ call, transaction: { memberId } }) =>
+        memberId && isScreenOut(call.status) ? book.wallet(memberId) : [],
+    );
+    const screenOutsToday = await countScreenOutsToday(
+      tx,
+      screenedOut,
+      clock.now(),
+    );
+    const takeScreenOutFloor = (memberId: string): number => {
+      const earlier = screenOutsToday.get(memberId) ?? 0;
+      screenOutsToday.set(memberId, earlier + 1);
+      return earlier < limits.paidScreenOutsPerDay ? limits.screenOutCoins : 0;
+    };
+
+    return matched.map(({ call, transaction, title }) => {
+      const { memberId, rewardKey, status } = transaction;
+      // A reversal is remembered even when it names nobody: its confirmation may still be on the way.
+      const needsMember = status
+        ? call.status === 'reinstated'
+        : call.status !== 'reversed';
+      if (!memberId && needsMember) {
+        return { call, transaction, verdict: 'unmatched' };
+      }
+      const entries = entriesByReward.get(rewardKey) ?? [];
+      const screenOutFloor = (): number => takeScreenOutFloor(memberId ?? '');
+      const changed = applyWord(transaction, call, {
+        book,
+        title,
+        entries,
+        screenOutFloor,
+      });
+      return {
+        call,
+        transaction: { ...transaction },
+        verdict: changed ? 'applied' : 'repeated',
+      };
+    });
+  };
+
+  return async (tx, calls) => {
+    const matched = await matchAll(tx, calls);
+    const transactions = [
+      ...new Set(matched.map(({ transaction }) => transaction)),
+    ];
+    const memberIds = transactions.flatMap(({ memberId }) => memberId ?? []);
+    const outcomes = await ledger.withBook(tx, memberIds, book =>
+      applyAll(tx, book, matched),
+    );
+    await savePartnerTransactions(
+      tx,
+      transactions.filter(({ status }) => status),
+    );
+
+    for (const [kind, subject] of Object.entries(subjects)) {
+      const own = outcomes.filter(
+        ({ verdict, transaction }) =>
+          verdict === 'applied' &&
+          transaction.kind === kind &&
+          transaction.rewardKey !== transaction.refId,
+      );
+      if (own.length > 0) {
+        await subject.record(tx, own);
+      }
+    }
+    return outcomes;
+  };
+};

@@ -1,0 +1,144 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/**
+ * Rows come back with camelCase keys, timestamps as ISO text, dates as
+ * `yyyy-MM-dd`, bigints as numbers and numerics as text. Statements with values
+ * are prepared, so their text must come from a bounded set.
+ */
+export interface Sql {
+  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** The first row, if there is one. */
+  row<Row>(text: string, values?: unknown[]): Promise<Row | undefined>;
+  /** The first row of a statement that always returns one. */
+  one<Row>(text: string, values?: unknown[]): Promise<Row>;
+  /** How many rows the statement touched. */
+  run(text: string, values?: unknown[]): Promise<number>;
+}
+
+export interface Transaction extends Sql {
+  afterCommit(action: () => void): void;
+}
+
+export interface Database extends Sql {
+  pool: pg.Pool;
+  /** `work` must use only `tx`: waiting for a second connection can starve the pool. */
+  transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result>;
+}
+
+type Execute = (
+  text: string,
+  values?: unknown[],
+) => Promise<pg.QueryArrayResult<unknown[]>>;
+
+const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp: (text: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+
+const camelCase = (name: string): string =>
+  name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
+
+const toObjects = <Row>(result: pg.QueryArrayResult<unknown[]>): Row[] => {
+  const keys = result.fields.map(field => camelCase(field.name));
+  return result.rows.map(values => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, column) => (row[key] = values[column]));
+    return row as Row;
+  });
+};
+
+const sqlOver = (execute: Execute): Sql => ({
+  rows: async (text, values) => toObjects(await execute(text, values)),
+  row: async <Row>(text: string, values?: unknown[]) =>
+    toObjects<Row>(await execute(text, values))[0],
+  one: async <Row>(text: string, values?: unknown[]) => {
+    const [row] = toObjects<Row>(await execute(text, values));
+    if (!row) {
+      throw new Error(`Expected a row from: ${text}`);
+    }
+    return row;
+  },
+  run: async (text, values) => (await execute(text, values)).rowCount ?? 0,
+});
+
+// Names are unique across connections, which may share one session behind a proxy.
+const statementNames = new WeakMap<pg.PoolClient, Map<string, string>>();
+let statementCount = 0;
+
+const executeOn = (client: pg.PoolClient): Execute => {
+  const names = statementNames.get(client) ?? new Map<string, string>();
+  statementNames.set(client, names);
+  return (text, values) => {
+    if (values && !names.has(text)) {
+      names.set(text, `s${++statementCount}`);
+    }
+    return client.query({
+      name: names.get(text),
+      text,
+      values,
+      rowMode: 'array',
+    });
+  };
+};
+
+export const openDatabase = (
+  url: string,
+  poolSize: number,
+  log: Logger,
+): Database => {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 10_000,
+    types,
+  });
+  // Without a listener on both, a dropped connection would end the process.
+  const noteLoss = (err: Error): void =>
+    log.warn({ err }, 'Database connection lost');
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', noteLoss));
+
+  const withClient = async <Result>(
+    work: (execute: Execute) => Promise<Result>,
+  ): Promise<Result> => {
+    const client = await pool.connect();
+    try {
+      return await work(executeOn(client));
+    } finally {
+      client.release();
+    }
+  };
+
+  return {
+    ...sqlOver((text, values) => withClient(execute => execute(text, values))),
+    pool,
+    transaction: async work => {
+      const actions: (() => void)[] = [];
+      const result = await withClient(async execute => {
+        await execute('BEGIN');
+        try {
+          const value = await work({
+            ...sqlOver(execute),
+            afterCommit: action => actions.push(action),
+          });
+          // PostgreSQL answers COMMIT with ROLLBACK if `work` swallowed an error.
+          if ((await execute('COMMIT')).command !== 'COMMIT') {
+            throw new Error('The transaction was rolled back');
+          }
+          return value;
+        } catch (error) {
+          await execute('ROLLBACK').catch(noteLoss);
+          throw error;
+        }
+      });
+      actions.forEach(action => action());
+      return result;
+    },
+  };
+};

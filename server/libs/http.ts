@@ -1,0 +1,69 @@
+import express, { type ErrorRequestHandler, type Express } from 'express';
+import helmet from 'helmet';
+import { SERVER_TIME_HEADER } from '../../contract/headers';
+import type { Authenticator } from './caller';
+import type { Core } from './core';
+import { Refusal } from './refusal';
+import { serveRoute } from './serve-route';
+import type { Subject } from './subject';
+
+/** Express and its body parsers report a bad request as an error with a 4xx status. */
+const asRefusal = (error: unknown): Refusal | undefined => {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  const { status, expose, limit } = error as {
+    status?: number;
+    expose?: boolean;
+    limit?: number;
+  };
+  if (status === 413 && limit) {
+    return new Refusal('too_large', { max: limit });
+  }
+  return expose || error instanceof URIError
+    ? new Refusal('malformed_request')
+    : undefined;
+};
+
+export const createHttpApp = (
+  core: Core,
+  authenticator: Authenticator,
+  subjects: Subject[],
+): Express => {
+  const app = express();
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    response.setHeader('cache-control', 'no-store');
+    response.setHeader(SERVER_TIME_HEADER, core.clock.now().getTime());
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await core.db.run('SELECT 1');
+    response.json({ status: 'ok' });
+  });
+  for (const handler of subjects.flatMap(subject => subject.handlers ?? [])) {
+    serveRoute(app, core, authenticator, handler);
+  }
+  for (const router of subjects.flatMap(subject => subject.router ?? [])) {
+    app.use(router);
+  }
+  app.use((_request, _response, next) => next(new Refusal('not_found')));
+
+  const answerError: ErrorRequestHandler = (err, request, response, _next) => {
+    const refusal = asRefusal(err);
+    if (refusal) {
+      response.status(refusal.status).json(refusal);
+      return;
+    }
+    core.log.error({ err, route: request.route?.path }, 'Request failed');
+    response
+      .status(500)
+      .json({
+        code: 'server_error',
+        message: 'Something went wrong on our side',
+      });
+  };
+  return app.use(answerError);
+};
