@@ -1,0 +1,58 @@
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { useColors } from '../libs/hooks/useColors';
+import { useDirection } from '../libs/hooks/useLanguage';
+import { useTypeStyle } from '../libs/hooks/useTypeStyle';
+import type { Tone, TypeVariant, Weight } from '../libs/theme';
+
+export interface LabelProps extends TextProps {
+  variant?: TypeVariant;
+  weight?: Weight;
+  tone?: Tone;
+  center?: boolean;
+  /** Takes the room left in a row. */
+  fill?: boolean;
+  /** Digits of equal width, for figures that change or line up. */
+  tabular?: boolean;
+  /** For what people wrote, which may not run the way the app does. */
+  ownDirection?: boolean;
+}
+
+const Label: React.FC<LabelProps> = ({
+  variant = 'secondary',
+  weight,
+  tone = 'text',
+  center,
+  fill,
+  tabular,
+  ownDirection,
+  style,
+  ...text
+}) => {
+  const direction = useDirection();
+  const writingDirection = ownDirection ? undefined : direction;
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...text}
+      style={[
+        styles.label,
+        useTypeStyle(variant, weight),
+        { color: useColors()[tone], writingDirection },
+        center && styles.center,
+        fill && styles.fill,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // A phone reads "left" as the layout's start; "auto" would follow the system's language.
+  label: { flexShrink: 1, textAlign: Platform.select({ native: 'left' }) },
+  center: { textAlign: 'center' },
+  fill: { flex: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+export default Label;

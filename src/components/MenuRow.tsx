@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../libs/hooks/useColors';
+import { space, type Tone } from '../libs/theme';
+import Column from './Column';
+import Icon, { type IconName } from './Icon';
+import Label from './Label';
+import Touchable, { type TouchableProps } from './Touchable';
+
+export interface MenuRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked'
+> {
+  label: string;
+  icon?: IconName;
+  detail?: string;
+  /** The current setting, shown at the end. */
+  value?: string;
+  tone?: Tone;
+  /** Takes the chevron's place; null leaves it empty. */
+  trailing?: React.ReactNode;
+  onPress?(): void;
+}
+
+const MenuRow: React.FC<MenuRowProps> = ({
+  label,
+  icon,
+  detail,
+  value,
+  tone,
+  trailing,
+  onPress,
+  ...access
+}) => {
+  const style = [styles.row, { borderColor: useColors().hairline }];
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      <Column fill>
+        <Label variant="control" weight="medium" tone={tone}>
+          {label}
+        </Label>
+        {detail ? (
+          <Label variant="note" tone="muted">
+            {detail}
+          </Label>
+        ) : null}
+      </Column>
+      {value ? (
+        <Label tone="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Label>
+      ) : null}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-right" tone="muted" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...access} onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 54,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+  },
+  value: { maxWidth: '45%' },
+});
+
+export default MenuRow;

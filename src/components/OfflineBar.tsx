@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { accountRoutes } from '../../contract/accounts/routes';
+import { useColors } from '../libs/hooks/useColors';
+import { useFormat } from '../libs/hooks/useFormat';
+import { useIsLive } from '../libs/stores/connection.store';
+import { space } from '../libs/theme';
+import { cachedAt } from '../services/query.service';
+import Icon from './Icon';
+import Label from './Label';
+import Row from './Row';
+
+const OfflineBar: React.FC = () => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const format = useFormat();
+  if (useIsLive()) {
+    return null;
+  }
+  const updatedAt = cachedAt(accountRoutes.me, {});
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      style={[styles.bar, { backgroundColor: colors.button }]}
+    >
+      <Icon name="cloud-off-outline" size={16} tone="onButton" />
+      <Label variant="note" weight="medium" tone="onButton">
+        {updatedAt
+          ? t('common.offlineSince', {
+              moment: format.moment(new Date(updatedAt)),
+            })
+          : t('common.offline')}
+      </Label>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+    paddingVertical: 6,
+  },
+});
+
+export default OfflineBar;

@@ -1,0 +1,31 @@
+import type { ChoiceProps } from '../types/choice.types';
+import Icon from './Icon';
+import MenuSheet from './MenuSheet';
+import type { SheetProps } from './Sheet';
+
+type PickerSheetProps<Value> = ChoiceProps<Value> &
+  Pick<SheetProps, 'title' | 'onClose'>;
+
+/** Chooses one of a short list. */
+const PickerSheet = <Value,>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: PickerSheetProps<Value>): React.ReactNode => (
+  <MenuSheet
+    {...sheet}
+    items={options.map(option => ({
+      label: option.label,
+      role: 'radio',
+      'aria-checked': option.value === value,
+      trailing:
+        option.value === value ? (
+          <Icon name="check-circle" tone="figure" />
+        ) : null,
+      onPress: () => onChange(option.value),
+    }))}
+  />
+);
+
+export default PickerSheet;

@@ -1,0 +1,3 @@
+import type { Reactions } from './live.types';
+
+export const surveyReactions: Reactions = {};

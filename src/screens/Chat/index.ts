@@ -1,0 +1,5 @@
+import type { Screens } from '../../types/navigation.types';
+
+export const chatScreens: Screens = {};
+
+export const moderatorScreens: Screens = {};

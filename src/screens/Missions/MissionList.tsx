@@ -1,0 +1,3 @@
+const MissionList: React.FC = () => null;
+
+export default MissionList;

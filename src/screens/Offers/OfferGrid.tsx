@@ -1,0 +1,3 @@
+const OfferGrid: React.FC = () => null;
+
+export default OfferGrid;

@@ -1,0 +1,1 @@
+export const useUnreadTickets = (): number => 0;

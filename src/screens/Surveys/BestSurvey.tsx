@@ -1,0 +1,3 @@
+const BestSurvey: React.FC = () => null;
+
+export default BestSurvey;

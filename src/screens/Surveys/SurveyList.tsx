@@ -1,0 +1,3 @@
+const SurveyList: React.FC = () => null;
+
+export default SurveyList;

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import Balance from '../../components/Balance';
+import Body from '../../components/Body';
+import Screen from '../../components/Screen';
+
+const WalletScreen: React.FC = () => {
+  const { t } = useTranslation();
+  return (
+    <Screen tab title={t('common.tabs.Wallet')}>
+      <Body>
+        <Balance />
+      </Body>
+    </Screen>
+  );
+};
+
+export default WalletScreen;

@@ -1,0 +1,3 @@
+import type { Screens } from '../../types/navigation.types';
+
+export const welcomeScreens: Screens = {};

@@ -1,0 +1,129 @@
+import axios, { AxiosError, type AxiosResponse } from 'axios';
+import { nanoid } from 'nanoid/non-secure';
+import Config from 'react-native-config';
+import { getUniqueId, isTablet } from 'react-native-device-info';
+import {
+  DEVICE_ID_HEADER,
+  DEVICE_KIND_HEADER,
+  IDEMPOTENCY_HEADER,
+  SERVER_TIME_HEADER,
+} from '../../contract/headers';
+import { refusalSchema } from '../../contract/refusal';
+import {
+  fillPath,
+  type LooseInput,
+  type Route,
+  type RouteInput,
+  type RouteResponse,
+} from '../../contract/route';
+import { useConnectionStore } from '../libs/stores/connection.store';
+import { useSessionStore } from '../libs/stores/session.store';
+import { ApiError, type ApiErrorCode } from '../libs/utils/api-error.utils';
+import { noteServerTime } from '../libs/utils/server-time.utils';
+
+export const API_URL = Config.API_URL ?? '';
+
+const TIMEOUT_MS = 15_000;
+
+const http = axios.create({
+  baseURL: API_URL,
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+});
+
+http.interceptors.response.use(
+  response => {
+    // Without our header, the answer came from a proxy or a captive portal.
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    useConnectionStore.setState({ apiAnswers: serverTime > 0 });
+    if (!serverTime) {
+      throw new ApiError('unreachable');
+    }
+    noteServerTime(serverTime);
+    return response;
+  },
+  (error: AxiosError) => {
+    if (
+      error.code === AxiosError.ECONNABORTED ||
+      error.code === AxiosError.ETIMEDOUT
+    ) {
+      throw new ApiError('timeout');
+    }
+    useConnectionStore.setState({ apiAnswers: false });
+    throw new ApiError('unreachable');
+  },
+);
+
+/** Asks whether the API answers. The connection store hears the result. */
+export const probeApi = (): Promise<unknown> =>
+  http
+    .get('/health')
+    .catch(() => useConnectionStore.setState({ apiAnswers: false }));
+
+// A write keeps its key until the server has answered, so no retry or double tap acts twice.
+const unansweredKeys = new Map<string, string>();
+
+const keyFor = (write: string): string => {
+  const key = unansweredKeys.get(write) ?? nanoid();
+  unansweredKeys.set(write, key);
+  return key;
+};
+
+const errorOf = ({ status, data }: AxiosResponse): ApiError => {
+  const refusal = status < 500 ? refusalSchema.safeParse(data).data : undefined;
+  return refusal
+    ? new ApiError(refusal.code as ApiErrorCode, refusal.details)
+    : new ApiError('server_error');
+};
+
+interface CallOptions {
+  /** For a write that must stay the same write across restarts. */
+  idempotencyKey?: string;
+  token?: string;
+  /** For uploads, which may need longer than other calls. */
+  timeoutMs?: number;
+}
+
+/** Rejects with an `ApiError`. */
+export const callApi = async <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: CallOptions = {},
+): Promise<RouteResponse<R>> => {
+  const { params, query, body }: LooseInput = input;
+  const token = options.token ?? useSessionStore.getState().token;
+  const url = fillPath(route, params);
+  const write =
+    route.method === 'GET' ? '' : JSON.stringify([route.method, url, body]);
+
+  const response = await http.request({
+    method: route.method,
+    url,
+    params: query,
+    data: body,
+    timeout: options.timeoutMs,
+    headers: {
+      authorization: token && `Bearer ${token}`,
+      [DEVICE_ID_HEADER]: await getUniqueId(),
+      [DEVICE_KIND_HEADER]: isTablet() ? 'tablet' : 'phone',
+      [IDEMPOTENCY_HEADER]: write
+        ? (options.idempotencyKey ?? keyFor(write))
+        : null,
+    },
+  });
+
+  if (response.status < 500) {
+    unansweredKeys.delete(write);
+  }
+  if (response.status < 300) {
+    return route.response.parse(response.data) as RouteResponse<R>;
+  }
+  const error = errorOf(response);
+  if (
+    error.code === 'signed_out' &&
+    token === useSessionStore.getState().token
+  ) {
+    useSessionStore.setState({ token: null });
+  }
+  throw error;
+};

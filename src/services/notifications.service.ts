@@ -1,0 +1,103 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { t } from 'i18next';
+import { noticesOf } from '../libs/live';
+import { useNotificationsStore } from '../libs/stores/notifications.store';
+import { palettes } from '../libs/theme';
+import type { Destination } from '../types/navigation.types';
+import type { PushGateway, PushMessage } from '../types/ports.types';
+import { openDestination, rootNavigation } from './navigation.service';
+import { onServerEvent } from './socket.service';
+import { toast } from './toast.service';
+
+/** Asks the system for leave to notify. Resolves to whether it was given. */
+export const enableNotifications = async (): Promise<boolean> => {
+  const enabled =
+    (await notifee.requestPermission()).authorizationStatus >=
+    AuthorizationStatus.AUTHORIZED;
+  useNotificationsStore.setState({ enabled });
+  return enabled;
+};
+
+// The member can take the permission back in the system's settings at any time.
+const systemWillShow = async (): Promise<boolean> =>
+  (await notifee.getNotificationSettings()).authorizationStatus >=
+  AuthorizationStatus.AUTHORIZED;
+
+const showInApp = ({ title, body, destination }: PushMessage): void =>
+  toast({
+    kind: 'info',
+    title,
+    body,
+    action: {
+      label: t('common.open'),
+      run: () => openDestination(destination),
+    },
+  });
+
+const showInSystem = async ({
+  title,
+  body,
+  destination,
+}: PushMessage): Promise<void> => {
+  const channelId = await notifee.createChannel({
+    id: 'updates',
+    name: 'Sayworth',
+    importance: AndroidImportance.HIGH,
+  });
+  await notifee.displayNotification({
+    title,
+    body,
+    data: { destination: JSON.stringify(destination) },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: palettes.light.brand,
+      pressAction: { id: 'default' },
+    },
+  });
+};
+
+const open = (notification: Notification | undefined): void => {
+  const destination = notification?.data?.destination;
+  if (typeof destination === 'string' && rootNavigation.isReady()) {
+    openDestination(JSON.parse(destination) as Destination);
+  }
+};
+
+const openIfPressed = async ({ type, detail }: Event): Promise<void> => {
+  if (type === EventType.PRESS) {
+    open(detail.notification);
+  }
+};
+
+notifee.onBackgroundEvent(openIfPressed);
+
+/**
+ * Shows the gateway's messages as notifications. Without a gateway or the
+ * permission, the same news shows inside the app. Returns the function that stops it.
+ */
+export const deliverNotices = (
+  memberId: string,
+  gateway: PushGateway | undefined,
+): (() => void) => {
+  gateway?.register(memberId);
+  notifee.getInitialNotification().then(initial => open(initial?.notification));
+  const stops = [
+    gateway?.onMessage(showInSystem),
+    notifee.onForegroundEvent(openIfPressed),
+    onServerEvent(async event => {
+      const notices = noticesOf(event);
+      if (notices.length > 0 && !(gateway && (await systemWillShow()))) {
+        notices.forEach(showInApp);
+      }
+    }),
+    () => notifee.cancelAllNotifications(),
+  ];
+  return () => stops.forEach(stop => stop?.());
+};

@@ -1,0 +1,121 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  QueryClient,
+  replaceEqualDeep,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { getReadableVersion } from 'react-native-device-info';
+import { accountRoutes } from '../../contract/accounts/routes';
+import type { Me } from '../../contract/accounts/schemas';
+import { walletSchema } from '../../contract/ledger/schemas';
+import type { Route, RouteInput, RouteResponse } from '../../contract/route';
+import { callApi } from './api.service';
+import { accountStorage } from './storage.service';
+
+export interface ReadOptions {
+  /** Also saves the answer on the device, for a cold start without a network. */
+  keepOffline?: boolean;
+}
+
+// Whether the API answers decides what is offline, so no call waits for the network's say-so.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: 5000,
+      gcTime: 24 * 3600 * 1000,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const keyOf = (route: Route, input: object): QueryKey => [route.path, input];
+
+export const pagedKeyOf = (route: Route, input: object): QueryKey => [
+  ...keyOf(route, input),
+  'pages',
+];
+
+// Answers and socket events can cross on the way, so the newer wallet wins.
+queryClient.setQueryDefaults([accountRoutes.me.path], {
+  structuralSharing: (cached, arrived) => {
+    const [before, after] = [cached as Me | undefined, arrived as Me];
+    const isLate =
+      before?.id === after.id && before.walletVersion > after.walletVersion;
+    return replaceEqualDeep(
+      before,
+      isLate ? { ...after, ...walletSchema.parse(before) } : after,
+    );
+  },
+});
+
+export const queryFor = <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { keepOffline }: ReadOptions = {},
+): {
+  queryKey: QueryKey;
+  queryFn(): Promise<RouteResponse<R>>;
+  meta: Record<string, unknown>;
+} => ({
+  queryKey: keyOf(route, input),
+  queryFn: () => callApi(route, input),
+  meta: { keepOffline },
+});
+
+/** Fetches these reads again, for whatever input they are shown with. */
+export const refresh = (...routes: Route[]): void =>
+  routes.forEach(async route => {
+    const filter = { queryKey: [route.path] };
+    // A first load still on its way may predate the change, and invalidating alone would keep it.
+    await queryClient.cancelQueries({ ...filter, type: 'active' });
+    queryClient.invalidateQueries(filter);
+  });
+
+export const readCached = <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+): RouteResponse<R> | undefined =>
+  queryClient.getQueryData(keyOf(route, input));
+
+/** When the cached answer arrived, in epoch milliseconds. */
+export const cachedAt = <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+): number | undefined =>
+  queryClient.getQueryState(keyOf(route, input))?.dataUpdatedAt;
+
+export const updateCached = <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  update: (
+    cached: RouteResponse<R> | undefined,
+  ) => RouteResponse<R> | undefined,
+): void => {
+  queryClient.setQueryData<unknown>(
+    keyOf(route, input),
+    update(readCached(route, input)),
+  );
+};
+
+/** Loads the saved answers, and from then on keeps them saved. */
+export const restoreCache = (): Promise<void> => {
+  const [, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage: accountStorage,
+      key: 'answers',
+      throttleTime: 250,
+    }),
+    maxAge: Infinity,
+    buster: getReadableVersion(),
+    dehydrateOptions: {
+      shouldDehydrateQuery: query =>
+        query.meta?.keepOffline === true && query.state.data !== undefined,
+    },
+  });
+  // A cache that cannot be read has been discarded, and the network will fill it again.
+  return restored.catch(() => {});
+};

@@ -1,0 +1,4 @@
+export type ChatParams = {
+  Chat: undefined;
+  ChatReports: undefined;
+};

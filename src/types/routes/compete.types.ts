@@ -1,0 +1,3 @@
+export type CompeteParams = {
+  Race: { id: string };
+};

@@ -1,0 +1,4 @@
+export type OfferParams = {
+  OfferDetail: { id: string };
+  MyOffers: undefined;
+};

@@ -1,0 +1,6 @@
+export type SurveyParams = {
+  MySurveys: undefined;
+  Attempt: { id: string };
+  SurveyProfile: undefined;
+  SurveyAlerts: undefined;
+};

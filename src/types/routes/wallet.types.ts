@@ -1,0 +1,5 @@
+export type WalletParams = {
+  Entry: { id: string };
+  Requests: undefined;
+  RequestStatus: { id: string };
+};
