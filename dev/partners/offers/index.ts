@@ -1,0 +1,3 @@
+import type { Stage, StandIn } from '../../stage';
+
+export const createOfferPartners = (_stage: Stage): StandIn => ({});

@@ -1,0 +1,3 @@
+import type { Stage, StandIn } from '../../stage';
+
+export const createPayoutProvider = (_stage: Stage): StandIn => ({});

@@ -1,0 +1,3 @@
+const LocalAd: React.FC = () => null;
+
+export default LocalAd;

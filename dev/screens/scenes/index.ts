@@ -1,0 +1,20 @@
+import type { Scene } from '../scene';
+import { accountScenes } from './accounts.scenes';
+import { chatScenes } from './chat.scenes';
+import { competeScenes } from './compete.scenes';
+import { homeScenes } from './home.scenes';
+import { offerScenes } from './offers.scenes';
+import { supportScenes } from './support.scenes';
+import { surveyScenes } from './surveys.scenes';
+import { walletScenes } from './wallet.scenes';
+
+export const SCENES: Scene[] = [
+  ...accountScenes,
+  ...homeScenes,
+  ...surveyScenes,
+  ...offerScenes,
+  ...competeScenes,
+  ...walletScenes,
+  ...supportScenes,
+  ...chatScenes,
+];

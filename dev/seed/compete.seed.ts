@@ -1,0 +1,3 @@
+import type { Seeder } from './cast';
+
+export const competeSeeder: Seeder = {};
