@@ -41,9 +41,10 @@ export const pagedKeyOf = (route: Route, input: object): QueryKey => [
 // Answers and socket events can cross on the way, so the newer wallet wins.
 queryClient.setQueryDefaults([accountRoutes.me.path], {
   structuralSharing: (cached, arrived) => {
-    const [before, after] = [cached as Me | undefined, arrived as Me];
+    // Selections from the answer pass through here too, and have no version.
+    const [before, after] = [cached, arrived] as (Partial<Me> | undefined)[];
     const isLate =
-      before?.id === after.id && before.walletVersion > after.walletVersion;
+      (before?.walletVersion ?? 0) > (after?.walletVersion ?? Infinity);
     return replaceEqualDeep(
       before,
       isLate ? { ...after, ...walletSchema.parse(before) } : after,
