@@ -78,3 +78,19 @@ CREATE UNLOGGED TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+
+CREATE TABLE partner_polls (
+  partner_id text NOT NULL,
+  feed text NOT NULL,
+  -- Counts the polls begun, so that a slow one cannot overwrite a later one.
+  begun integer NOT NULL DEFAULT 1,
+  stored integer NOT NULL DEFAULT 0,
+  started_at timestamptz NOT NULL,
+  succeeded_at timestamptz,
+  item_count integer NOT NULL DEFAULT 0,
+  skipped_count integer NOT NULL DEFAULT 0,
+  -- The first few: [{item, problem}].
+  skipped json NOT NULL DEFAULT '[]',
+  error text,
+  PRIMARY KEY (partner_id, feed)
+);
