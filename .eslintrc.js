@@ -51,6 +51,8 @@ module.exports = {
     },
     {
       files: ['{src,server,contract,dev,bench}/**/*.{ts,tsx}'],
+      // The rule misses that Suite[] and Scene[] already type these files' functions.
+      excludedFiles: ['*.bench.ts', '*.scenes.ts'],
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
       },
