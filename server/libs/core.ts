@@ -1,10 +1,12 @@
-import pino, { type Logger } from 'pino';
+import type { Logger } from 'pino';
+import { Registry } from 'prom-client';
 import { createBus, type Bus } from './bus';
 import type { Clock } from './clock';
 import { createConfig, type Config } from './config';
 import { openDatabase, type Database } from './database';
 import { createHub, type Hub } from './hub';
 import { createJobs, type Jobs } from './jobs';
+import { createLog } from './log';
 import { createMail, type Mail } from './mail';
 import { createThrottle, type Throttle } from './rate-limit';
 import type { Settings } from './settings';
@@ -15,6 +17,7 @@ export interface Core {
   settings: Settings;
   clock: Clock;
   log: Logger;
+  metrics: Registry;
   db: Database;
   bus: Bus;
   hub: Hub;
@@ -30,7 +33,7 @@ export const openCore = async (
   settings: Settings,
   clock: Clock,
 ): Promise<Core> => {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLog(settings.LOG_LEVEL);
   const db = openDatabase(
     settings.DATABASE_URL,
     settings.DATABASE_POOL_SIZE,
@@ -68,6 +71,7 @@ export const openCore = async (
     config,
     mail,
     close,
+    metrics: new Registry(),
     hub: createHub(bus),
     throttle: createThrottle(db, vault),
   };

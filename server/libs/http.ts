@@ -1,11 +1,14 @@
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import helmet from 'helmet';
 import { SERVER_TIME_HEADER } from '../../contract/headers';
+import { isAmong } from './addresses';
 import type { Authenticator } from './caller';
 import type { Core } from './core';
 import { Refusal } from './refusal';
 import { serveRoute } from './serve-route';
 import type { Subject } from './subject';
+
+export const PROBE_PATHS = { ready: '/health', alive: '/health/live' };
 
 /** Express and its body parsers report a bad request as an error with a 4xx status. */
 const asRefusal = (error: unknown): Refusal | undefined => {
@@ -32,6 +35,7 @@ export const createHttpApp = (
 ): Express => {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', isAmong(core.settings.TRUSTED_PROXIES));
   app.use(helmet());
   app.use((_request, response, next) => {
     response.setHeader('cache-control', 'no-store');
@@ -39,10 +43,15 @@ export const createHttpApp = (
     next();
   });
 
-  app.get('/health', async (_request, response) => {
-    await core.db.run('SELECT 1');
+  app.get(PROBE_PATHS.alive, (_request, response) => {
     response.json({ status: 'ok' });
   });
+  app.get(PROBE_PATHS.ready, (_request, response) =>
+    core.db.run('SELECT 1').then(
+      () => response.json({ status: 'ok' }),
+      () => response.status(503).json({ status: 'no_database' }),
+    ),
+  );
   for (const handler of subjects.flatMap(subject => subject.handlers ?? [])) {
     serveRoute(app, core, authenticator, handler);
   }
@@ -58,12 +67,10 @@ export const createHttpApp = (
       return;
     }
     core.log.error({ err, route: request.route?.path }, 'Request failed');
-    response
-      .status(500)
-      .json({
-        code: 'server_error',
-        message: 'Something went wrong on our side',
-      });
+    response.status(500).json({
+      code: 'server_error',
+      message: 'Something went wrong on our side',
+    });
   };
   return app.use(answerError);
 };

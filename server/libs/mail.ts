@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns';
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
+import { isLoopback } from './addresses';
 import type { Clock } from './clock';
 import type { Database, Transaction } from './database';
 import type { Job, Jobs } from './jobs';
@@ -25,6 +26,7 @@ export interface Mail {
   /** Sends after the commit, and keeps trying while SMTP is down. */
   queue(tx: Transaction, letter: Letter): Promise<void>;
   erase(tx: Transaction, memberId: string): Promise<unknown>;
+  countWaiting(): Promise<number>;
   job: Job;
   close(): void;
 }
@@ -69,6 +71,8 @@ export const createMail = ({
 }: Needs): Mail => {
   const transport = createTransport({
     url: settings.SMTP_URL,
+    // Without it, a server that offers no STARTTLS would get codes in the clear.
+    requireTLS: !isLoopback(new URL(settings.SMTP_URL).hostname),
     pool: true,
     maxConnections: CONNECTIONS,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -140,6 +144,9 @@ export const createMail = ({
     },
     erase: (tx, memberId) =>
       tx.run('DELETE FROM mail_outbox WHERE member_id = $1', [memberId]),
+    countWaiting: async () =>
+      (await db.one<{ count: number }>('SELECT count(*) FROM mail_outbox'))
+        .count,
     job: { name: JOB, run: sendDue },
     close: () => transport.close(),
   };

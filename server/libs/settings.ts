@@ -1,34 +1,67 @@
 import { z } from 'zod';
+import {
+  NEEDS_HTTPS,
+  addressRangeSchema,
+  isLoopback,
+  isPlainRemoteUrl,
+} from './addresses';
+import { problemsIn } from './problem';
 
-const secret = z.string().min(32);
-const webUrl = z.url({ protocol: /^https?$/ });
+const secret = z.string().min(32, 'Needs 32 random characters or more');
+const port = z.coerce.number().int().min(0).max(65_535);
+const webUrl = z
+  .url({ protocol: /^https?$/ })
+  .refine(url => !isPlainRemoteUrl(url), NEEDS_HTTPS);
 const list = z
   .string()
   .default('')
   .transform(text => text.split(/[\s,]+/).filter(Boolean));
 
-const settingsSchema = z.object({
-  DATABASE_URL: z.string().min(1),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  PUBLIC_URL: webUrl.transform(url => url.replace(/\/+$/, '')),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TOKEN_SECRET: secret,
-  DATA_KEY: secret,
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.email(),
-  SUPPORT_EMAIL: z.email(),
-  PRIVACY_URL: webUrl,
-  TERMS_URL: webUrl,
-  APPLE_APP_IDS: list,
-  ANDROID_PACKAGE: z.string().default('com.sayworth'),
-  ANDROID_CERT_SHA256: list,
-  RATES_URL: webUrl.optional(),
-  JOB_SCHEDULES: z.stringbool().default(true),
-  LOG_LEVEL: z
-    .enum(['silent', 'error', 'warn', 'info', 'debug'])
-    .default('info'),
-});
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    PUBLIC_URL: webUrl.transform(url => url.replace(/\/+$/, '')),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: port.default(4000),
+    TLS_CERT_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TRUSTED_PROXIES: list.pipe(z.array(addressRangeSchema)),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
+    TOKEN_SECRET: secret,
+    DATA_KEY: secret,
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.email(),
+    SUPPORT_EMAIL: z.email(),
+    PRIVACY_URL: webUrl,
+    TERMS_URL: webUrl,
+    APPLE_APP_IDS: list,
+    ANDROID_PACKAGE: z.string().default('com.sayworth'),
+    ANDROID_CERT_SHA256: list,
+    RATES_URL: webUrl.optional(),
+    JOB_SCHEDULES: z.stringbool().default(true),
+    LOG_LEVEL: z
+      .enum(['silent', 'error', 'warn', 'info', 'debug'])
+      .default('info'),
+  })
+  .refine(given => !given.TLS_CERT_FILE === !given.TLS_KEY_FILE, {
+    path: ['TLS_KEY_FILE'],
+    error: 'Set it together with TLS_CERT_FILE',
+  })
+  .refine(
+    given =>
+      given.TLS_CERT_FILE ||
+      given.TRUSTED_PROXIES.length > 0 ||
+      (isLoopback(given.HOST) && !given.PUBLIC_URL.startsWith('https:')),
+    {
+      path: ['TRUSTED_PROXIES'],
+      error:
+        'Name the proxy that ends TLS, or set TLS_CERT_FILE and TLS_KEY_FILE',
+    },
+  );
 
 export type Environment = Record<string, string | undefined>;
 
@@ -38,11 +71,18 @@ export type Settings = z.output<typeof settingsSchema> & {
 };
 
 export const readSettings = (env: Environment): Settings => {
-  const parsed = settingsSchema.safeParse(env, {
-    error: issue => (issue.input === undefined ? 'Not set' : undefined),
-  });
+  const parsed = settingsSchema.safeParse(
+    // A blank line in a settings file means "not set".
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+    { error: issue => (issue.input === undefined ? 'Not set' : undefined) },
+  );
   if (!parsed.success) {
-    throw new Error(`Check these settings:\n${z.prettifyError(parsed.error)}`);
+    throw problemsIn(
+      'Check these settings:',
+      parsed.error.issues.map(
+        ({ path, message }) => `${String(path[0])}: ${message}`,
+      ),
+    );
   }
   return {
     ...parsed.data,
