@@ -1,11 +1,17 @@
 import type { RewardSubject } from '../ledger/rewards.service';
 import type { Core } from '../libs/core';
 import type { Subject } from '../libs/subject';
+import { createCatalogue } from './catalogue.service';
+import { deleteClicksOfMember } from './clicks.queries';
+import { offerRewards } from './matching.service';
+import { offerHandlers } from './offers.routes';
 
 export interface Offers extends Subject {
   rewards: RewardSubject;
 }
 
-export const createOffers = (_core: Core): Offers => ({
-  rewards: { match: async () => new Map(), record: async () => {} },
+export const createOffers = (core: Core): Offers => ({
+  handlers: offerHandlers(core, createCatalogue(core)),
+  rewards: offerRewards,
+  erase: deleteClicksOfMember,
 });

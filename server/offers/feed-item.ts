@@ -1,0 +1,70 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import {
+  countrySchema,
+  operatorTextSchema,
+  typedText,
+} from '../../contract/common';
+import {
+  offerTopicSchema,
+  offerTypeSchema,
+} from '../../contract/offers/schemas';
+
+const MAX_STEPS = 50;
+const MAX_STEP_COINS = 10_000_000;
+
+// Feeds write the same value as a number one day and as text the next.
+const asText = z.union([z.string().trim(), z.number().transform(String)]);
+const decimal = asText.pipe(z.string().regex(/^\d{1,9}(\.\d{1,20})?$/));
+
+const priceSchema = decimal
+  .nullish()
+  .transform(price => (Number(price) > 0 ? Big(price ?? 0).toFixed(2) : null));
+
+const stepsSchema = z
+  .array(
+    z.object({
+      id: asText.pipe(typedText(100)),
+      title: operatorTextSchema,
+      coins: decimal.transform(Number).pipe(z.int().max(MAX_STEP_COINS)),
+      priceUsd: priceSchema,
+    }),
+  )
+  .min(1)
+  .max(MAX_STEPS)
+  .refine(
+    steps => new Set(steps.map(step => step.id)).size === steps.length,
+    'Two steps share an id',
+  );
+
+export const feedItemSchema = z
+  .object({
+    id: asText.pipe(typedText(200)),
+    countries: z.union([z.literal('all'), z.array(countrySchema).min(1)]),
+    title: operatorTextSchema,
+    description: z
+      .union([z.literal('').transform(() => null), operatorTextSchema])
+      .nullable()
+      .default(null),
+    type: offerTypeSchema,
+    // A topic only picks a picture, so an unknown one costs the offer nothing.
+    topic: offerTopicSchema.nullable().default(null).catch(null),
+    url: typedText(2000).pipe(z.url({ protocol: /^https?$/ })),
+    expiresAt: z.iso
+      .datetime({ offset: true })
+      .transform(instant => new Date(instant).toISOString())
+      .nullable()
+      .default(null),
+    steps: stepsSchema,
+  })
+  .transform(({ id, countries, ...terms }) => ({
+    id,
+    countries: countries === 'all' ? null : countries,
+    terms,
+  }));
+
+export type FeedItemInput = z.input<typeof feedItemSchema>;
+export type FeedItem = z.output<typeof feedItemSchema>;
+
+/** What a partner asks and pays, in every language that it gave. */
+export type Terms = FeedItem['terms'];
