@@ -62,8 +62,14 @@ export const serveSockets = (
 
   const receive = (connection: Connection, peer: Peer, data: RawData): void => {
     try {
-      connection.room = clientFrameSchema.parse(JSON.parse(String(data))).room;
+      const { room } = clientFrameSchema.parse(JSON.parse(String(data)));
+      connection.room = room;
       hub.seat(connection);
+      if (room) {
+        connection.send(
+          JSON.stringify({ type: 'joined', room } satisfies ServerEvent),
+        );
+      }
     } catch {
       peer.socket.close(CLOSE_BROKE_RULES, 'malformed_request');
     }
