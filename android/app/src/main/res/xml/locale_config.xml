@@ -1,0 +1,19 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="ar" />
+    <locale android:name="fr" />
+    <locale android:name="es" />
+    <locale android:name="pt" />
+    <locale android:name="de" />
+    <locale android:name="it" />
+    <locale android:name="nl" />
+    <locale android:name="da" />
+    <locale android:name="sv" />
+    <locale android:name="pl" />
+    <locale android:name="ru" />
+    <locale android:name="tr" />
+    <locale android:name="hi" />
+    <locale android:name="id" />
+    <locale android:name="ja" />
+    <locale android:name="ko" />
+</locale-config>
