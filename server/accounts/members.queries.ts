@@ -81,6 +81,26 @@ export const findMemberByEmail = (
 ): Promise<Member | undefined> =>
   sql.row(`SELECT ${COLUMNS} FROM members WHERE email = $1`, [email]);
 
+export const lockMemberByEmail = (
+  tx: Transaction,
+  email: string,
+): Promise<Member | undefined> =>
+  tx.row(`SELECT ${COLUMNS} FROM members WHERE email = $1 FOR NO KEY UPDATE`, [
+    email,
+  ]);
+
+export const updateTimeZone = (
+  sql: Sql,
+  id: string,
+  timeZone: string,
+  now: Date,
+): Promise<number> =>
+  sql.run(
+    `UPDATE members SET previous_time_zone = time_zone, time_zone = $2, time_zone_changed_at = $3
+     WHERE id = $1`,
+    [id, timeZone, now],
+  );
+
 export const updateMember = (
   sql: Sql,
   id: string,

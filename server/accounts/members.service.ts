@@ -1,12 +1,26 @@
+import { addHours, isBefore } from 'date-fns';
 import type { Me } from '../../contract/accounts/schemas';
 import { walletOf } from '../../contract/ledger/rules';
 import type { Transaction } from '../libs/database';
+import { Refusal } from '../libs/refusal';
 import {
+  lockMember,
   updateMember,
+  updateTimeZone,
   type Member,
   type MemberChanges,
 } from './members.queries';
 import type { Sessions } from './sessions.service';
+
+const ZONE_FIXED_HOURS = 7 * 24;
+
+const zoneFixedUntil = ({ timeZoneChangedAt }: Member): string | null =>
+  timeZoneChangedAt &&
+  addHours(timeZoneChangedAt, ZONE_FIXED_HOURS).toISOString();
+
+/** Phones differ over names such as Asia/Kolkata and Asia/Calcutta. */
+const canonicalZone = (timeZone: string): string =>
+  new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
 export const presentMe = (member: Member): Me => ({
   id: member.id,
@@ -17,6 +31,7 @@ export const presentMe = (member: Member): Me => ({
   language: member.language,
   surveyLanguages: member.surveyLanguages,
   timeZone: member.timeZone,
+  timeZoneFixedUntil: zoneFixedUntil(member),
   displayUnit: member.displayUnit,
   streakDays: member.streakDays,
   mutedUntil: member.mutedUntil,
@@ -24,6 +39,24 @@ export const presentMe = (member: Member): Me => ({
   createdAt: member.createdAt,
   ...walletOf(member),
 });
+
+/** The zone decides the member's day, so it cannot be moved at will for an early bonus. */
+export const changeTimeZone = async (
+  tx: Transaction,
+  id: string,
+  timeZone: string,
+  now: Date,
+): Promise<void> => {
+  const member = await lockMember(tx, id);
+  if (canonicalZone(timeZone) === canonicalZone(member.timeZone)) {
+    return;
+  }
+  const until = zoneFixedUntil(member);
+  if (until && isBefore(now, until)) {
+    throw new Refusal('time_zone_fixed', { until });
+  }
+  await updateTimeZone(tx, id, timeZone, now);
+};
 
 /** Tokens carry the role and country, so changing either ends them all. */
 export const changeMember = async (

@@ -11,6 +11,16 @@ export const insertSession = (
     [memberId, expiresAt],
   );
 
+export const extendSession = (
+  sql: Sql,
+  sessionId: string,
+  expiresAt: Date,
+): Promise<number> =>
+  sql.run('UPDATE sessions SET expires_at = $2 WHERE id = $1', [
+    sessionId,
+    expiresAt,
+  ]);
+
 export const findCaller = (
   sql: Sql,
   sessionId: string,

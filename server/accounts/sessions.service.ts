@@ -2,13 +2,19 @@ import { createSecretKey } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
+import { TOKEN_DAYS } from '../../contract/accounts/rules';
 import type { Authenticator, Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
 import { noteDevice } from './devices.queries';
 import type { Member } from './members.queries';
-import { deleteSessions, findCaller, insertSession } from './sessions.queries';
+import {
+  deleteSessions,
+  extendSession,
+  findCaller,
+  insertSession,
+} from './sessions.queries';
 
 export interface Sessions extends Authenticator {
   /** Signs a member in, and returns the token. */
@@ -17,6 +23,8 @@ export interface Sessions extends Authenticator {
     member: Pick<Member, 'id' | 'role' | 'country'>,
     deviceId: string | null,
   ): Promise<string>;
+  /** A new token for the same session: the old one lasts until it expires, and signing out ends both. */
+  renew(sql: Sql, caller: Caller): Promise<string>;
   /** Ends one of the member's sessions, or all of them. */
   end(tx: Transaction, memberId: string, sessionId?: string): Promise<void>;
   /** Call after changing anything that a `Caller` holds. */
@@ -36,7 +44,7 @@ interface Verified {
   checkedAt: number;
 }
 
-const TOKEN_HOURS = 30 * 24;
+const TOKEN_HOURS = TOKEN_DAYS * 24;
 const CACHE_MS = 60_000;
 
 export const createSessions = ({
@@ -83,6 +91,23 @@ export const createSessions = ({
     checkedAt > (changedAt.get(caller.id) ?? 0) &&
     expiresAtMs > clock.now().getTime();
 
+  const sign = (
+    {
+      id,
+      sessionId,
+      role,
+      country,
+    }: Pick<Caller, 'id' | 'sessionId' | 'role' | 'country'>,
+    expiresAt: Date,
+  ): Promise<string> =>
+    new SignJWT({ role, country })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(id)
+      .setJti(sessionId)
+      .setIssuedAt(clock.now())
+      .setExpirationTime(expiresAt)
+      .sign(key);
+
   return {
     authenticate: async (token = '') => {
       let known = verified.get(token);
@@ -100,13 +125,12 @@ export const createSessions = ({
       if (deviceId) {
         await noteDevice(sql, id, deviceId, now);
       }
-      return new SignJWT({ role, country })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setSubject(id)
-        .setJti(session.id)
-        .setIssuedAt(now)
-        .setExpirationTime(expiresAt)
-        .sign(key);
+      return sign({ id, role, country, sessionId: session.id }, expiresAt);
+    },
+    renew: async (sql, caller) => {
+      const expiresAt = addHours(clock.now(), TOKEN_HOURS);
+      await extendSession(sql, caller.sessionId, expiresAt);
+      return sign(caller, expiresAt);
     },
     end: async (tx, memberId, sessionId) => {
       await deleteSessions(tx, memberId, sessionId);

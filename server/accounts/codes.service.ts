@@ -1,0 +1,67 @@
+import { randomInt } from 'node:crypto';
+import { addMinutes } from 'date-fns';
+import { CODE_LENGTH } from '../../contract/accounts/rules';
+import type { Language } from '../../contract/languages';
+import type { Core } from '../libs/core';
+import { Refusal } from '../libs/refusal';
+import { translatorFor } from '../libs/translate';
+import type { Vault } from '../libs/vault';
+import {
+  deleteCode,
+  saveCode,
+  tryCode,
+  type CodeDigests,
+} from './codes.queries';
+import { findMemberByEmail } from './members.queries';
+
+const CODE_MINUTES = 10;
+const MAX_TRIES = 5;
+
+const digestsOf = (vault: Vault, email: string, code: string): CodeDigests => ({
+  address: vault.digest(email),
+  code: vault.digest(`${email} ${code}`),
+});
+
+export const sendCode = (
+  { db, vault, clock, mail }: Core,
+  email: string,
+  language: Language,
+): Promise<void> =>
+  db.transaction(async tx => {
+    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(
+      CODE_LENGTH,
+      '0',
+    );
+    const expiresAt = addMinutes(clock.now(), CODE_MINUTES);
+    const t = translatorFor(language);
+    await mail.queue(tx, {
+      memberId: (await findMemberByEmail(tx, email))?.id ?? null,
+      to: email,
+      subject: t('accounts.code.subject', { code }),
+      text: t('accounts.code.text', { code }),
+      expiresAt,
+    });
+    await saveCode(tx, digestsOf(vault, email, code), expiresAt);
+  });
+
+/** Uses the code up, or refuses. */
+export const spendCode = async (
+  { db, vault, clock }: Core,
+  email: string,
+  code: string,
+): Promise<void> => {
+  const digests = digestsOf(vault, email, code);
+  // The refusal comes after the commit, or it would take the counted try back.
+  const attempt = await db.transaction(async tx => {
+    const tried = await tryCode(tx, digests, MAX_TRIES, clock.now());
+    if (tried?.matches) {
+      await deleteCode(tx, digests.address);
+    }
+    return tried;
+  });
+  if (!attempt?.matches) {
+    throw new Refusal(attempt?.triesLeft ? 'wrong_code' : 'code_expired', {
+      field: 'code',
+    });
+  }
+};

@@ -1,0 +1,101 @@
+import { addHours, subHours } from 'date-fns';
+import { ERASE_AFTER_DAYS } from '../../contract/accounts/rules';
+import type { Deletion } from '../../contract/accounts/schemas';
+import type { Core } from '../libs/core';
+import type { Transaction } from '../libs/database';
+import { Refusal } from '../libs/refusal';
+import type { Subject } from '../libs/subject';
+import { translatorFor } from '../libs/translate';
+import { deleteCode } from './codes.queries';
+import {
+  anonymiseMember,
+  findDueForErasure,
+  lockIfStillDue,
+  setDeletionRequest,
+} from './deletion.queries';
+import { lockMember } from './members.queries';
+import type { Sessions } from './sessions.service';
+
+const WAIT_HOURS = ERASE_AFTER_DAYS * 24;
+
+export const presentDeletion = (requestedAt: string): Deletion => ({
+  requestedAt,
+  eraseAt: addHours(requestedAt, WAIT_HOURS).toISOString(),
+});
+
+export const requestDeletion = async (
+  { clock, mail }: Core,
+  tx: Transaction,
+  sessions: Sessions,
+  memberId: string,
+): Promise<Deletion> => {
+  const { email, language, timeZone, deletionRequestedAt } = await lockMember(
+    tx,
+    memberId,
+  );
+  if (deletionRequestedAt) {
+    return presentDeletion(deletionRequestedAt);
+  }
+  const deletion = presentDeletion(clock.now().toISOString());
+  await setDeletionRequest(tx, memberId, deletion.requestedAt);
+  await sessions.refresh(tx, memberId);
+
+  const t = translatorFor(language);
+  const date = new Date(deletion.eraseAt).toLocaleDateString(language, {
+    dateStyle: 'long',
+    numberingSystem: 'latn',
+    timeZone,
+  });
+  await mail.queue(tx, {
+    memberId,
+    to: email,
+    subject: t('accounts.deletion.subject'),
+    text: t('accounts.deletion.text', { date }),
+  });
+  return deletion;
+};
+
+export const cancelDeletion = async (
+  tx: Transaction,
+  sessions: Sessions,
+  memberId: string,
+): Promise<void> => {
+  if (!(await setDeletionRequest(tx, memberId, null))) {
+    throw new Refusal('signed_out');
+  }
+  await sessions.refresh(tx, memberId);
+};
+
+/** Erases each member whose wait is over and who has nothing left to settle. */
+export const eraseDueMembers = async (
+  { db, clock, vault, log }: Core,
+  sessions: Sessions,
+  subjects: Subject[],
+): Promise<void> => {
+  const requestedBy = subHours(clock.now(), WAIT_HOURS);
+
+  const erase = async (tx: Transaction, memberId: string): Promise<void> => {
+    const member = await lockIfStillDue(tx, memberId, requestedBy);
+    if (!member) {
+      return;
+    }
+    for (const subject of subjects) {
+      if (await subject.delaysErasure?.(tx, memberId)) {
+        return;
+      }
+    }
+    for (const subject of subjects) {
+      await subject.erase?.(tx, memberId);
+    }
+    await sessions.end(tx, memberId);
+    await anonymiseMember(tx, memberId, clock.now());
+    await deleteCode(tx, vault.digest(member.email));
+  };
+
+  for (const { id } of await findDueForErasure(db, requestedBy)) {
+    // One that fails is tried again next time, and holds up nobody else's.
+    await db
+      .transaction(tx => erase(tx, id))
+      .catch((err: unknown) => log.error({ err, id }, 'Erasure failed'));
+  }
+};

@@ -1,0 +1,93 @@
+import type { WebAuthnCredential } from '@simplewebauthn/server';
+import type { SavedPasskey } from '../../contract/accounts/passkey-routes';
+import type { Sql } from '../libs/database';
+
+const COLUMNS = 'id, device_name, created_at, last_used_at';
+
+export const insertChallenge = (
+  sql: Sql,
+  challenge: string,
+  memberId: string | null,
+  expiresAt: Date,
+): Promise<number> =>
+  sql.run(
+    'INSERT INTO passkey_challenges (challenge, member_id, expires_at) VALUES ($1, $2, $3)',
+    [challenge, memberId, expiresAt],
+  );
+
+/** Touches no row unless the challenge is live and was given to this member. */
+export const deleteChallenge = (
+  sql: Sql,
+  challenge: string,
+  memberId: string | null,
+  now: Date,
+): Promise<number> =>
+  sql.run(
+    `DELETE FROM passkey_challenges
+     WHERE challenge = $1 AND member_id IS NOT DISTINCT FROM $2 AND expires_at > $3`,
+    [challenge, memberId, now],
+  );
+
+export const deleteExpiredChallenges = (sql: Sql, now: Date): Promise<number> =>
+  sql.run('DELETE FROM passkey_challenges WHERE expires_at < $1', [now]);
+
+/** Returns nothing when the credential is already saved, for anyone. */
+export const insertPasskey = (
+  sql: Sql,
+  memberId: string,
+  { id, publicKey, counter }: WebAuthnCredential,
+  deviceName: string,
+  now: Date,
+): Promise<SavedPasskey | undefined> =>
+  sql.row(
+    `INSERT INTO passkeys (member_id, credential_id, public_key, counter, device_name, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING RETURNING ${COLUMNS}`,
+    [memberId, id, publicKey, counter, deviceName, now],
+  );
+
+export const findPasskeys = (
+  sql: Sql,
+  memberId: string,
+): Promise<SavedPasskey[]> =>
+  sql.rows(
+    `SELECT ${COLUMNS} FROM passkeys WHERE member_id = $1 ORDER BY created_at`,
+    [memberId],
+  );
+
+export const findCredentialIds = (
+  sql: Sql,
+  memberId: string,
+): Promise<{ id: string }[]> =>
+  sql.rows('SELECT credential_id AS id FROM passkeys WHERE member_id = $1', [
+    memberId,
+  ]);
+
+export const findCredential = (
+  sql: Sql,
+  credentialId: string,
+): Promise<(WebAuthnCredential & { memberId: string }) | undefined> =>
+  sql.row(
+    'SELECT credential_id AS id, public_key, counter, member_id FROM passkeys WHERE credential_id = $1',
+    [credentialId],
+  );
+
+export const noteCredentialUse = (
+  sql: Sql,
+  credentialId: string,
+  counter: number,
+  now: Date,
+): Promise<number> =>
+  sql.run(
+    'UPDATE passkeys SET counter = greatest(counter, $2), last_used_at = $3 WHERE credential_id = $1',
+    [credentialId, counter, now],
+  );
+
+export const deletePasskey = (
+  sql: Sql,
+  memberId: string,
+  id: string,
+): Promise<{ id: string } | undefined> =>
+  sql.row(
+    'DELETE FROM passkeys WHERE member_id = $1 AND id = $2 RETURNING id',
+    [memberId, id],
+  );
