@@ -2,15 +2,33 @@ import { ledgerRoutes } from '../../contract/ledger/routes';
 import type { Core } from '../libs/core';
 import { handle, type Handler } from '../libs/handler';
 import { toPage } from '../libs/paging';
+import { orNotFound } from '../libs/refusal';
+import { earningsOf } from './earnings.service';
 import { listEntries } from './history.queries';
-import { presentEntry } from './history.service';
+import {
+  presentHistoryEntry,
+  presentStory,
+  type FindPartner,
+} from './history.service';
+import { findEntry } from './ledger.queries';
 
-export const ledgerHandlers = ({ db }: Core): Handler[] => [
+export const ledgerHandlers = (
+  core: Core,
+  findPartner: FindPartner = () => undefined,
+): Handler[] => [
   handle(ledgerRoutes.history, async ({ caller, query }) =>
     toPage(
-      await listEntries(db, caller.id, query),
+      await listEntries(core.db, caller.id, query),
       entry => entry.seq,
-      entry => presentEntry(entry, caller.language),
+      entry => presentHistoryEntry(findPartner, entry, caller.language),
     ),
   ),
+  handle(ledgerRoutes.entry, async ({ caller, params }) =>
+    presentStory(
+      findPartner,
+      orNotFound(await findEntry(core.db, caller.id, params.id)),
+      caller.language,
+    ),
+  ),
+  handle(ledgerRoutes.earnings, ({ caller }) => earningsOf(core, caller)),
 ];

@@ -1,0 +1,60 @@
+import Big from 'big.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import { COINS_PER_USD } from '../ledger/rules';
+import type { PayoutMethod, Rate, WithdrawalStatus } from './schemas';
+
+export const MIN_WITHDRAWAL_COINS = 5000;
+export const MAX_WITHDRAWAL_COINS = 2_000_000_000;
+const RATE_LIFE_DAYS = 4;
+
+export const isOpen = (status: WithdrawalStatus): boolean =>
+  status === 'requested' || status === 'processing';
+
+/** A rate serves through the fourth UTC day after its date. */
+export const isFresh = (rate: Rate, now: Date | number): boolean =>
+  Number(now) <
+  Date.parse(rate.date) + (RATE_LIFE_DAYS + 1) * millisecondsInDay;
+
+/** Why `coins` cannot be cashed out. Under the minimum balance, that is always the minimum. */
+export const amountFault = (
+  coins: number,
+  balance: number,
+  minCoins: number,
+): 'below_minimum' | 'insufficient_balance' | undefined => {
+  if (balance < minCoins || coins < minCoins) {
+    return 'below_minimum';
+  }
+  return coins > balance ? 'insufficient_balance' : undefined;
+};
+
+export interface Quote {
+  feeCoins: number;
+  fiatAmount: string;
+}
+
+type Pricing = Pick<PayoutMethod, 'feeCoins' | 'feePercent' | 'decimals'>;
+
+/** The fee comes out of the amount. Both the fee and the sum paid round down. */
+export const quoteFor = (
+  coins: number,
+  method: Pricing,
+  perUsd: string,
+): Quote => {
+  const feeCoins =
+    method.feeCoins +
+    Big(coins)
+      .times(method.feePercent)
+      .div(100)
+      .round(0, Big.roundDown)
+      .toNumber();
+  return {
+    feeCoins,
+    fiatAmount: Big(coins - feeCoins)
+      .times(perUsd)
+      .div(COINS_PER_USD)
+      .toFixed(method.decimals, Big.roundDown),
+  };
+};
+
+export const giftCardPrice = (value: string, perUsd: string): number =>
+  Big(value).times(COINS_PER_USD).div(perUsd).round(0, Big.roundUp).toNumber();

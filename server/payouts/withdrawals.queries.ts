@@ -1,0 +1,185 @@
+import { PAGE_SIZE, type OperatorText } from '../../contract/common';
+import type {
+  CardLook,
+  HoldReason,
+  TimelineEvent,
+  WithdrawalStatus,
+} from '../../contract/payouts/schemas';
+import type { Sql, Transaction } from '../libs/database';
+import { seqBefore } from '../libs/paging';
+
+/** What a member asks for, at the price of that moment. */
+export interface Order {
+  method: string;
+  title: OperatorText;
+  card: (CardLook & { id: string }) | null;
+  coins: number;
+  feeCoins: number;
+  perUsd: string;
+  fiatAmount: string;
+  currency: string;
+  providerId: string | null;
+}
+
+interface NewRequest extends Order {
+  memberId: string;
+  country: string;
+  sealedDestination: Buffer | null;
+  holdReason: HoldReason | null;
+}
+
+export interface StoredRequest extends NewRequest {
+  id: string;
+  seq: number;
+  status: WithdrawalStatus;
+  held: boolean;
+  events: TimelineEvent[];
+  providerRef: string | null;
+  accepted: boolean;
+  tries: number;
+  sealedGift: Buffer | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** What ties a request to other accounts' requests. */
+interface Traces {
+  destinationDigest: string | undefined;
+  deviceId: string | undefined;
+}
+
+export const REQUEST_COLUMNS = `id, seq, member_id, method, title, card, country, coins, fee_coins,
+  per_usd, fiat_amount, currency, sealed_destination, hold_reason, held, status, events,
+  provider_id, provider_ref, accepted, tries, sealed_gift, created_at, updated_at`;
+
+/** Holds both traces until the commit, so that two accounts asking at once see each other. */
+export const findHoldReason = async (
+  tx: Transaction,
+  memberId: string,
+  { destinationDigest, deviceId }: Traces,
+): Promise<HoldReason | null> => {
+  await tx.run(
+    `SELECT pg_advisory_xact_lock(hashtext('payout destination'), hashtext($1)),
+       pg_advisory_xact_lock(hashtext('payout device'), hashtext($2))`,
+    [destinationDigest, deviceId],
+  );
+  const others = `FROM withdrawals WHERE member_id <> $1 AND status IN ('requested', 'processing', 'paid')`;
+  const { reason } = await tx.one<{ reason: HoldReason | null }>(
+    `SELECT CASE WHEN EXISTS (SELECT ${others} AND destination_digest = $2) THEN 'destination'
+       WHEN EXISTS (SELECT ${others} AND device_id = $3) THEN 'device' END AS reason`,
+    [memberId, destinationDigest, deviceId],
+  );
+  return reason;
+};
+
+/** Returns nothing when the member already has an open request. */
+export const insertRequest = (
+  tx: Transaction,
+  request: NewRequest &
+    Traces & { events: TimelineEvent[]; nextTryAt: Date | undefined },
+  now: Date,
+): Promise<StoredRequest | undefined> =>
+  tx.row(
+    `INSERT INTO withdrawals (member_id, method, title, card, country, coins, fee_coins, per_usd,
+       fiat_amount, currency, destination_digest, device_id, hold_reason, events, provider_id,
+       next_try_at, held, sealed_destination, status, created_at, updated_at)
+     SELECT r.*, r."holdReason" IS NOT NULL, $2, 'requested', $3, $3
+     FROM json_to_record($1) AS r ("memberId" uuid, method text, title jsonb, card jsonb, country text,
+       coins int, "feeCoins" int, "perUsd" numeric, "fiatAmount" numeric, currency text,
+       "destinationDigest" text, "deviceId" text, "holdReason" text, events jsonb, "providerId" text,
+       "nextTryAt" timestamptz)
+     ON CONFLICT (member_id) WHERE status IN ('requested', 'processing') DO NOTHING
+     RETURNING ${REQUEST_COLUMNS}`,
+    [
+      JSON.stringify({ ...request, sealedDestination: undefined }),
+      request.sealedDestination,
+      now,
+    ],
+  );
+
+export const findRequest = (
+  sql: Sql,
+  memberId: string,
+  id: string,
+): Promise<StoredRequest | undefined> =>
+  sql.row(
+    `SELECT ${REQUEST_COLUMNS} FROM withdrawals WHERE id = $2 AND member_id = $1`,
+    [memberId, id],
+  );
+
+/** Locks the request's member, then the request. */
+export const lockRequest = async (
+  tx: Transaction,
+  id: string,
+): Promise<StoredRequest | undefined> => {
+  await tx.run(
+    'SELECT FROM members WHERE id = (SELECT member_id FROM withdrawals WHERE id = $1) FOR NO KEY UPDATE',
+    [id],
+  );
+  return tx.row(
+    `SELECT ${REQUEST_COLUMNS} FROM withdrawals WHERE id = $1 FOR NO KEY UPDATE`,
+    [id],
+  );
+};
+
+export const listRequests = (
+  sql: Sql,
+  memberId: string,
+  cursor: string | undefined,
+): Promise<StoredRequest[]> =>
+  sql.rows(
+    `SELECT ${REQUEST_COLUMNS} FROM withdrawals WHERE member_id = $1 AND seq < $2
+     ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}`,
+    [memberId, seqBefore(cursor)],
+  );
+
+export interface StepDetails {
+  nextTryAt?: Date;
+  providerRef?: string | null;
+  sealedGift?: Buffer;
+}
+
+/** Adds an event to the timeline and takes its status. Any step ends a hold. */
+export const saveStep = (
+  tx: Transaction,
+  id: string,
+  event: TimelineEvent,
+  { nextTryAt, providerRef, sealedGift }: StepDetails,
+): Promise<StoredRequest> =>
+  tx.one(
+    `UPDATE withdrawals SET status = $2, updated_at = $3, events = events || $4::jsonb, held = false,
+       next_try_at = $5, provider_ref = coalesce($6, provider_ref), sealed_gift = $7
+     WHERE id = $1 RETURNING ${REQUEST_COLUMNS}`,
+    [
+      id,
+      event.status,
+      event.at,
+      JSON.stringify(event),
+      nextTryAt,
+      providerRef,
+      sealedGift,
+    ],
+  );
+
+export const hasOpenRequest = async (
+  sql: Sql,
+  memberId: string,
+): Promise<boolean> =>
+  Boolean(
+    await sql.row(
+      `SELECT id FROM withdrawals WHERE member_id = $1 AND status IN ('requested', 'processing')`,
+      [memberId],
+    ),
+  );
+
+/** The sums stay, since a provider can return a payment long afterwards. */
+export const anonymiseRequests = (
+  tx: Transaction,
+  memberId: string,
+): Promise<number> =>
+  tx.run(
+    `UPDATE withdrawals SET sealed_destination = NULL, destination_digest = NULL, device_id = NULL,
+       sealed_gift = NULL, provider_ref = NULL
+     WHERE member_id = $1`,
+    [memberId],
+  );
