@@ -17,7 +17,7 @@ import { limitsSection } from './libs/limits';
 import { serveSockets } from './libs/socket-server';
 import type { Subject } from './libs/subject';
 import { createOffers, type Offers } from './offers';
-import { partnersSection } from './partners/partners.config';
+import { findPartner, partnersSection } from './partners/partners.config';
 import { createPayouts, type Payouts } from './payouts';
 import { createSupport } from './support';
 import { createSurveys, type Surveys } from './surveys';
@@ -58,7 +58,7 @@ export const createApp = (core: Core, extras: Subject[] = []): App => {
     createCompete(core, ledger),
     createChat(core),
     {
-      handlers: ledgerHandlers(core),
+      handlers: ledgerHandlers(core, id => findPartner(core.config, id)),
       configSections: [partnersSection, limitsSection],
     },
     createKeyKeeper(core),

@@ -6,3 +6,4 @@ export const getUniqueId = async (): Promise<string> =>
 export const isTablet = (): boolean => false;
 export const getVersion = (): string => version;
 export const getReadableVersion = (): string => `${version}.0`;
+export const getModel = (): string => 'Browser';

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { Route, RouteInput, RouteResponse } from '../../../contract/route';
 import { callApi } from '../../services/api.service';
 import { refresh } from '../../services/query.service';
@@ -23,6 +24,7 @@ export const useAction = <R extends Route>(
   route: R,
   { refreshes = [], onDone, onError }: Options<R> = {},
 ): Action<R> => {
+  const underWay = useRef(new Set<string>());
   const { mutate, isPending } = useMutation<
     RouteResponse<R>,
     Error,
@@ -36,7 +38,19 @@ export const useAction = <R extends Route>(
       }
     },
     // A refusal often means that what the screen shows is stale, too.
-    onSettled: () => refresh(...refreshes),
+    onSettled: (_response, _error, input) => {
+      underWay.current.delete(JSON.stringify(input));
+      refresh(...refreshes);
+    },
   });
-  return { run: mutate, busy: isPending };
+
+  // A double tap can land before `busy` has disabled the button.
+  const run = (input: RouteInput<R>): void => {
+    const write = JSON.stringify(input);
+    if (!underWay.current.has(write)) {
+      underWay.current.add(write);
+      mutate(input);
+    }
+  };
+  return { run, busy: isPending };
 };
