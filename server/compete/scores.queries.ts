@@ -1,0 +1,112 @@
+import type { Sql, Transaction } from '../libs/database';
+import { TOP_SIZE } from './boards';
+
+export interface ScoreMove {
+  board: string;
+  memberId: string;
+  /** Added to the score. */
+  coins: number;
+  /** Null keeps the time that is stored. */
+  reachedAt: string | null;
+}
+
+export interface Leader {
+  memberId: string;
+  name: string;
+  coins: number;
+}
+
+export interface Freshness {
+  version: number;
+  /** Whether changes are waiting to be added. */
+  behind: boolean;
+}
+
+export interface Score extends Freshness {
+  coins: number;
+  /** How many members have more coins. */
+  ahead: number;
+}
+
+// Scores are counted in buckets 1, 16, 256, ... coins wide. All the scores above one lie in
+// at most 15 buckets of each width, so a rank costs the same on a board of any size.
+const WIDEST_SHIFT = 20;
+const WIDTHS = `generate_series(0, ${WIDEST_SHIFT}, 4) AS width (shift)`;
+
+/** A `Score`, for a row of `scores` named `s` that may be missing. */
+export const SCORE_COLUMNS = `coalesce(s.coins, 0) AS coins,
+  (SELECT version FROM score_version),
+  (SELECT max(id) IS NOT NULL FROM score_changes) AS behind,
+  (SELECT coalesce(sum((
+     SELECT sum(members) FROM score_counts c
+     WHERE c.board = s.board AND c.shift = width.shift AND c.bucket > s.coins >> width.shift
+       AND c.bucket <= CASE width.shift WHEN ${WIDEST_SHIFT} THEN ${Number.MAX_SAFE_INTEGER}
+         ELSE (s.coins >> width.shift) | 15 END)), 0)::int FROM ${WIDTHS}) AS ahead`;
+
+export const getScore = (
+  sql: Sql,
+  board: string,
+  memberId: string,
+): Promise<Score> =>
+  sql.one(
+    `SELECT ${SCORE_COLUMNS}
+     FROM (SELECT) always LEFT JOIN scores s ON s.member_id = $2 AND s.board = $1`,
+    [board, memberId],
+  );
+
+export const findLeaders = (sql: Sql, board: string): Promise<Leader[]> =>
+  sql.rows(
+    `SELECT member_id, coins, (SELECT display_name FROM members WHERE id = member_id) AS name
+     FROM scores WHERE board = $1 AND coins > 0
+     ORDER BY coins DESC, reached_at, member_id LIMIT ${TOP_SIZE}`,
+    [board],
+  );
+
+/** Takes one move for each board and member, and keeps the counts in step. */
+export const moveScores = (
+  tx: Transaction,
+  moves: ScoreMove[],
+): Promise<number> =>
+  tx.run(
+    `WITH moves AS MATERIALIZED (
+       SELECT m.*, coalesce((SELECT coins FROM scores
+         WHERE member_id = m."memberId" AND board = m.board), 0) AS before
+       FROM json_to_recordset($1) AS m (board text, "memberId" uuid, coins bigint, "reachedAt" timestamptz)),
+     saved AS (
+       INSERT INTO scores (board, member_id, coins, reached_at)
+       SELECT board, "memberId", before + coins, "reachedAt" FROM moves
+       ON CONFLICT (member_id, board) DO UPDATE SET coins = excluded.coins,
+         reached_at = coalesce(excluded.reached_at, scores.reached_at))
+     INSERT INTO score_counts AS c (board, shift, bucket, members)
+     SELECT board, shift, score >> shift, sum(members)
+     FROM (
+       SELECT board, score, sum(members) AS members
+       FROM moves, LATERAL (VALUES (before, -1), (before + coins, 1)) AS side (score, members)
+       WHERE score > 0 GROUP BY 1, 2) exact, ${WIDTHS}
+     GROUP BY 1, 2, 3 HAVING sum(members) <> 0 ORDER BY 1, 2, 3
+     ON CONFLICT (board, shift, bucket) DO UPDATE SET members = c.members + excluded.members`,
+    [JSON.stringify(moves)],
+  );
+
+export const deleteScoresOf = async (
+  tx: Transaction,
+  memberIds: string[],
+): Promise<void> => {
+  const movesToZero = await tx.rows<ScoreMove>(
+    'SELECT board, member_id, -coins AS coins, reached_at FROM scores WHERE member_id = ANY ($1)',
+    [memberIds],
+  );
+  await moveScores(tx, movesToZero);
+  await tx.run('DELETE FROM scores WHERE member_id = ANY ($1)', [memberIds]);
+};
+
+export const deleteBoardsBetween = (
+  sql: Sql,
+  after: string,
+  before: string,
+): Promise<number> =>
+  sql.run(
+    `WITH counts AS (DELETE FROM score_counts WHERE board > $1 AND board < $2)
+     DELETE FROM scores WHERE board > $1 AND board < $2`,
+    [after, before],
+  );

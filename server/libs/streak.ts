@@ -1,0 +1,64 @@
+import { addHours } from 'date-fns';
+import { fromZonedTime } from 'date-fns-tz';
+import { dailyCoins } from '../../contract/bonuses/rules';
+import type { DailyBonus } from '../../contract/bonuses/schemas';
+import { dayIn } from './calendar';
+
+export interface StreakRecord {
+  streakDays: number;
+  lastDailyClaim: string | null;
+  timeZone: string;
+  previousTimeZone: string | null;
+  timeZoneChangedAt: string | null;
+}
+
+const dayAfter = (date: string): string =>
+  addHours(new Date(date), 24).toISOString().slice(0, 10);
+
+/** Where clocks change at midnight, that midnight comes twice or not at all. */
+const startOfDayIn = (date: string, timeZone: string): Date => {
+  const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
+  return (
+    [addHours(midnight, -1), midnight].find(
+      instant => dayIn(instant, timeZone) >= date,
+    ) ?? addHours(midnight, 1)
+  );
+};
+
+/** The day after the last claim, unless a move east cut that date short or skipped it. */
+const lastDateToContinue = (
+  { timeZone, previousTimeZone, timeZoneChangedAt }: StreakRecord,
+  lastClaim: string,
+): string => {
+  const due = dayAfter(lastClaim);
+  if (!previousTimeZone || !timeZoneChangedAt) {
+    return due;
+  }
+  const left = dayIn(timeZoneChangedAt, previousTimeZone);
+  const entered = dayIn(timeZoneChangedAt, timeZone);
+  return left <= due && due < entered ? entered : due;
+};
+
+/** The stored streak, or 0 once a day has been missed. */
+export const streakOn = (record: StreakRecord, today: string): number =>
+  record.lastDailyClaim &&
+  today <= lastDateToContinue(record, record.lastDailyClaim)
+    ? record.streakDays
+    : 0;
+
+export const dailyBonusOf = (record: StreakRecord, now: Date): DailyBonus => {
+  const { lastDailyClaim: last, timeZone } = record;
+  const today = dayIn(now, timeZone);
+  // After a move west, the last claim can be dated later than today.
+  const claimed = last !== null && last >= today;
+  const streakDays = streakOn(record, today);
+  const day = claimed ? streakDays : streakDays + 1;
+  const nextDate = dayAfter(claimed ? last : today);
+  return {
+    day,
+    coins: dailyCoins(day),
+    claimed,
+    streakDays,
+    nextClaimAt: startOfDayIn(nextDate, timeZone).toISOString(),
+  };
+};
