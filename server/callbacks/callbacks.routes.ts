@@ -1,52 +1,78 @@
-import express, { Router, type Request } from 'express';
+import { hash } from 'node:crypto';
+import express, { Router, type Request, type RequestHandler } from 'express';
+import { Counter } from 'prom-client';
 import { DEFAULT_MAX_BODY_BYTES } from '../../contract/route';
 import type { Core } from '../libs/core';
 import { Refusal } from '../libs/refusal';
-import { readOwnDialect, type RawCall } from '../partners/own-dialect';
+import type { RawCall } from '../partners/partner-call';
+import { findEndpoint } from '../partners/endpoints';
 import { findPartner } from '../partners/partners.config';
 import type { TakeCall } from './callbacks.service';
+import { findRefusal, screenCall } from './screening';
+import { toStored } from './stored-call';
+import { isRefused } from './verdicts';
 
-const rawCallOf = (request: Request): RawCall => ({
+const PATH = '/callbacks/:partnerId/:token{/:name}';
+type Params = { partnerId: string; token: string; name?: string };
+
+const rawCallOf = (request: Request<Params>, publicUrl: string): RawCall => ({
   method: request.method,
+  // Behind a proxy, the URL that the partner signed is the public one.
+  url: publicUrl + request.path,
   query: request.originalUrl.replace(/^[^?]*\??/, ''),
   headers: request.headers as Record<string, string>,
-  body: request.body ?? '',
+  body: String(request.body ?? ''),
+  address: request.ip,
 });
 
-export const callbackRouter = (
-  { config, settings, vault }: Core,
-  take: TakeCall,
-): Router =>
-  Router().post(
-    '/callbacks/:partnerId/:token',
-    express.text({ type: () => true, limit: DEFAULT_MAX_BODY_BYTES }),
-    async (request, response) => {
-      const { partnerId, token } = request.params;
-      const callbacks = findPartner(config, partnerId)?.callbacks;
-      // Digests are compared so that timing tells nothing of the token.
-      if (
-        !callbacks ||
-        vault.digest(token) !==
-          vault.digest(settings.secretNamed(callbacks.tokenEnv))
-      ) {
-        throw new Refusal('not_found');
-      }
-      const raw = rawCallOf(request);
-      const reading = readOwnDialect(
-        raw,
-        callbacks.secretEnvs.map(settings.secretNamed),
-      );
-      const verdict = await take({
-        partnerId,
-        raw,
-        reading,
-        maxCoins: callbacks.maxCoins,
-      });
-      if ('fault' in reading) {
-        throw new Refusal(
-          reading.fault === 'bad_signature' ? 'forbidden' : 'malformed_request',
-        );
-      }
+export const callbackRouter = (core: Core, take: TakeCall): Router => {
+  const { config, settings, metrics } = core;
+  const verdicts = new Counter({
+    name: 'sayworth_callbacks_total',
+    help: 'Calls from partners',
+    labelNames: ['partner', 'verdict'],
+    registers: [metrics],
+  });
+
+  const answer: RequestHandler<Params> = async (request, response) => {
+    const { partnerId, token, name = '' } = request.params;
+    const endpoint = findEndpoint(findPartner(config, partnerId), name);
+    // Digests are compared so that timing tells nothing of the token.
+    if (
+      !endpoint ||
+      hash('sha256', token) !==
+        hash('sha256', settings.secretNamed(endpoint.tokenEnv))
+    ) {
+      throw new Refusal('not_found');
+    }
+    const raw = rawCallOf(request, settings.PUBLIC_URL);
+    const call = endpoint.interpret(raw);
+    const refusal = findRefusal(core, endpoint, call, raw);
+    const verdict = await take({
+      partnerId,
+      endpoint: name,
+      raw: toStored(raw, token),
+      screened: screenCall(core, endpoint, call, refusal),
+    });
+    verdicts.inc({ partner: partnerId, verdict });
+
+    if (call.reply) {
+      // A held call is accepted: we have it, and a retry would change nothing.
+      const taken = verdict === 'repeated' ? 'repeated' : 'accepted';
+      const { status, body } = call.reply(refusal ? 'refused' : taken);
+      response.status(status).type('text').send(body);
+    } else if (isRefused(verdict)) {
+      throw new Refusal('forbidden');
+    } else if (verdict === 'unreadable') {
+      throw new Refusal('malformed_request');
+    } else {
       response.json({ verdict });
-    },
-  );
+    }
+  };
+
+  const readBody = express.raw({
+    type: () => true,
+    limit: DEFAULT_MAX_BODY_BYTES,
+  });
+  return Router().post(PATH, readBody, answer).get(PATH, answer);
+};

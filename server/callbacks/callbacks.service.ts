@@ -1,15 +1,17 @@
-import type { RewardCall, SettleRewards } from '../ledger/rewards.service';
+import type { SettleRewards } from '../ledger/rewards.service';
 import { createBatcher } from '../libs/batcher';
 import type { Core } from '../libs/core';
-import { memberIdOf } from '../partners/member-alias';
-import type { RawCall, Reading } from '../partners/own-dialect';
-import { insertCalls, type Verdict } from './calls.queries';
+import type { Transaction } from '../libs/database';
+import { insertCalls, type Judgement } from './calls.queries';
+import type { ScreenedCall } from './screening';
+import { bindSignatures } from './signatures.queries';
+import type { Verdict } from './verdicts';
 
-export interface ReceivedCall {
+interface ReceivedCall {
   partnerId: string;
-  maxCoins: number;
-  raw: RawCall;
-  reading: Reading;
+  endpoint: string;
+  raw: string;
+  screened: ScreenedCall;
 }
 
 /** Resolves once the call, and whatever it credited, is committed. */
@@ -17,66 +19,48 @@ export type TakeCall = (call: ReceivedCall) => Promise<Verdict>;
 
 const MAX_BATCH = 100;
 
-/** Why a call must not reach the ledger, if it must not. */
-const screen = ({ reading, maxCoins }: ReceivedCall): Verdict | undefined => {
-  if ('fault' in reading) {
-    return reading.fault;
-  }
-  const { test, status, coins } = reading.event;
-  if (test) {
-    return 'test';
-  }
-  return coins > maxCoins && status !== 'reversed' && status !== 'rejected'
-    ? 'over_cap'
-    : undefined;
+/** Credits the calls that may be credited, and adds what became of each. */
+export const judgeCalls = async <Call extends { screened: ScreenedCall }>(
+  tx: Transaction,
+  settle: SettleRewards,
+  calls: Call[],
+): Promise<(Omit<Call, 'screened'> & Judgement)[]> => {
+  const seals = calls.flatMap(({ screened }) => screened.seal ?? []);
+  const meanings = seals.length > 0 ? await bindSignatures(tx, seals) : null;
+  const isReused = ({ seal }: ScreenedCall): boolean =>
+    seal !== undefined && meanings?.get(seal.signedText) !== seal.meaning;
+
+  const rewards = calls.flatMap(({ screened }) =>
+    'reward' in screened && !isReused(screened) ? screened.reward : [],
+  );
+  const settled = rewards.length > 0 ? await settle(tx, rewards) : [];
+  const outcomes = new Map(settled.map(outcome => [outcome.call, outcome]));
+
+  return calls.map(({ screened, ...call }) => {
+    const outcome =
+      'reward' in screened ? outcomes.get(screened.reward) : undefined;
+    return {
+      ...call,
+      event: screened.event,
+      problem: screened.problem,
+      verdict:
+        'stoppedAs' in screened
+          ? screened.stoppedAs
+          : (outcome?.verdict ?? 'reused_signature'),
+      memberId: outcome ? outcome.transaction.memberId : screened.memberId,
+      rewardKey: outcome?.transaction.rewardKey ?? null,
+    };
+  });
 };
 
 export const createCallTaker = (
-  { db, vault, clock }: Core,
+  { db, clock }: Core,
   settle: SettleRewards,
 ): TakeCall =>
   createBatcher(MAX_BATCH, (batch: ReceivedCall[]) =>
     db.transaction(async tx => {
-      const calls = batch.map(received => {
-        const { partnerId, reading, maxCoins } = received;
-        const event = 'event' in reading ? reading.event : null;
-        const memberId = memberIdOf(vault, partnerId, event?.member);
-        const held = screen(received);
-        const reward: RewardCall | undefined =
-          event && !held
-            ? {
-                ...event,
-                partnerId,
-                memberId,
-                coins: Math.min(event.coins, maxCoins),
-              }
-            : undefined;
-        return {
-          partnerId,
-          raw: JSON.stringify(received.raw),
-          event,
-          memberId,
-          held,
-          reward,
-        };
-      });
-
-      const rewards = calls.flatMap(({ reward }) => reward ?? []);
-      const settled = rewards.length > 0 ? await settle(tx, rewards) : [];
-      const outcomes = new Map(settled.map(outcome => [outcome.call, outcome]));
-
-      const receivedAt = clock.now().toISOString();
-      const logged = calls.map(({ reward, held, ...call }) => {
-        const outcome = reward && outcomes.get(reward);
-        return {
-          ...call,
-          receivedAt,
-          verdict: outcome?.verdict ?? held ?? 'unreadable',
-          memberId: outcome ? outcome.transaction.memberId : call.memberId,
-          rewardKey: outcome?.transaction.rewardKey ?? null,
-        };
-      });
-      await insertCalls(tx, logged);
-      return logged.map(({ verdict }) => verdict);
+      const judged = await judgeCalls(tx, settle, batch);
+      await insertCalls(tx, judged, clock.now());
+      return judged.map(({ verdict }) => verdict);
     }),
   );

@@ -1,41 +1,27 @@
 import { Webhook } from 'standardwebhooks';
-import { z } from 'zod';
-import { typedText } from '../../contract/common';
+import type { z } from 'zod';
 import {
-  partnerStatusSchema,
-  rewardKindSchema,
-} from '../../contract/ledger/schemas';
+  readEvent,
+  type Interpretation,
+  type RawCall,
+  type Reading,
+  type eventSchema,
+} from './partner-call';
 
-/** A request as it arrived, less the path token. */
-export interface RawCall {
-  method: string;
-  query: string;
-  headers: Record<string, string>;
-  body: string;
-}
+export type OwnEvent = z.input<typeof eventSchema>;
 
-const ownEventSchema = z.object({
-  kind: rewardKindSchema,
-  transactionId: typedText(200),
-  status: partnerStatusSchema,
-  coins: z.int().min(0).default(0),
-  /** The alias from the entry link. */
-  member: typedText(200).optional(),
-  attemptId: typedText(200).optional(),
-  itemId: typedText(200).optional(),
-  step: typedText(100, 0).default(''),
-  reason: typedText(500).optional(),
-  test: z.boolean().optional(),
-});
-export type OwnEvent = z.input<typeof ownEventSchema>;
+type WebhookCall = Pick<RawCall, 'headers' | 'body'>;
 
-export type PartnerEvent = z.output<typeof ownEventSchema> & { callId: string };
-
-export type Reading =
-  { event: PartnerEvent } | { fault: 'bad_signature' | 'unreadable' };
+export const isWebhookSecret = (secret: string): boolean => {
+  try {
+    return Boolean(new Webhook(secret));
+  } catch {
+    return false;
+  }
+};
 
 export const isSignedWebhook = (
-  call: Pick<RawCall, 'headers' | 'body'>,
+  call: WebhookCall,
   secrets: string[],
 ): boolean =>
   secrets.some(secret => {
@@ -64,18 +50,36 @@ export const webhookHeaders = (
   };
 };
 
-export const readOwnDialect = (call: RawCall, secrets: string[]): Reading => {
-  if (!isSignedWebhook(call, secrets)) {
-    return { fault: 'bad_signature' };
-  }
+const readBody = (body: string, callId: string): Reading => {
   try {
-    return {
-      event: {
-        ...ownEventSchema.parse(JSON.parse(call.body)),
-        callId: call.headers['webhook-id'] ?? '',
-      },
-    };
+    return readEvent(JSON.parse(body), callId);
   } catch {
-    return { fault: 'unreadable' };
+    return { problem: 'The body is not JSON' };
   }
+};
+
+export const interpretOwnDialect = (call: WebhookCall): Interpretation => {
+  const {
+    'webhook-id': id = '',
+    'webhook-timestamp': seconds = '',
+    'webhook-signature': signatures = '',
+  } = call.headers;
+  const wasSignedWith = (secret: string): boolean =>
+    signatures
+      .split(' ')
+      .includes(
+        new Webhook(secret).sign(
+          id,
+          new Date(Number(seconds) * 1000),
+          call.body,
+        ),
+      );
+
+  return {
+    isSigned: (secrets, anyAge) =>
+      anyAge ? secrets.some(wasSignedWith) : isSignedWebhook(call, secrets),
+    signedText: `${id}.${seconds}.${call.body}`,
+    unsigned: () => [],
+    reading: readBody(call.body, id),
+  };
 };

@@ -1,0 +1,99 @@
+import Big from 'big.js';
+import type { PartnerStatus } from '../../../contract/ledger/schemas';
+import { COINS_PER_USD } from '../../../contract/ledger/rules';
+import { readEvent, type Reading } from '../partner-call';
+import { readField, type ValueOf } from './call-values';
+import type {
+  AmountConfig,
+  Condition,
+  EndpointConfig,
+} from './endpoint.config';
+
+const COINS_PER_UNIT = {
+  coins: 1,
+  cents: COINS_PER_USD / 100,
+  usd: COINS_PER_USD,
+};
+const DECIMAL = /^-?(\d{1,12}(\.\d{0,30})?|\.\d{1,30})$/;
+const MAX_REASON = 500;
+
+const holds = (condition: Condition, value: string): boolean => {
+  const said = value.trim().toLowerCase();
+  if (Array.isArray(condition)) {
+    return condition.some(option => option.toLowerCase() === said);
+  }
+  return 'present' in condition
+    ? condition.present === (said !== '')
+    : said.startsWith(condition.startsWith.toLowerCase());
+};
+
+/** Undefined when a call that pays has no amount that can be trusted. */
+const coinsOf = (
+  amount: AmountConfig,
+  status: PartnerStatus,
+  valueOf: ValueOf,
+): number | undefined => {
+  const pays = status === 'pending' || status === 'confirmed';
+  const takesBack = status === 'reversed' || status === 'rejected';
+  if ('fixed' in amount) {
+    return pays || status === 'reinstated' ? amount.fixed : 0;
+  }
+  const text = valueOf(amount.from).trim();
+  if (!DECIMAL.test(text)) {
+    return takesBack || (!pays && text === '') ? 0 : undefined;
+  }
+  const coins = Big(text)
+    .times(COINS_PER_UNIT[amount.unit])
+    .times(amount.sharePercent)
+    .div(100);
+  return coins.lt(0) && !takesBack
+    ? undefined
+    : coins.abs().round(0, Big.roundDown).toNumber();
+};
+
+export const readCall = (
+  { kind, fields, rules, amount }: EndpointConfig,
+  valueOf: ValueOf,
+): Reading => {
+  const field = (name: keyof typeof fields): string | undefined =>
+    readField(fields[name], valueOf);
+  const member = field('member');
+  const rule = rules.find(({ when }) =>
+    Object.entries(when).every(([reference, condition]) =>
+      holds(condition, valueOf(reference)),
+    ),
+  );
+  if (!rule) {
+    return { problem: 'No rule fits the call', member };
+  }
+  const { status } = rule;
+  if (status === 'test') {
+    return { test: true, member };
+  }
+  const coins = coinsOf(amount, status, valueOf);
+  if (coins === undefined) {
+    return {
+      problem: 'The amount is missing, negative or not a number',
+      member,
+    };
+  }
+
+  // In a completion, partners fill the original's place with 0 or leave their macro in it.
+  const looksBack = ['reversed', 'rejected', 'reinstated'].includes(status);
+  return readEvent(
+    {
+      kind: rule.kind ?? kind,
+      transactionId: (looksBack && field('original')) || field('transaction'),
+      status,
+      coins,
+      member,
+      attemptId: field('attempt'),
+      itemId: field('item'),
+      step: field('step'),
+      reason:
+        [...(field('reason') ?? '')].slice(0, MAX_REASON).join('') || undefined,
+    },
+    // Nothing else of the call goes in: a retry may carry a new time and signature.
+    JSON.stringify([status, field('event') ?? field('transaction')]),
+  );
+};
