@@ -9,9 +9,11 @@ import { usePorts } from './libs/hooks/usePorts';
 import { useNotificationsStore } from './libs/stores/notifications.store';
 import { space } from './libs/theme';
 import RootNavigator from './RootNavigator';
+import PasskeyOffer from './screens/Welcome/PasskeyOffer';
 import { stayConnected } from './services/connection.service';
 import { deliverNotices } from './services/notifications.service';
 import { keepOutboxMoving } from './services/outbox.service';
+import { keepAccountCurrent } from './services/upkeep.service';
 
 interface SignedInAppProps {
   token: string;
@@ -35,13 +37,21 @@ const SignedInApp: React.FC<SignedInAppProps> = ({ token }) => {
     : undefined;
 
   useEffect(() => stayConnected(token), [token]);
+  useEffect(keepAccountCurrent, []);
   useEffect(keepOutboxMoving, []);
   useEffect(
     () => (memberId ? deliverNotices(memberId, gateway) : undefined),
     [memberId, gateway],
   );
 
-  return standing ? <RootNavigator standing={standing} /> : <AccountLoading />;
+  return standing ? (
+    <>
+      <RootNavigator key={standing} standing={standing} />
+      <PasskeyOffer />
+    </>
+  ) : (
+    <AccountLoading />
+  );
 };
 
 const styles = StyleSheet.create({ loading: { flex: 1, padding: space.l } });

@@ -98,7 +98,7 @@ const CountrySheet: React.FC<CountrySheetProps> = ({
 
 const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the list narrows.
-  list: { height: 480, flexShrink: 1, overflow: 'hidden' },
+  list: { height: 600, flexShrink: 1, overflow: 'hidden' },
 });
 
 export default CountrySheet;

@@ -1,5 +1,6 @@
 import { I18nManager } from 'react-native';
 import { getLocales } from 'react-native-localize';
+import type { Me } from '../../contract/accounts/schemas';
 import {
   directionOf,
   isLanguage,
@@ -7,9 +8,13 @@ import {
 } from '../../contract/languages';
 import { speak } from '../libs/i18n';
 import { useLanguageStore } from '../libs/stores/language.store';
+import { reportPreferences } from './member.service';
+import { queryClient } from './query.service';
 import { deviceStorage } from './storage.service';
 
-const STORAGE_KEY = 'language';
+const SHOWN_KEY = 'language';
+/** Holds a choice until the server has it. */
+const UNSENT_KEY = 'unsent-language';
 
 const show = async (language: Language): Promise<void> => {
   await speak(language);
@@ -20,16 +25,50 @@ const show = async (language: Language): Promise<void> => {
   I18nManager.forceRTL(isRtl);
 };
 
-/** Starts in the language last chosen, or else the phone's. */
+const switchTo = async (language: Language): Promise<void> => {
+  await deviceStorage.setItem(SHOWN_KEY, language);
+  await show(language);
+};
+
+/** Starts in the language last shown, or else the phone's. */
 export const restoreLanguage = async (): Promise<void> => {
   const wanted = [
-    await deviceStorage.getItem(STORAGE_KEY),
+    await deviceStorage.getItem(SHOWN_KEY),
     ...getLocales().map(locale => locale.languageCode),
   ];
   await show(wanted.find(isLanguage) ?? 'en');
 };
 
+/** Shows at once, signed out or offline too. `settleLanguage` takes it to the server. */
 export const chooseLanguage = async (language: Language): Promise<void> => {
-  await show(language);
-  await deviceStorage.setItem(STORAGE_KEY, language);
+  await deviceStorage.setItem(UNSENT_KEY, language);
+  await switchTo(language);
+};
+
+export const forgetUnsentLanguage = (): Promise<void> =>
+  deviceStorage.removeItem(UNSENT_KEY);
+
+/** Takes the member's stored language, unless a choice made here is waiting. */
+export const adoptLanguage = async ({ language }: Me): Promise<void> => {
+  if (
+    !(await deviceStorage.getItem(UNSENT_KEY)) &&
+    (await deviceStorage.getItem(SHOWN_KEY)) !== language
+  ) {
+    await switchTo(language);
+    queryClient.invalidateQueries();
+  }
+};
+
+/** Brings the screen and the account to one language, and refetches what the server words. */
+export const settleLanguage = async (me: Me): Promise<void> => {
+  const language = await deviceStorage.getItem(UNSENT_KEY);
+  if (!isLanguage(language)) {
+    await adoptLanguage(me);
+  } else if (!me.deletionRequestedAt) {
+    await reportPreferences({ language });
+    queryClient.invalidateQueries();
+    if ((await deviceStorage.getItem(UNSENT_KEY)) === language) {
+      await forgetUnsentLanguage();
+    }
+  }
 };

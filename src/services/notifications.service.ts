@@ -15,17 +15,20 @@ import { openDestination, rootNavigation } from './navigation.service';
 import { onServerEvent } from './socket.service';
 import { toast } from './toast.service';
 
-/** Asks the system for leave to notify. Resolves to whether it was given. */
+/**
+ * Asks the system for leave to notify, and resolves to whether it was given. The member's
+ * wish is kept either way, so allowing it later in the system's settings is enough.
+ */
 export const enableNotifications = async (): Promise<boolean> => {
-  const enabled =
+  const allowed =
     (await notifee.requestPermission()).authorizationStatus >=
     AuthorizationStatus.AUTHORIZED;
-  useNotificationsStore.setState({ enabled });
-  return enabled;
+  useNotificationsStore.setState({ enabled: true });
+  return allowed;
 };
 
 // The member can take the permission back in the system's settings at any time.
-const systemWillShow = async (): Promise<boolean> =>
+export const systemWillShow = async (): Promise<boolean> =>
   (await notifee.getNotificationSettings()).authorizationStatus >=
   AuthorizationStatus.AUTHORIZED;
 

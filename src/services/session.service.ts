@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { jwtDecode } from 'jwt-decode';
+import { nanoid } from 'nanoid/non-secure';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -5,16 +8,25 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import { accountRoutes } from '../../contract/accounts/routes';
+import { TOKEN_DAYS } from '../../contract/accounts/rules';
+import type { Me } from '../../contract/accounts/schemas';
 import {
   loadAccountStores,
   resetAccountStores,
 } from '../libs/stores/account-store';
 import { useSessionStore } from '../libs/stores/session.store';
+import { ApiError } from '../libs/utils/api-error.utils';
+import { serverNow } from '../libs/utils/server-time.utils';
 import { callApi } from './api.service';
+import { adoptLanguage, forgetUnsentLanguage } from './language.service';
 import { queryClient, restoreCache, updateCached } from './query.service';
 import { accountStorage } from './storage.service';
+import { toastError } from './toast.service';
 
 const OWNER_KEY = 'owner';
+const RENEW_AFTER_DAYS = 7;
+
+let leavingByChoice = false;
 
 const wipeAccountData = async (): Promise<void> => {
   queryClient.clear();
@@ -27,6 +39,9 @@ useSessionStore.subscribe((now, before) => {
   if (before.token && !now.token) {
     resetGenericPassword();
     queryClient.clear();
+    if (!leavingByChoice) {
+      toastError(new ApiError('signed_out'));
+    }
   }
 });
 
@@ -44,21 +59,52 @@ export const restoreSession = async (): Promise<void> => {
   }
 };
 
+const saveToken = (memberId: string, token: string): Promise<unknown> =>
+  setGenericPassword(memberId, token, {
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+
 export const beginSession = async (token: string): Promise<void> => {
   const me = await callApi(accountRoutes.me, {}, { token });
   if ((await accountStorage.getItem(OWNER_KEY)) !== me.id) {
     await wipeAccountData();
     await accountStorage.setItem(OWNER_KEY, me.id);
   }
-  await setGenericPassword(me.id, token, {
-    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  });
+  await saveToken(me.id, token);
+  await adoptLanguage(me);
   updateCached(accountRoutes.me, {}, () => me);
   useSessionStore.setState({ token });
 };
 
+const daysLeft = (token: string): number =>
+  ((jwtDecode(token).exp ?? 0) * 1000 - serverNow().getTime()) /
+  millisecondsInDay;
+
+export const renewTokenIfDue = async ({ id }: Me): Promise<void> => {
+  const { token } = useSessionStore.getState();
+  if (!token || daysLeft(token) > TOKEN_DAYS - RENEW_AFTER_DAYS) {
+    return;
+  }
+  // Asked even for a token that looks expired, since the phone's clock may be wrong.
+  const renewed = await callApi(accountRoutes.renewToken, {}).catch(() => null);
+  if (useSessionStore.getState().token !== token) {
+    return;
+  }
+  if (renewed) {
+    useSessionStore.setState(renewed);
+    await saveToken(id, renewed.token);
+  } else if (daysLeft(token) <= 0) {
+    useSessionStore.setState({ token: null });
+  }
+};
+
 export const signOut = async (): Promise<void> => {
-  callApi(accountRoutes.signOut, {}).catch(() => {});
+  // With its own key, it is never taken for a retry of an earlier sign-out.
+  callApi(accountRoutes.signOut, {}, { idempotencyKey: nanoid() }).catch(
+    () => {},
+  );
+  leavingByChoice = true;
   useSessionStore.setState({ token: null });
-  await wipeAccountData();
+  leavingByChoice = false;
+  await Promise.all([wipeAccountData(), forgetUnsentLanguage()]);
 };

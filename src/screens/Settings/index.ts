@@ -1,5 +1,11 @@
 import type { Screens } from '../../types/navigation.types';
+import LockedScreen from './LockedScreen';
+import PasskeysScreen from './PasskeysScreen';
+import SettingsScreen from './SettingsScreen';
 
-export const lockedScreens: Screens = {};
+export const lockedScreens: Screens = { Locked: LockedScreen };
 
-export const settingsScreens: Screens = {};
+export const settingsScreens: Screens = {
+  Settings: SettingsScreen,
+  Passkeys: PasskeysScreen,
+};

@@ -1,3 +1,4 @@
 import type { Screens } from '../../types/navigation.types';
+import WelcomeScreen from './WelcomeScreen';
 
-export const welcomeScreens: Screens = {};
+export const welcomeScreens: Screens = { Welcome: WelcomeScreen };

@@ -2,4 +2,5 @@ export type AccountParams = {
   Welcome: undefined;
   Locked: undefined;
   Settings: undefined;
+  Passkeys: undefined;
 };

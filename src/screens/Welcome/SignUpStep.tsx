@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { getTimeZone } from 'react-native-localize';
+import { accountRoutes } from '../../../contract/accounts/routes';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import { useAction } from '../../libs/hooks/useAction';
+import { useLanguage } from '../../libs/hooks/useLanguage';
+import BirthDateField from './BirthDateField';
+import ConsentField from './ConsentField';
+import CountryField from './CountryField';
+import { enter } from './enter';
+import type { NewcomerForm } from './sign-in-forms';
+
+interface SignUpStepProps {
+  form: NewcomerForm;
+  signUpPass: string;
+  onRestart(): void;
+}
+
+const SignUpStep: React.FC<SignUpStepProps> = ({
+  form: { control, handleSubmit, setError },
+  signUpPass,
+  onRestart,
+}) => {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const signUp = useAction(accountRoutes.signUp, {
+    onDone: ({ token }) => enter(token, { isNewcomer: true }),
+    onError: ({ code, details: { field } }) => {
+      if (field === 'birthDate' || field === 'country') {
+        setError(field, { type: code });
+        return true;
+      }
+      if (code === 'sign_up_expired') {
+        onRestart();
+      }
+    },
+  });
+
+  return (
+    <>
+      <CountryField control={control} />
+      <BirthDateField control={control} />
+      <ConsentField control={control} />
+      <Column gap="xs">
+        <Button
+          label={t('accounts.signUp.create')}
+          busy={signUp.busy}
+          onPress={handleSubmit(answers =>
+            signUp.run({
+              body: {
+                ...answers,
+                signUpPass,
+                language,
+                timeZone: getTimeZone(),
+              },
+            }),
+          )}
+        />
+        <Button
+          small
+          look="quiet"
+          label={t('accounts.code.otherEmail')}
+          onPress={onRestart}
+        />
+      </Column>
+    </>
+  );
+};
+
+export default SignUpStep;
