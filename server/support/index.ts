@@ -1,17 +1,29 @@
-import type { Sessions } from '../accounts/sessions.service';
-import type { Ledger } from '../ledger/ledger.service';
 import type { Core } from '../libs/core';
 import type { Subject } from '../libs/subject';
-import type { Offers } from '../offers';
-import type { Payouts } from '../payouts';
-import type { Surveys } from '../surveys';
+import { agentActionHandlers, type Needs } from './agent-actions.routes';
+import { agentReadHandlers } from './agent-reads.routes';
+import { createLinkFinder } from './links.service';
+import { savedRepliesSection } from './saved-replies';
+import { followConfirmations, followHolds } from './signals.service';
+import { createTicketSweep } from './sweeps.service';
+import { deleteTicketsOfMember } from './tickets.queries';
+import { ticketHandlers } from './tickets.routes';
 
-interface Needs {
-  sessions: Sessions;
-  ledger: Ledger;
-  surveys: Surveys;
-  offers: Offers;
-  payouts: Payouts;
-}
-
-export const createSupport = (_core: Core, _needs: Needs): Subject => ({});
+export const createSupport = (
+  core: Core,
+  needs: Needs & { surveys?: Subject; offers?: Subject },
+): Subject => {
+  const findLink = createLinkFinder(core, needs.payouts);
+  followConfirmations(core, needs.ledger);
+  followHolds(core, needs.payouts, findLink);
+  return {
+    handlers: [
+      ...ticketHandlers(core, findLink),
+      ...agentReadHandlers(core, findLink),
+      ...agentActionHandlers(core, needs),
+    ],
+    jobs: [createTicketSweep(core)],
+    configSections: [savedRepliesSection],
+    erase: deleteTicketsOfMember,
+  };
+};

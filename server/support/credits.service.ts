@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import type { CreditRoom } from '../../contract/support/evidence';
+import { findEntriesOfRewards } from '../ledger/ledger.queries';
+import type { Ledger } from '../ledger/ledger.service';
+import { unpaidPartOf } from '../ledger/reward-cap';
+import type { Core } from '../libs/core';
+import type { Sql } from '../libs/database';
+import { limitsSection } from '../libs/limits';
+import { Refusal } from '../libs/refusal';
+import { sumCreditsOfAgent } from './parts.queries';
+import type { TicketEdit } from './ticket-edit';
+import { daysFrom, type TicketState } from './ticket-state';
+
+/** A ticket with no reward behind it is capped under a key of its own. */
+const rewardKeyOf = ({ id, itemKey, rewardCoins }: TicketState): string =>
+  itemKey && rewardCoins !== null ? itemKey : `ticket:${id}`;
+
+export const findCreditRoom = async (
+  { config, clock }: Core,
+  sql: Sql,
+  agentId: string,
+  ticket: TicketState,
+): Promise<CreditRoom> => {
+  const limits = config.get(limitsSection);
+  const entries = await findEntriesOfRewards(sql, [rewardKeyOf(ticket)]);
+  const given = await sumCreditsOfAgent(
+    sql,
+    agentId,
+    daysFrom(clock.now(), -1),
+  );
+  return {
+    ticket: unpaidPartOf(
+      ticket.rewardCoins ?? limits.unlinkedCreditCoins,
+      entries,
+    ),
+    today: Math.max(0, limits.agentCreditCoinsPerDay - given.coins),
+  };
+};
+
+/** The member and the agent must both be locked, since each has a cap. */
+export const credit = async (
+  edit: TicketEdit,
+  ledger: Ledger,
+  agentId: string,
+  coins: number,
+): Promise<void> => {
+  const { core, tx, ticket } = edit;
+  const room = await findCreditRoom(core, tx, agentId, ticket);
+  if (coins > room.ticket) {
+    throw new Refusal('credit_over_limit', {
+      field: 'coins',
+      max: room.ticket,
+    });
+  }
+  if (coins > room.today) {
+    throw new Refusal('credit_over_daily_limit', {
+      field: 'coins',
+      max: room.today,
+    });
+  }
+  await ledger.post(tx, {
+    memberId: ticket.memberId,
+    source: 'support',
+    refId: `${ticket.id}:${randomUUID()}`,
+    rewardKey: rewardKeyOf(ticket),
+    // Never the subject: ledger rows outlive erasure.
+    title: ticket.rewardCoins === null ? null : ticket.item?.title,
+    coins,
+  });
+  await edit.addEvent({ kind: 'credited', actorId: agentId, coins });
+};

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import {
+  inLanguage,
+  operatorTextSchema,
+  slugSchema,
+  type OperatorText,
+} from '../../contract/common';
+import {
+  replyOccasionSchema,
+  type AgentTicket,
+  type SavedReply,
+} from '../../contract/support/agent-schemas';
+import {
+  REPLY_VARIABLES,
+  fillReply,
+  isReplyVariable,
+  placeholdersIn,
+  type ReplyValues,
+} from '../../contract/support/rules';
+import type { Caller } from '../libs/caller';
+import type { Config, ConfigSection } from '../libs/config';
+
+const usesKnownVariables = (text: OperatorText): boolean =>
+  (typeof text === 'string' ? [text] : Object.values(text))
+    .flatMap(placeholdersIn)
+    .every(isReplyVariable);
+
+export const savedRepliesSection = {
+  name: 'savedReplies',
+  schema: z
+    .array(
+      z.strictObject({
+        id: slugSchema,
+        title: operatorTextSchema,
+        body: operatorTextSchema.refine(
+          usesKnownVariables,
+          `The variables are ${REPLY_VARIABLES.join(', ')}`,
+        ),
+        /** Fills the agent's empty composer after this action. */
+        after: replyOccasionSchema.optional(),
+      }),
+    )
+    .default([]),
+} satisfies ConfigSection;
+
+/** Titles come in the agent's language, and bodies in the ticket's. */
+export const savedRepliesFor = (
+  config: Config,
+  agent: Caller,
+  { language, followUpAt, ...ticket }: AgentTicket,
+  memberTimeZone: string,
+): SavedReply[] => {
+  const credited = ticket.events.findLast(({ kind }) => kind === 'credited');
+  const values: ReplyValues = {
+    member: ticket.memberName,
+    agent: agent.displayName,
+    ticket: String(ticket.number),
+    item: ticket.item?.title,
+    partner: ticket.item?.partnerName,
+    credited: credited?.coins?.toLocaleString(language, {
+      numberingSystem: 'latn',
+    }),
+    followUp:
+      followUpAt &&
+      new Date(followUpAt).toLocaleDateString(language, {
+        day: 'numeric',
+        month: 'long',
+        numberingSystem: 'latn',
+        timeZone: memberTimeZone,
+      }),
+  };
+  return config.get(savedRepliesSection).map(({ id, title, body, after }) => ({
+    id,
+    after,
+    title: inLanguage(title, agent.language),
+    body: fillReply(inLanguage(body, language), values),
+  }));
+};

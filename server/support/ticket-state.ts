@@ -1,0 +1,69 @@
+import type { Language } from '../../contract/languages';
+import type {
+  Category,
+  LinkedItem,
+  TicketStatus,
+} from '../../contract/support/schemas';
+
+export interface TicketStart {
+  memberId: string;
+  /** Only questions count toward a member's open tickets. */
+  origin: 'question' | 'claim' | 'hold';
+  subject: string;
+  category: Category;
+  language: Language;
+  item: LinkedItem | null;
+  itemKey: string | null;
+  rewardCoins: number | null;
+  followsId: string | null;
+}
+
+/** A locked ticket's row. It is changed in memory, then saved whole. */
+export interface TicketState extends TicketStart {
+  id: string;
+  number: number;
+  status: TicketStatus;
+  statusAt: string;
+  held: boolean;
+  waitingSince: string | null;
+  unansweredMessages: number;
+  followUpAt: string | null;
+  reminded: boolean;
+  assigneeId: string | null;
+  idleSince: string;
+  lastMessageId: string | null;
+  preview: string;
+  newsSeq: number;
+  readSeq: number;
+  firstReplyAt: string | null;
+  rating: number | null;
+  updatedAt: string;
+}
+
+export const moveTo = (
+  ticket: TicketState,
+  status: TicketStatus,
+  now: string,
+): void => {
+  if (status === 'open') {
+    ticket.waitingSince ??= now;
+    if (ticket.status !== 'open') {
+      ticket.idleSince = now;
+    }
+  } else if (status === 'answered') {
+    ticket.waitingSince = null;
+    ticket.unansweredMessages = 0;
+  } else {
+    ticket.followUpAt = null;
+    // Closing answers nothing: if it reopens, an unanswered message keeps its wait.
+    ticket.waitingSince =
+      ticket.unansweredMessages > 0 ? ticket.waitingSince : null;
+  }
+  ticket.status = status;
+  ticket.statusAt = now;
+  ticket.reminded = false;
+};
+
+/** In whole periods of 24 hours, whatever the server's time zone. */
+export const daysFrom = (instant: string | Date, days: number): string =>
+  new Date(new Date(instant).getTime() + days * 86_400_000).toISOString();

@@ -1,0 +1,98 @@
+import { supportRoutes } from '../../contract/support/routes';
+import type { Caller } from '../libs/caller';
+import type { Core } from '../libs/core';
+import { handle, type Handler } from '../libs/handler';
+import { limitsSection } from '../libs/limits';
+import type { RateLimit } from '../libs/rate-limit';
+import { orNotFound } from '../libs/refusal';
+import { measureService } from './figures.queries';
+import type { FindLink } from './links.service';
+import { findImage } from './parts.queries';
+import { countUnread } from './threads.queries';
+import { readMemberThread, readTicketList } from './threads.service';
+import { findCoveringTicket, markRead } from './tickets.queries';
+import { createTickets } from './tickets.service';
+
+const hourly = (name: string, caller: Caller): RateLimit => ({
+  name,
+  key: caller.id,
+  max: 60,
+  seconds: 3600,
+});
+
+const uploadLimits = (caller: Caller, images: string[]): RateLimit[] =>
+  images.map(() => hourly('ticket-images', caller));
+
+export const ticketHandlers = (core: Core, findLink: FindLink): Handler[] => {
+  const { db, clock, config } = core;
+  const tickets = createTickets(core, findLink);
+  return [
+    handle(supportRoutes.list, ({ caller, query }) =>
+      readTicketList(db, caller.id, query.cursor),
+    ),
+    handle(supportRoutes.unread, ({ caller }) => countUnread(db, caller.id)),
+    handle(supportRoutes.wait, async () => ({
+      typicalMinutes: (await measureService(db, clock.now())).firstReplyMinutes,
+      promisedHours: config.get(limitsSection).replyWithinHours,
+    })),
+    handle(supportRoutes.prefill, async ({ caller, query }) => {
+      const { item, itemKey, category, claimable } = orNotFound(
+        await findLink(db, caller, query),
+      );
+      const ticket = await findCoveringTicket(db, itemKey, category);
+      return {
+        item,
+        category,
+        isClaim: claimable,
+        ticketId: ticket?.id ?? null,
+      };
+    }),
+    handle(
+      supportRoutes.open,
+      async ({ tx, caller, body }) =>
+        readMemberThread(
+          core,
+          tx,
+          caller,
+          await tickets.open(tx, caller, body),
+        ),
+      ({ caller, body }) => [
+        hourly('tickets', caller),
+        ...uploadLimits(caller, body.images),
+      ],
+    ),
+    handle(supportRoutes.ticket, ({ caller, params }) =>
+      readMemberThread(core, db, caller, params.id),
+    ),
+    handle(
+      supportRoutes.write,
+      async ({ tx, caller, params, body }) =>
+        readMemberThread(
+          core,
+          tx,
+          caller,
+          await tickets.write(tx, caller, params.id, body),
+        ),
+      ({ caller, body }) => uploadLimits(caller, body.images),
+    ),
+    handle(supportRoutes.markRead, async ({ tx, caller, params, body }) => {
+      orNotFound(await markRead(tx, caller.id, params.id, body.seq));
+      return {};
+    }),
+    handle(supportRoutes.close, async ({ tx, caller, params }) => {
+      await tickets.close(tx, caller, params.id);
+      return readMemberThread(core, tx, caller, params.id);
+    }),
+    handle(supportRoutes.rate, async ({ tx, caller, params, body }) => {
+      await tickets.rate(tx, caller, params.id, body.stars);
+      return readMemberThread(core, tx, caller, params.id);
+    }),
+    handle(supportRoutes.image, async ({ caller, params }) => {
+      const isAgent = caller.role === 'agent' && !caller.locked;
+      const { jpeg } = orNotFound(
+        await findImage(db, params.id, { id: caller.id, isAgent }),
+      );
+      return { uri: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+    }),
+  ];
+};

@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { LANGUAGES } from '../../../contract/languages';
+import { withServer } from '../../support/server';
+import {
+  openTicket,
+  queueOf,
+  replyTo,
+  subjectsIn,
+  writeIn,
+} from '../../support/tickets';
+
+const server = withServer();
+let agent;
+beforeAll(async () => {
+  agent = await server.signIn({ role: 'agent' });
+});
+
+const WRITTEN_AND_TYPED = {
+  en: ['My withdrawals of 1,100 coins', 'WITHDRAWAL', '1100'],
+  ar: ['لم تصلني المُكافأة وعملاتي ٧٥٠', 'مكافاه', 'بالمكافأة', 'عملاتي', '750'],
+  fr: ["L'enquête était terminée", 'enquete terminee'],
+  es: ['¿Dónde está mi bonificación?', 'bonificacion'],
+  pt: ['Não recebi o cartão', 'CARTAO'],
+  de: [
+    'Die Münzen für die Straßenumfrage',
+    'munzen',
+    'STRASSEN',
+    'Mu\u0308nzen',
+  ],
+  it: ['Perché manca il premio?', 'perche'],
+  nl: ['De vragenlijst is beëindigd', 'beeindigd'],
+  da: ['Mine mønter fra spørgeskemaet', 'sporgeskema', 'SPØRGE'],
+  sv: ['Belöningen saknas', 'belöning'],
+  pl: ['Wypłata nie dotarła', 'wyplata'],
+  ru: ['Опрос завершён, монеты не пришли', 'ЗАВЕРШЕН монет'],
+  tr: ['İşlem BAŞARISIZ oldu', 'işlem', 'başarısız', 'ISLEM'],
+  hi: ['सर्वेक्षण के सिक्के नहीं मिले', 'सिक्के'],
+  id: ['Hadiahnya belum masuk', 'hadiah'],
+  ja: [
+    'アンケートの報酬がない。Sayworthの件',
+    '報酬',
+    'ｱﾝｹｰﾄ',
+    '酬',
+    '件',
+    'sayworth',
+  ],
+  ko: ['설문조사 보상이 없습니다', '보상', '조사'],
+};
+
+test.each(LANGUAGES)(
+  'a ticket in %s is found as an agent would type it',
+  async language => {
+    const [message, ...typed] = WRITTEN_AND_TYPED[language];
+    await openTicket(await server.signIn({ language }), {
+      subject: language,
+      message,
+    });
+    for (const q of typed) {
+      expect([q, await subjectsIn(agent, { q })]).toEqual([q, [language]]);
+    }
+  },
+);
+
+test('a ticket is found by number, email and later messages, even when closed', async () => {
+  const member = await server.signIn();
+  const ticket = await openTicket(member, { subject: 'Wanted' });
+  await writeIn(member, ticket, 'An aardvark');
+  await replyTo(agent, ticket, 'A zebra', { close: true });
+  await openTicket(await server.signIn(), {
+    subject: 'Mentions',
+    message: `See ${ticket.number}, aardvark`,
+  });
+
+  for (const q of [` ${member.email.toUpperCase()}`, 'zebra aardvark']) {
+    expect(await subjectsIn(agent, { q })).toEqual(['Wanted']);
+  }
+  expect(await subjectsIn(agent, { q: `#${ticket.number}` })).toEqual([
+    'Wanted',
+    'Mentions',
+  ]);
+});
+
+test('old and new tickets are found together, newest first', async () => {
+  const member = await server.signIn();
+  await openTicket(member, { subject: 'Old narwhal' });
+  await server.core.db.run(
+    'ALTER TABLE tickets ALTER number RESTART WITH 9000',
+  );
+  await openTicket(member, { subject: 'New narwhal' });
+  expect(await subjectsIn(agent, { q: 'narwhal' })).toEqual([
+    'New narwhal',
+    'Old narwhal',
+  ]);
+});
+
+test('nothing typed becomes an operator or an error', async () => {
+  for (const q of [
+    "' | !x",
+    '%',
+    '_',
+    ':*',
+    '\\',
+    '()&',
+    '99999999999999999999',
+    '@',
+  ]) {
+    expect(await queueOf(agent, { q })).toEqual([]);
+  }
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 20 }), async q =>
+      Array.isArray(await queueOf(agent, { q })),
+    ),
+    { seed: 4, numRuns: 60 },
+  );
+});
+
+test('a thread of many thousand different words still takes messages', async () => {
+  const member = await server.signIn();
+  const ticket = await openTicket(member);
+  let thread;
+  for (let round = 1; round <= 30; round++) {
+    const codePoints = Array.from(
+      { length: 5000 },
+      (_, index) => 0x4e00 + ((index * round) % 20_000),
+    );
+    thread = await writeIn(member, ticket, String.fromCodePoint(...codePoints));
+  }
+  expect(thread.messages).toHaveLength(31);
+});
