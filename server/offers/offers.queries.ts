@@ -35,10 +35,6 @@ export const replaceOffers = async (
   partnerId: string,
   items: FeedItem[],
 ): Promise<boolean> => {
-  // Two polls of one feed would otherwise lock its rows in different orders.
-  await tx.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `offers:${partnerId}`,
-  ]);
   const removed = await tx.run(
     `DELETE FROM offers WHERE partner_id = $1
      AND NOT EXISTS (SELECT FROM unnest($2::text[]) listed WHERE listed = item_id)`,
@@ -46,10 +42,9 @@ export const replaceOffers = async (
   );
   const written = await tx.run(
     `INSERT INTO offers AS o (partner_id, item_id, position, countries, terms)
-     SELECT DISTINCT ON (id) $1::text, id, position, countries, terms
+     SELECT $1::text, id, position, countries, terms
      FROM ROWS FROM (json_to_recordset($2) AS (id text, countries text[], terms jsonb))
        WITH ORDINALITY AS item (id, countries, terms, position)
-     ORDER BY id, position
      ON CONFLICT (id) DO UPDATE
      SET position = excluded.position, countries = excluded.countries, terms = excluded.terms
      WHERE (o.position, o.countries, o.terms)

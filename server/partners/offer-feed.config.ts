@@ -1,3 +1,6 @@
-import { z } from 'zod';
+import { feedSchema } from './feed.config';
 
-export const offerFeedSchema = z.strictObject({ url: z.url() });
+/** Offers come and go more slowly than surveys. */
+export const offerFeedSchema = feedSchema.extend({
+  everyMinutes: feedSchema.shape.everyMinutes.unwrap().default(15),
+});

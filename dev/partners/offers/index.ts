@@ -1,3 +1,69 @@
+import { idSchema } from '../../../contract/common';
+import { handle } from '../../../server/libs/handler';
+import { orNotFound } from '../../../server/libs/refusal';
+import { feedItemSchema } from '../../../server/offers/feed-item';
 import type { Stage, StandIn } from '../../stage';
+import { STAND_IN_SIGNING, sendCallback } from '../stand-in-partner';
+import { createOfferPages } from './offer-pages';
+import { WALL_PARTNER, WALL_TASKS, offerDevRoutes } from './routes.contract';
+import { SAMPLE_PARTNERS } from './sample-feeds';
 
-export const createOfferPartners = (_stage: Stage): StandIn => ({});
+export const createOfferPartners = (stage: Stage): StandIn => {
+  const home = (partnerId: string): string =>
+    `${stage.url}/dev/offers/${partnerId}`;
+  const feeds = new Map<string, unknown[]>(
+    SAMPLE_PARTNERS.map(({ id, feed }) => [
+      id,
+      feed.map(item => ({ ...item, url: `${home(id)}/pages/${item.id}` })),
+    ]),
+  );
+  const { router, stop } = createOfferPages(stage, (partnerId, itemId) =>
+    feeds
+      .get(partnerId)
+      ?.map(item => feedItemSchema.safeParse(item).data)
+      .find(item => item?.id === itemId),
+  );
+
+  return {
+    stop,
+    router: router.get('/offers/:partnerId/feed', ({ params }, response) => {
+      response.json({ items: feeds.get(params.partnerId) });
+    }),
+    partners: [
+      ...SAMPLE_PARTNERS.map(({ id, name, brandColor }) => ({
+        id,
+        name,
+        brandColor,
+        offers: { url: `${home(id)}/feed` },
+      })),
+      WALL_PARTNER,
+    ].map(partner => ({ ...partner, kind: 'offerwall', ...STAND_IN_SIGNING })),
+    handlers: [
+      handle(offerDevRoutes.setFeed, async ({ params, body }) => {
+        orNotFound(feeds.get(params.partnerId));
+        feeds.set(params.partnerId, body);
+        await stage.app.offers.sync();
+        return {};
+      }),
+      handle(offerDevRoutes.doWallTask, ({ params, body }) => {
+        const task = orNotFound(
+          WALL_TASKS.find(({ id }) => id === params.taskId),
+        );
+        return sendCallback(stage.url, WALL_PARTNER.id, {
+          kind: 'offer',
+          transactionId: `${body.alias}-${task.id}`,
+          status: 'confirmed',
+          coins: task.coins,
+          member: body.alias,
+        });
+      }),
+    ],
+    partnerOfAttempt: async attemptId => {
+      const click = await stage.core.db.row<{ partnerId: string }>(
+        "SELECT partner ->> 'id' AS partner_id FROM offer_clicks WHERE id = $1",
+        [idSchema.safeParse(attemptId).data],
+      );
+      return click?.partnerId;
+    },
+  };
+};

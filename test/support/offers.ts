@@ -1,0 +1,23 @@
+import { offerDevRoutes } from '../../dev/partners/offers/routes.contract';
+
+/** A feed item for Iceland, which no sample feed serves. */
+export const feedOffer = (title, more = {}) => ({
+  id: title,
+  title,
+  type: 'level',
+  countries: ['IS'],
+  url: 'https://partner.example/go',
+  steps: [
+    { id: 'install', title: 'Install', coins: 100 },
+    { id: 'level-5', title: 'Reach level 5', coins: 500 },
+    { id: 'level-9', title: 'Reach level 9', coins: 500 },
+  ],
+  ...more,
+});
+
+/** Replaces the feed of the stand-in partner Playhaven. */
+export const publishOffers = (server, items) =>
+  server.call(offerDevRoutes.setFeed, {
+    params: { partnerId: 'playhaven' },
+    body: items,
+  });
