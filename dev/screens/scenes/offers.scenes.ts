@@ -1,3 +1,77 @@
-import type { Scene } from '../scene';
+import { randomUUID } from 'node:crypto';
+import { signInAs } from '../../api-client';
+import type { Scene, Take } from '../scene';
 
-export const offerScenes: Scene[] = [];
+const LIST = /\/offers(\?|$)/;
+
+const openOffers = async ({ tap }: Take): Promise<void> => {
+  await tap('common.tabs.Earn');
+  await tap('common.earn.offers');
+};
+
+const openOffer = ({ page }: Take, name: string): Promise<void> =>
+  page.getByRole('button', { name }).click();
+
+export const offerScenes: Scene[] = [
+  {
+    name: 'offers',
+    play: async take => {
+      const { page, tap, shoot } = take;
+      await openOffers(take);
+      await shoot('offers');
+      await tap('offers.offerwall');
+      await page.getByRole('dialog').waitFor();
+      await shoot('offers-offerwall');
+      await tap('common.done');
+
+      await openOffer(take, 'Wavelength');
+      await shoot('offer-detail');
+      await tap('common.back');
+      await tap('offers.mine');
+      await shoot('offers-mine');
+      await openOffer(take, 'Jigsaw Harbor');
+      await shoot('offer-detail-started');
+      await tap('offers.missing');
+      await shoot('offer-detail-claim');
+    },
+  },
+  {
+    name: 'offers-states',
+    who: ({ stage }) =>
+      signInAs(stage.url, {
+        email: `${randomUUID()}@sayworth.test`,
+        country: 'IS',
+      }),
+    play: async take => {
+      const { page, tap, shoot } = take;
+      await page.route(LIST, () => {});
+      await openOffers(take);
+      await shoot('offers-loading');
+      await page.route(LIST, route =>
+        route.fulfill({
+          status: 500,
+          headers: { 'x-server-time': String(Date.now()) },
+        }),
+      );
+      await page.reload();
+      await openOffers(take);
+      await shoot('offers-error');
+      await page.unrouteAll();
+      await tap('common.retry');
+      await shoot('offers-empty');
+    },
+  },
+  {
+    name: 'offers-offline',
+    play: async take => {
+      const { page, tap, shoot } = take;
+      await openOffers(take);
+      await tap('offers.categories.signups');
+      await openOffer(take, 'Stridely');
+      await page.getByText(take.t('offers.creditsAfter')).waitFor();
+      await page.context().setOffline(true);
+      await page.getByRole('status').last().waitFor();
+      await shoot('offer-detail-offline');
+    },
+  },
+];

@@ -1,0 +1,11 @@
+import { offerRoutes } from '../../../contract/offers/routes';
+import { openDestination } from '../../services/navigation.service';
+import { refresh } from '../../services/query.service';
+
+export const browseOffers = (): void => {
+  refresh(offerRoutes.list);
+  openDestination({
+    name: 'Tabs',
+    params: { screen: 'Earn', params: { segment: 'offers' } },
+  });
+};
