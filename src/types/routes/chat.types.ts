@@ -1,4 +1,5 @@
 export type ChatParams = {
   Chat: undefined;
+  ChatBlocks: undefined;
   ChatReports: undefined;
 };
