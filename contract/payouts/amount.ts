@@ -2,8 +2,11 @@ import { toAsciiDigits } from '../digits';
 import type { Language } from '../languages';
 import { tidyTyping } from './typing';
 
-export type ParsedCoins =
-  { coins: number } | { fault: 'empty' | 'fraction' | 'unreadable' };
+export interface ParsedCoins {
+  /** 0 when there is a fault. */
+  coins: number;
+  fault?: 'empty' | 'fraction' | 'unreadable';
+}
 
 // With "_" for every grouping mark: plain digits, thousands, or lakhs and crores.
 const WHOLE_NUMBER =
@@ -13,7 +16,7 @@ const WHOLE_NUMBER =
 export const parseCoins = (typed: string, language: Language): ParsedCoins => {
   const text = toAsciiDigits(tidyTyping(typed));
   if (!text) {
-    return { fault: 'empty' };
+    return { coins: 0, fault: 'empty' };
   }
   const decimalMarks = (0.5).toLocaleString(language).includes(',')
     ? /[,٫]/
@@ -21,10 +24,10 @@ export const parseCoins = (typed: string, language: Language): ParsedCoins => {
   const [whole = '', fraction = '', ...rest] = text.split(decimalMarks);
   const grouped = whole.replace(/[.,٬،'’ ]/g, '_');
   if (rest.length > 0 || !WHOLE_NUMBER.test(grouped) || /\D/.test(fraction)) {
-    return { fault: 'unreadable' };
+    return { coins: 0, fault: 'unreadable' };
   }
   // Three zeros could be another language's thousands.
   return /^0{0,2}$/.test(fraction)
     ? { coins: Number(grouped.replace(/_/g, '')) }
-    : { fault: 'fraction' };
+    : { coins: 0, fault: 'fraction' };
 };

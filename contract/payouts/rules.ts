@@ -49,7 +49,7 @@ export const quoteFor = (
       .toNumber();
   return {
     feeCoins,
-    fiatAmount: Big(coins - feeCoins)
+    fiatAmount: Big(Math.max(0, coins - feeCoins))
       .times(perUsd)
       .div(COINS_PER_USD)
       .toFixed(method.decimals, Big.roundDown),

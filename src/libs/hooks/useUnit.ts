@@ -1,4 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { COINS_PER_USD } from '../../../contract/ledger/rules';
+import { payoutRoutes } from '../../../contract/payouts/routes';
+import { isFresh } from '../../../contract/payouts/rules';
+import { queryFor } from '../../services/query.service';
+import { serverNow } from '../utils/server-time.utils';
 import { useFormat } from './useFormat';
 import { useMe } from './useMe';
 
@@ -14,18 +20,42 @@ export interface Unit {
   other(coins: number): string;
 }
 
+const RATE_QUERY = queryFor(payoutRoutes.localRate, {}, { keepOffline: true });
+
+/** Shows coins in the local currency. There is no such function without a fresh rate. */
+export const useLocalMoney = (wanted: boolean): Unit['amount'] | undefined => {
+  const format = useFormat();
+  const { data } = useQuery({
+    ...RATE_QUERY,
+    refetchOnMount: false,
+    retryOnMount: false,
+    subscribed: wanted,
+  });
+  const rate = data?.rate;
+  return wanted && rate && isFresh(rate, serverNow())
+    ? coins =>
+        format.money(
+          (coins * Number(rate.perUsd)) / COINS_PER_USD,
+          data.currency,
+        )
+    : undefined;
+};
+
 export const useUnit = (): Unit => {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCoins = useMe(me => me.displayUnit) !== 'usd';
+  const chosen = useMe(me => me.displayUnit);
+  const inLocalMoney = useLocalMoney(chosen === 'local');
+  const inMoney = chosen === 'usd' ? format.usd : inLocalMoney;
   const inCoins = (count: number): string => t('common.coins', { count });
-  const amount = isCoins ? format.number : format.usd;
+  const unsigned = inMoney ?? format.number;
+  const signed = (coins: number): string =>
+    format.leftToRight(`${coins < 0 ? '-' : '+'}${unsigned(Math.abs(coins))}`);
   return {
-    isCoins,
-    amount,
-    signed: coins =>
-      format.leftToRight(`${coins < 0 ? '-' : '+'}${amount(Math.abs(coins))}`),
-    worded: isCoins ? inCoins : amount,
-    other: isCoins ? format.usd : inCoins,
+    isCoins: !inMoney,
+    amount: coins => (coins < 0 ? signed : unsigned)(coins),
+    signed,
+    worded: inMoney ?? inCoins,
+    other: inMoney ? inCoins : format.usd,
   };
 };

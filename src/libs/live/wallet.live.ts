@@ -1,8 +1,19 @@
+import { t } from 'i18next';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
-import { walletSchema } from '../../../contract/ledger/schemas';
+import {
+  isPartnerReward,
+  walletSchema,
+} from '../../../contract/ledger/schemas';
+import { payoutRoutes } from '../../../contract/payouts/routes';
+import { GIFT_CARD_METHOD } from '../../../contract/payouts/schemas';
+import { rootNavigation } from '../../services/navigation.service';
 import { refresh, updateCached } from '../../services/query.service';
 import type { Reactions } from './live.types';
+
+const isWatchingRequest = (): boolean =>
+  rootNavigation.isReady() &&
+  rootNavigation.getCurrentRoute()?.name === 'RequestStatus';
 
 export const walletReactions: Reactions = {
   balance: {
@@ -12,7 +23,32 @@ export const walletReactions: Reactions = {
         {},
         me => me && { ...me, ...walletSchema.parse(event) },
       );
-      refresh(ledgerRoutes.history);
+      refresh(ledgerRoutes.history, ledgerRoutes.entry, ledgerRoutes.earnings);
+    },
+    notice: ({ entry: { id, source, status, coins } }) =>
+      isPartnerReward(source) && status === 'confirmed' && coins > 0
+        ? {
+            title: t(`wallet.notice.${source}`),
+            body: t('wallet.notice.body', {
+              amount: t('common.coins', { count: coins }),
+            }),
+            destination: { name: 'Entry', params: { id } },
+          }
+        : undefined,
+  },
+  withdrawal: {
+    update: () => refresh(payoutRoutes.list, payoutRoutes.request),
+    notice: ({ id, method, status }) => {
+      if ((status !== 'paid' && status !== 'failed') || isWatchingRequest()) {
+        return undefined;
+      }
+      const news =
+        status === 'paid' && method === GIFT_CARD_METHOD ? 'giftReady' : status;
+      return {
+        title: t(`payouts.news.${news}.title`),
+        body: t(`payouts.news.${news}.detail`),
+        destination: { name: 'RequestStatus', params: { id } },
+      };
     },
   },
 };

@@ -1,0 +1,5 @@
+export default {
+  setString: (text: string): void => {
+    navigator.clipboard.writeText(text);
+  },
+};

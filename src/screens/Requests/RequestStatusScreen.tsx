@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { payoutRoutes } from '../../../contract/payouts/routes';
+import Body from '../../components/Body';
+import Button from '../../components/Button';
+import Loaded from '../../components/Loaded';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import { useApi } from '../../libs/hooks/useApi';
+import type { ScreenProps } from '../../types/navigation.types';
+import CancelRequest from './CancelRequest';
+import RequestDetails from './RequestDetails';
+import VoucherSheet from './VoucherSheet';
+
+const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
+  route,
+  navigation,
+}) => {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  // Not kept offline, since the device's cache is no place for a gift code.
+  const query = useApi(payoutRoutes.request, { params: { id } });
+  const request = query.data;
+  const [voucherClosed, setVoucherClosed] = useState(false);
+
+  const footer = request && (
+    <Row gap="m">
+      <Button
+        fill
+        look="outline"
+        label={t('wallet.getHelp')}
+        onPress={() =>
+          request.held
+            ? navigation.navigate('Tickets')
+            : navigation.navigate('NewTicket', {
+                about: { kind: 'withdrawal', id },
+              })
+        }
+      />
+      {request.status === 'requested' && <CancelRequest id={id} />}
+      {request.gift && (
+        <Button
+          fill
+          label={t('payouts.gift.show')}
+          onPress={() => setVoucherClosed(false)}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen title={t('payouts.requestStatus')} footer={footer}>
+      <Body gap="l" onRefresh={query.refetch}>
+        <Loaded query={query} rows={3}>
+          {loaded => <RequestDetails request={loaded} />}
+        </Loaded>
+      </Body>
+      {request?.gift && !voucherClosed && (
+        <VoucherSheet
+          request={request}
+          gift={request.gift}
+          onClose={() => setVoucherClosed(true)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default RequestStatusScreen;

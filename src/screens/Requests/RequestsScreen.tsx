@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { payoutRoutes } from '../../../contract/payouts/routes';
+import type { WithdrawalStatus } from '../../../contract/payouts/schemas';
+import Badge, { type BadgeLook } from '../../components/Badge';
+import Label from '../../components/Label';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import { usePagedApi } from '../../libs/hooks/useApi';
+import { useFormat } from '../../libs/hooks/useFormat';
+import type { ScreenProps } from '../../types/navigation.types';
+import SumRow from '../Wallet/SumRow';
+import RequestPicture from './RequestPicture';
+
+const BADGE_LOOKS: Record<WithdrawalStatus, BadgeLook> = {
+  requested: 'tint',
+  processing: 'tint',
+  paid: 'good',
+  failed: 'bad',
+  cancelled: 'outline',
+};
+
+const RequestsScreen: React.FC<ScreenProps<'Requests'>> = ({ navigation }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Screen title={t('payouts.requests')}>
+      <PagedList
+        query={usePagedApi(
+          payoutRoutes.list,
+          { query: {} },
+          { keepOffline: true },
+        )}
+        empty={{
+          icon: 'receipt-text-outline',
+          title: t('payouts.noRequests'),
+          detail: t('payouts.noRequestsDetail'),
+        }}
+        renderItem={request => (
+          <SumRow
+            picture={<RequestPicture request={request} size={44} />}
+            title={request.title}
+            notes={[format.moment(request.createdAt)]}
+            onPress={() =>
+              navigation.navigate('RequestStatus', { id: request.id })
+            }
+          >
+            <Label variant="control">
+              {format.money(request.fiatAmount, request.currency)}
+            </Label>
+            <Badge
+              look={BADGE_LOOKS[request.status]}
+              label={t(
+                `payouts.status.${request.held ? 'held' : request.status}`,
+              )}
+            />
+          </SumRow>
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default RequestsScreen;

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import type { EntryStory } from '../../../contract/ledger/history';
+import Banner from '../../components/Banner';
+import Column from '../../components/Column';
+import Disc from '../../components/Disc';
+import EventTrail from '../../components/EventTrail';
+import FactCard from '../../components/FactCard';
+import Label from '../../components/Label';
+import SectionTitle from '../../components/SectionTitle';
+import { useFormat } from '../../libs/hooks/useFormat';
+import { useUnit } from '../../libs/hooks/useUnit';
+import { serverNow } from '../../libs/utils/server-time.utils';
+import { SOURCE_ICONS } from './entry-looks';
+import EntrySum from './EntrySum';
+
+interface EntryDetailsProps {
+  entry: EntryStory;
+}
+
+const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const unit = useUnit();
+  const { source, status, expectedAt } = entry;
+  const sourceName = t(`wallet.sources.${source}`);
+
+  return (
+    <>
+      <Column align="center" gap="xs">
+        <Disc icon={SOURCE_ICONS[source]} size={64} />
+        <EntrySum entry={entry} variant="balance" />
+        <Label variant="body" weight="semibold" center>
+          {entry.title ?? sourceName}
+        </Label>
+      </Column>
+      {expectedAt && (
+        <Banner
+          icon="clock-outline"
+          title={t('wallet.entry.waiting')}
+          detail={
+            new Date(expectedAt) > serverNow()
+              ? t('wallet.entry.expected', {
+                  moment: format.moment(expectedAt),
+                })
+              : t('wallet.entry.late')
+          }
+        />
+      )}
+      {status === 'reversed' && (
+        <Banner
+          look="bad"
+          icon="undo-variant"
+          title={t('wallet.entry.reversed')}
+          detail={t('wallet.entry.reversedDetail')}
+        />
+      )}
+      <FactCard
+        facts={[
+          { label: t('wallet.status'), value: t(`wallet.statuses.${status}`) },
+          { label: t('wallet.source'), value: sourceName },
+          { label: t('wallet.entry.partner'), value: entry.partnerName },
+          {
+            label: t('wallet.entry.worth'),
+            value: unit.other(Math.abs(entry.coins)),
+          },
+        ]}
+      />
+      <SectionTitle title={t('wallet.timeline')} />
+      <EventTrail
+        events={entry.changes.map(change => ({
+          title: t(`wallet.changes.${change.reason}`),
+          detail: unit.worded(Math.abs(change.coins)),
+          at: change.at,
+          bad: change.status === 'reversed',
+        }))}
+      />
+    </>
+  );
+};
+
+export default EntryDetails;

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { accountRoutes } from '../../../contract/accounts/routes';
+import { displayUnitSchema } from '../../../contract/accounts/schemas';
+import Icon from '../../components/Icon';
+import MenuSheet from '../../components/MenuSheet';
+import { useAction } from '../../libs/hooks/useAction';
+import { useFormat } from '../../libs/hooks/useFormat';
+import { useMe } from '../../libs/hooks/useMe';
+import { useLocalMoney } from '../../libs/hooks/useUnit';
+import { updateCached } from '../../services/query.service';
+
+interface UnitSheetProps {
+  onClose(): void;
+}
+
+/** Chooses the display unit, showing the balance in each. */
+const UnitSheet: React.FC<UnitSheetProps> = ({ onClose }) => {
+  const { t } = useTranslation();
+  const chosen = useMe(me => me.displayUnit);
+  const count = useMe(me => me.balance.confirmed) ?? 0;
+  const balanceIn = {
+    coins: t('common.coins', { count }),
+    usd: useFormat().usd(count),
+    local: useLocalMoney(true)?.(count) ?? t('wallet.noRate'),
+  };
+  const change = useAction(accountRoutes.updateMe, {
+    onDone: me => updateCached(accountRoutes.me, {}, () => me),
+  });
+
+  return (
+    <MenuSheet
+      title={t('wallet.chooseUnit')}
+      onClose={onClose}
+      items={displayUnitSchema.options.map(displayUnit => ({
+        role: 'radio',
+        'aria-checked': displayUnit === chosen,
+        label: t(`wallet.units.${displayUnit}`),
+        detail: balanceIn[displayUnit],
+        trailing:
+          displayUnit === chosen ? (
+            <Icon name="check-circle" tone="figure" />
+          ) : null,
+        onPress: () => change.run({ body: { displayUnit } }),
+      }))}
+    />
+  );
+};
+
+export default UnitSheet;
