@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { devRoutes } from '../../routes.contract';
 import Panel from './Panel';
+import PayoutActions from './PayoutActions';
 import { call, type Account } from './server';
 
 interface PartnerPanelProps {
@@ -78,6 +79,7 @@ const PartnerPanel: React.FC<PartnerPanelProps> = ({ account }) => {
           </button>
         ))}
       </div>
+      {account && <PayoutActions account={account} />}
     </Panel>
   );
 };
