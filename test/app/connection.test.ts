@@ -1,0 +1,96 @@
+import NetInfo from '@react-native-community/netinfo';
+import {
+  cleanupAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { AppState } from 'react-native';
+import { useSessionStore } from '../../src/libs/stores/session.store';
+import { queryClient } from '../../src/services/query.service';
+import { accountStorage } from '../../src/services/storage.service';
+import { earn, launch, openApp, settle, signIn } from './support/app';
+import { network } from './support/network';
+
+const OFFLINE_BAR = /offline/i;
+
+const netInfoSays = isInternetReachable =>
+  NetInfo.addEventListener.mock.lastCall[0]({
+    type: 'wifi',
+    isConnected: isInternetReachable,
+    isInternetReachable,
+  });
+
+test('NetInfo says unreachable but the API answers: the app is online', async () => {
+  await openApp(await signIn());
+  network.gate = jest.fn();
+
+  netInfoSays(false);
+
+  await waitFor(() => expect(network.gate).toHaveBeenCalled());
+  await settle();
+  expect(screen.queryByText(OFFLINE_BAR)).toBeNull();
+});
+
+test('NetInfo says reachable but the API does not answer: the app is offline until it does', async () => {
+  await openApp(await signIn());
+
+  network.gate = () => Promise.reject(new TypeError('Network request failed'));
+  netInfoSays(true);
+  await screen.findByText(OFFLINE_BAR);
+
+  network.gate = undefined;
+  netInfoSays(true);
+  await waitFor(() =>
+    expect(screen.queryAllByText(OFFLINE_BAR).length).toBe(0),
+  );
+});
+
+test('coins confirmed while the app was in the background show on its return', async () => {
+  const member = await signIn();
+  AppState.addEventListener.mockClear();
+  await openApp(member);
+  const moveTo = state =>
+    AppState.addEventListener.mock.calls.forEach(([, hear]) => hear(state));
+
+  moveTo('background');
+  // The system cuts a background app's socket without telling it.
+  network.socket.onmessage = null;
+  await earn(member, 740);
+  moveTo('active');
+
+  expect(await screen.findByLabelText('740 coins')).toBeTruthy();
+});
+
+test('Home paints from the cache before the network answers', async () => {
+  const member = await signIn();
+  await earn(member, 1234);
+  await openApp(member);
+  const saved = await waitFor(async () => {
+    const answers = await accountStorage.getItem('answers');
+    expect(answers).toContain('"confirmed":1234');
+    return answers;
+  });
+
+  // Killing the app empties its memory, and leaves the keychain and the storage.
+  await cleanupAsync();
+  queryClient.clear();
+  useSessionStore.getState().token = null;
+  await waitFor(async () =>
+    expect(await accountStorage.getItem('answers')).toContain('"queries":[]'),
+  );
+  await accountStorage.setItem('answers', saved);
+  await earn(member, 100);
+
+  let answer;
+  const slowNetwork = new Promise(resolve => (answer = resolve));
+  network.gate = () => slowNetwork;
+  await launch();
+  await screen.findByLabelText('1,234 coins');
+  // No request of Home's waits for another's answer.
+  expect(
+    new Set([...network.waiting].map(({ url }) => url)).size,
+  ).toBeGreaterThan(0);
+
+  answer();
+  await screen.findByLabelText('1,334 coins');
+});
