@@ -17,7 +17,11 @@ import { findMemberByEmail } from './members.queries';
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 
-const digestsOf = (vault: Vault, email: string, code: string): CodeDigests => ({
+export const digestsOf = (
+  vault: Vault,
+  email: string,
+  code: string,
+): CodeDigests => ({
   address: vault.digest(email),
   code: vault.digest(`${email} ${code}`),
 });

@@ -7,8 +7,14 @@ import { deletePasskey, findPasskeys } from './passkeys.queries';
 import { createPasskeys } from './passkeys.service';
 import type { Sessions } from './sessions.service';
 
+export const CHALLENGE_LIMIT = {
+  name: 'passkey-challenges',
+  max: 600,
+  seconds: 600,
+};
+
 const challengeLimit = (key: string): RateLimit[] => [
-  { name: 'passkey-challenges', key, max: 60, seconds: 60 },
+  { ...CHALLENGE_LIMIT, key },
 ];
 
 export const passkeyHandlers = (core: Core, sessions: Sessions): Handler[] => {

@@ -16,7 +16,10 @@ import type { Sessions } from './sessions.service';
 const PASS_KEY = 'sign-up';
 
 /** The newcomer carries the proof of their address, so nothing is stored unless they join. */
-const issuePass = ({ vault, clock }: Core, email: string): Promise<string> =>
+export const issuePass = (
+  { vault, clock }: Core,
+  email: string,
+): Promise<string> =>
   new SignJWT({ email })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(addHours(clock.now(), 1))

@@ -66,8 +66,8 @@ test('a challenge works once, for five minutes', async () => {
 test('another app, a locked phone, another key and noise are refused', async () => {
   const { passkey } = await memberWithPasskey();
   const otherKey = await createAuthenticator(server).answer();
-  otherKey.credential.id = passkey.id;
   const noise = await passkey.answer();
+  otherKey.credential.id = noise.credential.id;
   noise.credential.response.clientDataJSON = 'AAAA';
   for (const answer of [
     await passkey.answer({ from: 'android:apk-key-hash:other' }),
