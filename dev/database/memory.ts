@@ -1,7 +1,8 @@
 import { PGlite } from '@electric-sql/pglite';
 import { PGLiteSocketServer } from '@electric-sql/pglite-socket';
-import { LOOPBACK, findFreePort } from '../loopback';
+import { LOOPBACK, findFreePort, listenOnLoopback } from '../loopback';
 import type { LocalDatabase } from './cluster';
+import { createTurnstile } from './turnstile';
 
 /** PostgreSQL in this process. It runs one transaction at a time, so it hides races. */
 export const startPglite = async (folder?: string): Promise<LocalDatabase> => {
@@ -14,9 +15,11 @@ export const startPglite = async (folder?: string): Promise<LocalDatabase> => {
     maxConnections: 50,
   });
   await server.start();
+  const turnstile = createTurnstile(port);
   return {
-    url: `postgres://postgres@${LOOPBACK}:${port}/postgres`,
+    url: `postgres://postgres@${LOOPBACK}:${await listenOnLoopback(turnstile)}/postgres`,
     stop: async () => {
+      turnstile.close();
       await server.stop();
       await db.close();
     },

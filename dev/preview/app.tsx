@@ -13,9 +13,18 @@ const fontUrls = import.meta.glob<string>(
   ],
   { eager: true, exhaustive: true, query: '?url', import: 'default' },
 );
-for (const [file, url] of Object.entries(fontUrls)) {
+const fonts = new Map(
+  Object.entries(fontUrls).map(([file, url]) => [
+    file.replace(/^.*\/|\.ttf$/g, ''),
+    `url(${url})`,
+  ]),
+);
+for (const [family, source] of fonts) {
+  document.fonts.add(new FontFace(family, source));
+  // A phone falls back to a system font for Hindi; a computer may have none.
+  const devanagari = fonts.get(family.replace(/^\w+-/, 'NotoSansDevanagari-'));
   document.fonts.add(
-    new FontFace(file.replace(/^.*\/|\.ttf$/g, ''), `url(${url})`),
+    new FontFace(family, devanagari ?? source, { unicodeRange: 'U+0900-097F' }),
   );
 }
 

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useColors } from '../libs/hooks/useColors';
 import { useDirection } from '../libs/hooks/useLanguage';
 import { useReducedMotion } from '../libs/hooks/useReducedMotion';
@@ -37,6 +40,8 @@ const Overlay: React.FC<OverlayProps> = ({
   const { t } = useTranslation();
   const colors = useColors();
   const reducedMotion = useReducedMotion();
+  // KeyboardAvoidingView knows only of a keyboard that opens after it, so close any before a field can focus.
+  useState(() => Keyboard.dismiss());
   const [arrival] = useState(() => new Animated.Value(reducedMotion ? 1 : 0));
   useEffect(() => {
     Animated.timing(arrival, {
@@ -51,14 +56,8 @@ const Overlay: React.FC<OverlayProps> = ({
     outputRange: [place === 'bottom' ? 320 : 24, 0],
   });
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+  const layers = (
+    <>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -92,8 +91,23 @@ const Overlay: React.FC<OverlayProps> = ({
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* A native modal covers the app's own toasts. */}
+      {/* The overlay covers the app's own toasts. */}
       <Toasts />
+    </>
+  );
+
+  // iOS presents one Modal at a time, and freezes when two open or close together.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{layers}</FullWindowOverlay>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {layers}{' '}
     </Modal>
   );
 };

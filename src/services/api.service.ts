@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosResponse } from 'axios';
+import axios, { isCancel, type AxiosResponse } from 'axios';
 import { nanoid } from 'nanoid/non-secure';
 import Config from 'react-native-config';
 import { getUniqueId, isTablet } from 'react-native-device-info';
@@ -27,7 +27,7 @@ const TIMEOUT_MS = 15_000;
 
 const http = axios.create({
   baseURL: API_URL,
-  timeout: TIMEOUT_MS,
+
   validateStatus: null,
 });
 
@@ -42,11 +42,8 @@ http.interceptors.response.use(
     noteServerTime(serverTime);
     return response;
   },
-  (error: AxiosError) => {
-    if (
-      error.code === AxiosError.ECONNABORTED ||
-      error.code === AxiosError.ETIMEDOUT
-    ) {
+  (error: unknown) => {
+    if (isCancel(error)) {
       throw new ApiError('timeout');
     }
     useConnectionStore.setState({ apiAnswers: false });
@@ -54,18 +51,27 @@ http.interceptors.response.use(
   },
 );
 
+// Android reports axios's own timeout as a lost network.
+const deadline = (ms: number = TIMEOUT_MS): AbortSignal => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), ms);
+  return controller.signal;
+};
+
 /** Asks whether the API answers. The connection store hears the result. */
 export const probeApi = (): Promise<unknown> =>
   http
-    .get('/health')
+    .get('/health', { signal: deadline() })
     .catch(() => useConnectionStore.setState({ apiAnswers: false }));
 
 // A write keeps its key until the server has answered, so no retry or double tap acts twice.
-const unansweredKeys = new Map<string, string>();
+const unansweredWrites = new Map<string, { body: string; key: string }>();
+useSessionStore.subscribe(({ token }) => token || unansweredWrites.clear());
 
-const keyFor = (write: string): string => {
-  const key = unansweredKeys.get(write) ?? nanoid();
-  unansweredKeys.set(write, key);
+const keyFor = (target: string, body: string): string => {
+  const earlier = unansweredWrites.get(target);
+  const key = earlier && earlier.body === body ? earlier.key : nanoid();
+  unansweredWrites.set(target, { body, key });
   return key;
 };
 
@@ -93,27 +99,27 @@ export const callApi = async <R extends Route>(
   const { params, query, body }: LooseInput = input;
   const token = options.token ?? useSessionStore.getState().token;
   const url = fillPath(route, params);
-  const write =
-    route.method === 'GET' ? '' : JSON.stringify([route.method, url, body]);
+  const target = `${route.method} ${url}`;
 
   const response = await http.request({
     method: route.method,
     url,
     params: query,
     data: body,
-    timeout: options.timeoutMs,
+    signal: deadline(options.timeoutMs),
     headers: {
       authorization: token && `Bearer ${token}`,
       [DEVICE_ID_HEADER]: await getUniqueId(),
       [DEVICE_KIND_HEADER]: isTablet() ? 'tablet' : 'phone',
-      [IDEMPOTENCY_HEADER]: write
-        ? (options.idempotencyKey ?? keyFor(write))
-        : null,
+      [IDEMPOTENCY_HEADER]:
+        route.method === 'GET'
+          ? null
+          : (options.idempotencyKey ?? keyFor(target, JSON.stringify(body))),
     },
   });
 
   if (response.status < 500) {
-    unansweredKeys.delete(write);
+    unansweredWrites.delete(target);
   }
   if (response.status < 300) {
     return route.response.parse(response.data) as RouteResponse<R>;

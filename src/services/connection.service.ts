@@ -25,7 +25,7 @@ export const stayConnected = (token: string): (() => void) => {
     lost: () => refresh(accountRoutes.me),
   });
   const catchUp = (): void => {
-    socket.retryNow();
+    socket.reopen();
     refetchAll();
   };
 
@@ -37,9 +37,16 @@ export const stayConnected = (token: string): (() => void) => {
     () => useConnectionStore.getState().apiAnswers || probeApi(),
     PROBE_EVERY_MS,
   );
+  let network: string | undefined;
   const stops = [
     onServerEvent(applyEvent),
-    NetInfo.addEventListener(probeApi),
+    NetInfo.addEventListener(({ type }) => {
+      probeApi();
+      if (network && network !== type) {
+        socket.reopen();
+      }
+      network = type;
+    }),
     useConnectionStore.subscribe(
       (now, before) => now.apiAnswers && !before.apiAnswers && catchUp(),
     ),

@@ -5,7 +5,9 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { noticesOf } from '../libs/live';
 import { useNotificationsStore } from '../libs/stores/notifications.store';
 import { palettes } from '../libs/theme';
@@ -43,6 +45,9 @@ const showInApp = ({ title, body, destination }: PushMessage): void =>
     },
   });
 
+// On Android notifee reads a notification's words as HTML.
+const asText = Platform.OS === 'android' ? escapeHtml : String;
+
 const showInSystem = async ({
   title,
   body,
@@ -54,8 +59,8 @@ const showInSystem = async ({
     importance: AndroidImportance.HIGH,
   });
   await notifee.displayNotification({
-    title,
-    body,
+    title: asText(title),
+    body: asText(body),
     data: { destination: JSON.stringify(destination) },
     android: {
       channelId,
@@ -81,6 +86,9 @@ const openIfPressed = async ({ type, detail }: Event): Promise<void> => {
 
 notifee.onBackgroundEvent(openIfPressed);
 
+// Android names the notification that launched the app every time it is asked.
+let launchHandled = false;
+
 /**
  * Shows the gateway's messages as notifications. Without a gateway or the
  * permission, the same news shows inside the app. Returns the function that stops it.
@@ -89,8 +97,14 @@ export const deliverNotices = (
   memberId: string,
   gateway: PushGateway | undefined,
 ): (() => void) => {
-  gateway?.register(memberId);
-  notifee.getInitialNotification().then(initial => open(initial?.notification));
+  // A failed registration is tried again at the next launch.
+  gateway?.register(memberId).catch(() => {});
+  if (!launchHandled) {
+    launchHandled = true;
+    notifee
+      .getInitialNotification()
+      .then(initial => open(initial?.notification));
+  }
   const stops = [
     gateway?.onMessage(showInSystem),
     notifee.onForegroundEvent(openIfPressed),

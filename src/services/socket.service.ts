@@ -36,8 +36,8 @@ export const joinRoom = (next: ClientFrame['room']): void => {
 };
 
 export interface SocketLink {
-  /** Skips the wait before the next try, if there is one. */
-  retryNow(): void;
+  /** Connects afresh at once: after a sleep or a change of network, a dead socket still looks open. */
+  reopen(): void;
   close(): void;
 }
 
@@ -101,10 +101,9 @@ export const keepSocketOpen = (
 
   connect();
   return {
-    retryNow: () => {
-      if (!socket) {
-        connect();
-      }
+    reopen: () => {
+      hangUp();
+      connect();
     },
     close: () => {
       hangUp();

@@ -10,13 +10,16 @@ export interface ToastContent {
   action?: { label: string; run(): void };
 }
 
+const SHEET_CLOSING_MS = 50;
+
 export const toast = (content: ToastContent): void => {
   AccessibilityInfo.announceForAccessibility(content.title);
-  Toast.show({
-    type: 'sayworth',
-    props: content,
-    visibilityTime: content.action ? 7000 : 3500,
-  });
+  const visibilityTime = content.action ? 7000 : 3500;
+  // A sheet that is closing would take the toast with it.
+  setTimeout(
+    () => Toast.show({ type: 'sayworth', props: content, visibilityTime }),
+    SHEET_CLOSING_MS,
+  );
 };
 
 export const toastSuccess = (title: string): void =>

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getFixedT } from 'i18next';
+import { toAsciiDigits } from '../../../contract/digits';
 import { directionOf, type Language } from '../../../contract/languages';
 import { COINS_PER_USD } from '../../../contract/ledger/rules';
 import { serverNow } from './server-time.utils';
@@ -40,14 +41,26 @@ const createFormat = (language: Language): Format => {
   };
   const dates = (options: Intl.DateTimeFormatOptions): Format['date'] => {
     const formatter = new Intl.DateTimeFormat(locale, options);
-    return instant => formatter.format(new Date(instant));
+    // Hermes on iOS ignores the numbering system for dates.
+    return instant => toAsciiDigits(formatter.format(new Date(instant)));
   };
 
   const currencies: Record<string, Format['number']> = {};
-  const money: Format['money'] = (amount, currency) =>
-    (currencies[currency] ??= numbers({ style: 'currency', currency }))(
-      Number(amount),
-    );
+  const money: Format['money'] = (amount, currency) => {
+    const value = Number(amount);
+    const usual = (currencies[currency] ??= numbers({
+      style: 'currency',
+      currency,
+    }));
+    // A few coins of cashback must not look like nothing.
+    const roundsAway =
+      value !== 0 && Math.abs(value) < 1 && usual(Math.abs(value)) === usual(0);
+    return (
+      roundsAway
+        ? numbers({ style: 'currency', currency, maximumSignificantDigits: 1 })
+        : usual
+    )(value);
+  };
 
   const time = dates({ hour: 'numeric', minute: '2-digit' });
   const weekday = dates({ weekday: 'long' });
