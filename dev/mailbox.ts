@@ -26,12 +26,13 @@ export const startMailbox = async (): Promise<Mailbox> => {
         );
       }
     },
-    onData: async (stream, session, done) => {
-      const { subject = '', text = '' } = await simpleParser(stream);
-      for (const { address } of session.envelope.rcptTo) {
-        mailbox.received.push({ to: address, subject, text });
-      }
-      done();
+    onData: (stream, session, done) => {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        for (const { address } of session.envelope.rcptTo) {
+          mailbox.received.push({ to: address, subject, text });
+        }
+        done();
+      }, done);
     },
   });
   // A sender that hangs up mid-message is not the mailbox's problem.

@@ -28,6 +28,9 @@ for (const [family, source] of fonts) {
   );
 }
 
+// A phone has its fonts when it goes offline.
+document.fonts.forEach(font => font.load().catch(console.warn));
+
 /** react-native-web mirrors by the `dir` attribute, where a phone uses the `direction` style. */
 const Preview: React.FC = () => {
   const lang = useLanguage();

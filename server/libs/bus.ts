@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Sql, Transaction } from './database';
+import { watchPeers } from './peer-watch';
 
 /** Carries small messages to every server process, this one included. */
 export interface Topic<Message> {
@@ -35,6 +36,7 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
   let flushing: Promise<void> | undefined;
   let listener: pg.Client | undefined;
   let stopped = false;
+  let stopWatching = (): void => {};
 
   const encode = (name: string, message: unknown): string => {
     const item = JSON.stringify([name, message]);
@@ -73,6 +75,12 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
     flushing = undefined;
   };
 
+  const send = (name: string, message: unknown): void => {
+    waiting.push(encode(name, message));
+    flushing ??= flush();
+    local.emit(name, message);
+  };
+
   const connect = async (): Promise<void> => {
     const client = new pg.Client({ connectionString: url, keepAlive: true });
     listener = client;
@@ -100,11 +108,7 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
 
   return {
     topic: name => ({
-      send: message => {
-        waiting.push(encode(name, message));
-        flushing ??= flush();
-        local.emit(name, message);
-      },
+      send: message => send(name, message),
       sendWith: async (tx, message) => {
         await notify(tx, [encode(name, message)]);
         tx.afterCommit(() => local.emit(name, message));
@@ -112,8 +116,19 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
       listen: handler => local.on(name, handler),
     }),
     onGap: handler => local.on(GAP, handler),
-    start: connect,
+    start: async () => {
+      await connect();
+      const peers = watchPeers(
+        origin,
+        pulse => send('pulse', pulse),
+        () => local.emit(GAP),
+      );
+      local.on('pulse', peers.hear);
+      stopWatching = peers.stop;
+    },
     stop: async () => {
+      local.removeAllListeners();
+      stopWatching();
       stopped = true;
       await flushing;
       await listener?.end();

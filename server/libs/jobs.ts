@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './database';
@@ -24,10 +26,47 @@ export interface Jobs {
 
 export const HOURLY = '0 * * * *';
 
+const STOP_MS = 10_000;
+
+// Connection, resource and shutdown errors, as opposed to a statement being wrong.
+const isOutage = (error: unknown): boolean =>
+  !(error instanceof pg.DatabaseError) || /^(08|53|57P)/.test(error.code ?? '');
+
 export const createJobs = (db: Database, log: Logger): Jobs => {
   const workerIds = new Map<string, string>();
   let known: Job[] = [];
   let boss: PgBoss | undefined;
+
+  const waking = new Set<string>();
+
+  // pg-boss does not await some of its statements, so one that failed would end the process.
+  const executeSql = (
+    text: string,
+    values: unknown[],
+  ): Promise<pg.QueryResult> =>
+    db.pool.query(text, values).catch(async (error: unknown) => {
+      if (!isOutage(error)) {
+        throw error;
+      }
+      await sleep(1000, undefined, { ref: false });
+      return executeSql(text, values);
+    });
+
+  const enqueue = async (name: string, afterSeconds: number): Promise<void> => {
+    const key = `${name}:${afterSeconds}`;
+    if (!waking.has(key)) {
+      // A burst of commits shares one wake-up.
+      waking.add(key);
+      await sleep(20);
+      waking.delete(key);
+      await boss?.send(
+        name,
+        {},
+        { startAfter: afterSeconds, singletonKey: key },
+      );
+      boss?.notifyWorker(workerIds.get(name) ?? '');
+    }
+  };
 
   const runLogged = (job: Job): Promise<unknown> =>
     job
@@ -36,16 +75,9 @@ export const createJobs = (db: Database, log: Logger): Jobs => {
 
   return {
     wake: (name, afterSeconds = 0) => {
-      boss
-        ?.send(
-          name,
-          {},
-          { startAfter: afterSeconds, singletonKey: String(afterSeconds) },
-        )
-        .then(() => boss?.notifyWorker(workerIds.get(name) ?? ''))
-        .catch((err: unknown) =>
-          log.warn({ err, job: name }, 'Could not wake a job'),
-        );
+      enqueue(name, afterSeconds).catch((err: unknown) =>
+        log.warn({ err, job: name }, 'Could not wake a job'),
+      );
     },
     runAll: async () => {
       for (const job of known) {
@@ -55,7 +87,7 @@ export const createJobs = (db: Database, log: Logger): Jobs => {
     start: async (jobs, withSchedules) => {
       known = jobs;
       boss = new PgBoss({
-        db: { executeSql: (text, values) => db.pool.query(text, values) },
+        db: { executeSql },
         schedule: withSchedules,
       });
       boss.on('error', err => log.warn({ err }, 'The job queue failed'));
@@ -79,7 +111,10 @@ export const createJobs = (db: Database, log: Logger): Jobs => {
     stop: async () => {
       const stopping = boss;
       boss = undefined;
-      await stopping?.stop({ timeout: 10_000 });
+      await Promise.race([
+        stopping?.stop({ timeout: STOP_MS }),
+        sleep(STOP_MS, undefined, { ref: false }),
+      ]);
     },
   };
 };
