@@ -52,6 +52,8 @@ const missionStepSchema = z.object({
 export type MissionStep = z.output<typeof missionStepSchema>;
 
 export const missionSchema = titledRoundSchema.extend({
+  /** Later than `startsAt` for a mission that was added partway through its round. */
+  countsFrom: instantSchema,
   steps: z.array(missionStepSchema),
   bonusCoins: z.int(),
   paid: z.boolean(),

@@ -7,9 +7,12 @@ import {
   slugSchema,
 } from '../common';
 
+export const PODIUM_SIZE = 3;
+
 const standingSchema = z.object({
   rank: z.int(),
-  name: z.string(),
+  /** Null for an erased member in a race's final results. */
+  name: z.string().nullable(),
   coins: z.int(),
   isMe: z.literal(true).optional(),
 });

@@ -44,13 +44,17 @@ export const createDrops = (core: Core, ledger: Ledger): Drops => {
     };
   };
 
-  const announce = (drop: DropRound): Promise<void> =>
+  const announce = (
+    drop: DropRound,
+    nextStartsAt: string | null,
+  ): Promise<void> =>
     db.transaction(async tx => {
       const fresh = await markAnnounced(tx, drop.id);
       if (fresh && fresh.claims < drop.terms.maxClaims) {
         hub.publish(tx, 'everyone', {
           type: 'drop',
           ...present(drop, fresh.claims),
+          nextStartsAt,
         });
       }
     });
@@ -100,7 +104,7 @@ export const createDrops = (core: Core, ledger: Ledger): Drops => {
         await planRounds(core, dropsSection);
         const { running, nextStartsAt } = await timetable();
         for (const drop of running) {
-          await announce(drop);
+          await announce(drop, nextStartsAt);
         }
         const wait = nextStartsAt
           ? differenceInSeconds(nextStartsAt, clock.now()) + 1

@@ -21,6 +21,7 @@ export const addProgress = (
     `INSERT INTO mission_progress AS p (${COLUMNS})
      SELECT * FROM json_to_recordset($1) AS c ("memberId" uuid, "missionId" uuid, surveys int,
        offers int, coins bigint, "dailyBonuses" int)
+     WHERE (SELECT erased_at FROM members WHERE id = "memberId") IS NULL
      ON CONFLICT (member_id, mission_id) DO UPDATE SET surveys = p.surveys + excluded.surveys,
        offers = p.offers + excluded.offers, coins = p.coins + excluded.coins,
        daily_bonuses = p.daily_bonuses + excluded.daily_bonuses

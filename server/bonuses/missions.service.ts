@@ -43,7 +43,9 @@ export const createMissions = (core: Core, ledger: Ledger): Missions => {
         return {
           id: mission.id,
           title: mission.terms.title ?? null,
-          ...windowOf(mission),
+          startsAt: mission.startsAt,
+          endsAt: mission.endsAt,
+          countsFrom: windowOf(mission).startsAt,
           steps: stepsOf(mission, own),
           bonusCoins: mission.terms.bonusCoins,
           paid: own?.paid ?? false,

@@ -33,6 +33,7 @@ export const insertUnlocks = (
   tx.rows(
     `INSERT INTO member_achievements (member_id, achievement_id, unlocked_at)
      SELECT *, $2 FROM json_to_recordset($1) AS u ("memberId" uuid, "achievementId" text)
+     WHERE (SELECT erased_at FROM members WHERE id = "memberId") IS NULL
      ON CONFLICT DO NOTHING RETURNING member_id, achievement_id`,
     [JSON.stringify(unlocks), now],
   );

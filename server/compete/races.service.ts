@@ -1,4 +1,4 @@
-import type { Race } from '../../contract/compete/schemas';
+import { PODIUM_SIZE, type Race } from '../../contract/compete/schemas';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
@@ -15,13 +15,12 @@ import { standingsOf } from './standings';
 import type { Tally } from './tally.service';
 
 export interface Races {
-  /** The active ones, the next of each series, then the latest to have ended. */
+  /** The active ones, the next of each series, then the latest results that anyone ran for. */
   list(memberId: string): Promise<Race[]>;
   get(memberId: string, id: string): Promise<Race>;
   join(tx: Transaction, memberId: string, id: string): Promise<void>;
 }
 
-const PODIUM_SIZE = 3;
 const RECENT_DAYS = 14;
 const RECENT_RACES = 3;
 
@@ -99,7 +98,9 @@ export const createRaces = (core: Core, tally: Tally): Races => {
         ),
         ...those('counting').slice(-RECENT_RACES).reverse(),
       ];
-      return present(races, memberId, PODIUM_SIZE);
+      return (await present(races, memberId, PODIUM_SIZE)).filter(
+        race => race.status !== 'final' || race.me || race.standings.length > 0,
+      );
     },
 
     get: async (memberId, id) => {

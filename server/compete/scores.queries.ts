@@ -12,7 +12,7 @@ export interface ScoreMove {
 
 export interface Leader {
   memberId: string;
-  name: string;
+  name: string | null;
   coins: number;
 }
 
@@ -56,7 +56,8 @@ export const getScore = (
 
 export const findLeaders = (sql: Sql, board: string): Promise<Leader[]> =>
   sql.rows(
-    `SELECT member_id, coins, (SELECT display_name FROM members WHERE id = member_id) AS name
+    `SELECT member_id, coins,
+       (SELECT display_name FROM members WHERE id = member_id AND erased_at IS NULL) AS name
      FROM scores WHERE board = $1 AND coins > 0
      ORDER BY coins DESC, reached_at, member_id LIMIT ${TOP_SIZE}`,
     [board],
@@ -88,17 +89,16 @@ export const moveScores = (
     [JSON.stringify(moves)],
   );
 
-export const deleteScoresOf = async (
-  tx: Transaction,
+/** The moves that take members off every board, apart from the final results of races. */
+export const findMovesToZero = (
+  sql: Sql,
   memberIds: string[],
-): Promise<void> => {
-  const movesToZero = await tx.rows<ScoreMove>(
-    'SELECT board, member_id, -coins AS coins, reached_at FROM scores WHERE member_id = ANY ($1)',
+): Promise<ScoreMove[]> =>
+  sql.rows(
+    `SELECT board, member_id, -coins AS coins, reached_at FROM scores
+     WHERE member_id = ANY ($1) AND board NOT IN (SELECT id::text FROM rounds WHERE prizes_paid)`,
     [memberIds],
   );
-  await moveScores(tx, movesToZero);
-  await tx.run('DELETE FROM scores WHERE member_id = ANY ($1)', [memberIds]);
-};
 
 export const deleteBoardsBetween = (
   sql: Sql,

@@ -14,8 +14,8 @@ import {
   type ScoreChange,
 } from './score-changes.queries';
 import {
-  deleteScoresOf,
   findLeaders,
+  findMovesToZero,
   moveScores,
   type Freshness,
   type Leader,
@@ -89,7 +89,7 @@ export const createTally = ({ db, clock, log }: Core): Tally => {
       erased ? memberId : [],
     );
     if (gone.length > 0) {
-      await deleteScoresOf(tx, gone);
+      await moveScores(tx, await findMovesToZero(tx, gone));
     }
     return changes.length === CHANGES_AT_ONCE;
   };

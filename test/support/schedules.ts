@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns';
+import { expect } from 'vitest';
 import { ledgerRoutes } from '../../contract/ledger/routes';
 
 /** Applies a section of the operator's file and lets the jobs act on it. */
@@ -18,3 +19,9 @@ export const paidTo = async (member, source) =>
   (await member.call(ledgerRoutes.history, { query: { source } })).items
     .map(entry => entry.coins)
     .reverse();
+
+/** Waits for the member's phone to open its socket, since a notice is sent only once. */
+export const whenListening = (server, member) =>
+  expect
+    .poll(() => server.core.hub.connectionsOf(`member:${member.id}`).length)
+    .toBe(1);

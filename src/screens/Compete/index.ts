@@ -1,3 +1,4 @@
 import type { Screens } from '../../types/navigation.types';
+import RaceScreen from './RaceScreen';
 
-export const competeScreens: Screens = {};
+export const competeScreens: Screens = { Race: RaceScreen };

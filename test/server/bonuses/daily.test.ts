@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { accountRoutes } from '../../../contract/accounts/routes';
 import { bonusRoutes } from '../../../contract/bonuses/routes';
 import { testOnPostgres } from '../../support/database';
 import { paidTo } from '../../support/schedules';
@@ -18,11 +19,7 @@ const claimAt = async (member, now) => {
 
 const travel = async (member, timeZone, now) => {
   await server.moveClock(now);
-  await server.core.db.run(
-    `UPDATE members SET previous_time_zone = time_zone, time_zone = $2, time_zone_changed_at = $3
-     WHERE id = $1`,
-    [member.id, timeZone, now],
-  );
+  await member.call(accountRoutes.updateMe, { body: { timeZone } });
 };
 
 test('a streak runs through the night that Berlin’s clocks go forward', async () => {

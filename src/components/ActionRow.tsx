@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import Column from './Column';
+import Label from './Label';
+import Row from './Row';
+import Touchable from './Touchable';
+import { TOUCH_TARGET } from '../libs/theme';
+
+interface ActionRowProps {
+  title: string;
+  leading?: React.ReactNode;
+  action: React.ReactNode;
+  /** Makes the text a control of its own, beside the action. */
+  onPress?(): void;
+  /** The lines under the title. */
+  children: React.ReactNode;
+}
+
+/** A card's title and notes, with an action at the end that drops below them when there is no room. */
+const ActionRow: React.FC<ActionRowProps> = ({
+  title,
+  leading,
+  action,
+  onPress,
+  children,
+}) => {
+  const text = (
+    <Row gap="m">
+      {leading}
+      <Column fill>
+        <Label variant="control">{title}</Label>
+        {children}
+      </Column>
+    </Row>
+  );
+  return (
+    <Row wrap>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.text}>
+          {text}
+        </Touchable>
+      ) : (
+        <Column style={styles.text}>{text}</Column>
+      )}
+      {action}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {
+    flexBasis: 150,
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+});
+
+export default ActionRow;

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type {
+  MissionMetric,
+  MissionStep,
+} from '../../../contract/bonuses/schemas';
+import Column from '../../components/Column';
+import Disc from '../../components/Disc';
+import Icon, { type IconName } from '../../components/Icon';
+import Label from '../../components/Label';
+import ProgressBar from '../../components/ProgressBar';
+import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
+import { useFormat } from '../../libs/hooks/useFormat';
+import { useUnit } from '../../libs/hooks/useUnit';
+import { space } from '../../libs/theme';
+import type { StackParams } from '../../types/navigation.types';
+
+interface StepRowProps {
+  step: MissionStep;
+}
+
+const SURVEYS = { screen: 'Earn', params: { segment: 'surveys' } } as const;
+
+/** Each step's icon, and where the member goes to work on it. */
+const METRICS: Record<MissionMetric, [IconName, StackParams['Tabs']]> = {
+  surveys: ['clipboard-text-outline', SURVEYS],
+  offers: [
+    'lightning-bolt-outline',
+    { screen: 'Earn', params: { segment: 'offers' } },
+  ],
+  coins: ['hand-coin-outline', SURVEYS],
+  dailyBonuses: ['fire', { screen: 'Home' }],
+};
+
+const StepRow: React.FC<StepRowProps> = ({
+  step: { metric, target, progress, done },
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const unit = useUnit();
+  const [icon, destination] = METRICS[metric];
+  const figure = metric === 'coins' ? unit.amount : format.number;
+  const goal = t(`bonuses.goals.${metric}`, {
+    count: target,
+    amount: unit.worded(target),
+  });
+
+  return done ? (
+    <Row accessible gap="m" style={styles.row}>
+      <Disc size={36} icon="check-bold" ground="goodGround" tone="good" />
+      <Label fill weight="medium" tone="muted">
+        {goal}
+      </Label>
+      <Label variant="note" weight="semibold" tone="good">
+        {t('common.done')}
+      </Label>
+    </Row>
+  ) : (
+    <Touchable onPress={() => navigation.navigate('Tabs', { ...destination })}>
+      <Row gap="m" style={styles.row}>
+        <Disc size={36} icon={icon} />
+        <Column fill>
+          <Label weight="semibold">{goal}</Label>
+          <Row>
+            <Column fill>
+              <ProgressBar
+                height={6}
+                fraction={progress / target}
+                label={goal}
+              />
+            </Column>
+            <Label variant="note" tone="muted">
+              {t('bonuses.progress', {
+                done: figure(progress),
+                total: figure(target),
+              })}
+            </Label>
+          </Row>
+        </Column>
+        <Icon name="chevron-right" size={20} tone="muted" />
+      </Row>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.s } });
+
+export default StepRow;
