@@ -44,7 +44,7 @@ export const anonymiseMember = (
        email = NULL, birth_date = NULL, display_name = '', role = DEFAULT, country = 'ZZ',
        language = 'en', survey_languages = '{}', time_zone = 'UTC', time_zone_changed_at = NULL,
        previous_time_zone = NULL, display_unit = DEFAULT, streak_days = DEFAULT,
-       last_daily_claim = NULL, muted_until = NULL, erased_at = $2
+       longest_streak_days = DEFAULT, last_daily_claim = NULL, muted_until = NULL, erased_at = $2
      WHERE id = $1`,
     [memberId, now],
   );

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { subYears } from 'date-fns';
 import { LANGUAGE_NAMES } from '../../../contract/languages';
+import { payoutRoutes } from '../../../contract/payouts/routes';
 import { dayIn } from '../../../server/libs/calendar';
 import { limitsSection } from '../../../server/libs/limits';
 import { signInAs } from '../../api-client';
@@ -170,6 +171,9 @@ const deletion: Scene = {
         coins,
       });
     }
+    await member.call(payoutRoutes.withdraw, {
+      body: { method: 'email', destination: member.email, coins: 5000 },
+    });
     return member;
   },
   play: async ({ page, t, tap, shoot }) => {

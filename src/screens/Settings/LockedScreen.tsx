@@ -14,6 +14,7 @@ import { serverNow } from '../../libs/utils/server-time.utils';
 import { showMe } from '../../services/member.service';
 import { toastSuccess } from '../../services/toast.service';
 import type { ScreenProps } from '../../types/navigation.types';
+import OpenRequest from '../Requests/OpenRequest';
 import { useUnreadTickets } from '../Support/useUnreadTickets';
 import SignOutButton from './SignOutButton';
 
@@ -47,6 +48,7 @@ const LockedScreen: React.FC<ScreenProps<'Locked'>> = ({ navigation }) => {
             />
           )}
         </Loaded>
+        <OpenRequest />
         <Banner
           look="plain"
           icon="lifebuoy"

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { displayUnitSchema, type Me } from '../../../contract/accounts/schemas';
+import type { Me } from '../../../contract/accounts/schemas';
 import { LANGUAGE_NAMES } from '../../../contract/languages';
 import LanguageSheet from '../../components/LanguageSheet';
 import MenuRow from '../../components/MenuRow';
-import PickerSheet from '../../components/PickerSheet';
 import SectionTitle from '../../components/SectionTitle';
 import { useLanguage } from '../../libs/hooks/useLanguage';
 import { usePorts } from '../../libs/hooks/usePorts';
+import UnitSheet from '../Wallet/UnitSheet';
 import NotificationsRow from './NotificationsRow';
 import SurveyLanguagesSheet from './SurveyLanguagesSheet';
-import { useSavePreferences } from './useSavePreferences';
 
 interface PreferencesSectionProps {
   me: Me;
@@ -23,7 +22,6 @@ const PreferencesSection: React.FC<PreferencesSectionProps> = ({ me }) => {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'language' | 'surveyLanguages' | 'unit'>();
   const close = (): void => setSheet(undefined);
-  const saving = useSavePreferences(close);
   return (
     <View>
       <SectionTitle title={t('accounts.settings.preferences')} />
@@ -44,7 +42,7 @@ const PreferencesSection: React.FC<PreferencesSectionProps> = ({ me }) => {
       <MenuRow
         icon="circle-multiple-outline"
         label={t('accounts.settings.unit')}
-        value={t(`accounts.settings.units.${me.displayUnit}`)}
+        value={t(`wallet.units.${me.displayUnit}`)}
         onPress={() => setSheet('unit')}
       />
       {usePorts().push && <NotificationsRow />}
@@ -57,18 +55,7 @@ const PreferencesSection: React.FC<PreferencesSectionProps> = ({ me }) => {
       {sheet === 'surveyLanguages' && (
         <SurveyLanguagesSheet languages={me.surveyLanguages} onClose={close} />
       )}
-      {sheet === 'unit' && (
-        <PickerSheet
-          title={t('accounts.settings.unit')}
-          options={displayUnitSchema.options.map(value => ({
-            value,
-            label: t(`accounts.settings.units.${value}`),
-          }))}
-          value={me.displayUnit}
-          onChange={displayUnit => saving.run({ body: { displayUnit } })}
-          onClose={close}
-        />
-      )}
+      {sheet === 'unit' && <UnitSheet onClose={close} />}
     </View>
   );
 };
