@@ -21,9 +21,9 @@ export interface Stated {
 export interface Measured {
   ended: number;
   completed: number;
-  /** The median time of completions. */
+  /** The time that all completions took. */
   completedSeconds: number;
-  /** The median time of every other ended attempt. */
+  /** The time that all other ended attempts took. */
   lostSeconds: number;
   ratings: number;
   ratingSum: number;
@@ -82,13 +82,13 @@ const expectedRate = (stated: Stated, measured: Measured): number => {
   const minutesIfPaid = blend(
     stated.minutes,
     LENGTH_WEIGHT,
-    (measured.completedSeconds / 60) * completed,
+    measured.completedSeconds / 60,
     completed,
   );
   const minutesIfNot = blend(
     Math.min(DEFAULT_LOST_MINUTES, stated.minutes),
     LENGTH_WEIGHT,
-    (measured.lostSeconds / 60) * lost,
+    measured.lostSeconds / 60,
     lost,
   );
   return (
@@ -132,7 +132,10 @@ export const finishRateOf = ({ ended, completed }: Measured): number | null =>
 
 export const typicalMinutesOf = (measured: Measured): number | null =>
   measured.ended >= ATTEMPTS_TO_SHOW && measured.completed > 0
-    ? Math.max(1, Math.round(measured.completedSeconds / 60))
+    ? Math.max(
+        1,
+        Math.round(measured.completedSeconds / measured.completed / 60),
+      )
     : null;
 
 export const paysNobody = ({ ended, completed }: Measured): boolean =>

@@ -33,6 +33,7 @@ CREATE TABLE survey_profiles (
 CREATE TABLE hidden_surveys (
   member_id uuid NOT NULL REFERENCES members,
   survey_id text NOT NULL,
+  seq bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (member_id, survey_id)
 );
 
@@ -69,11 +70,13 @@ CREATE TABLE survey_attempts (
   rating smallint,
   changed_at timestamptz NOT NULL,
   tallied boolean NOT NULL DEFAULT true,
-  UNIQUE (member_id, partner_id, item_id)
+  -- What it has added to its survey's figures so far.
+  counted_as jsonb,
+  UNIQUE (member_id, survey_id)
 );
 
 CREATE INDEX survey_attempts_member ON survey_attempts (member_id, seq);
+CREATE INDEX survey_attempts_item ON survey_attempts (member_id, item_id);
 CREATE INDEX survey_attempts_recent ON survey_attempts (member_id, started_at);
-CREATE INDEX survey_attempts_survey ON survey_attempts (survey_id);
 CREATE INDEX survey_attempts_open ON survey_attempts (opened_at) WHERE opened_at IS NOT NULL;
 CREATE INDEX survey_attempts_untallied ON survey_attempts (seq) WHERE NOT tallied;

@@ -1,3 +1,55 @@
 import { z } from 'zod';
+import { QUESTIONS, traitSchema } from '../../contract/surveys/questions';
+import { feedSchema } from './feed.config';
 
-export const surveyFeedSchema = z.strictObject({ url: z.url() });
+const SURVEY_FIELDS = [
+  'id',
+  'title',
+  'topic',
+  'url',
+  'reward',
+  'minutes',
+  'estimatedMinutes',
+  'rating',
+  'conversion',
+  'countries',
+  'language',
+  'devices',
+  'qualifications',
+  'quotas',
+  'exclusionGroup',
+  'expiresAt',
+] as const;
+
+const questionMappingSchema = z
+  .strictObject({
+    question: traitSchema,
+    /** For each of the partner's answer ids, our options that it covers. */
+    answers: z.record(z.string(), z.array(z.string()).min(1)).optional(),
+  })
+  .superRefine(({ question, answers = {} }, context) => {
+    const ours = question === 'age' ? undefined : QUESTIONS[question];
+    const options = ours && 'options' in ours ? ours.options : [];
+    const stray = Object.values(answers)
+      .flat()
+      .find(option => !options.includes(option));
+    if (stray) {
+      context.addIssue(`"${stray}" is not an answer to ${question}`);
+    }
+  });
+
+export const surveyFeedSchema = feedSchema.extend({
+  /** A catalogue is the whole supply, which we match. A member feed is matched by the partner. */
+  kind: z.enum(['catalogue', 'member']).default('catalogue'),
+  /** Keeps two partners' survey ids apart. The partner's id and a colon unless given. */
+  idPrefix: z.string().max(41).optional(),
+  /** The partner's name for each field that it calls something else. */
+  fields: z.partialRecord(z.enum(SURVEY_FIELDS), z.string()).default({}),
+  rewardUnit: z.enum(['coins', 'usd', 'cents']).default('coins'),
+  /** The member's part of the reward. */
+  sharePercent: z.number().positive().max(100).default(100),
+  conversionUnit: z.enum(['fraction', 'percent']).default('fraction'),
+  /** By the partner's question id. Left out, the partner uses our own ids. */
+  questions: z.record(z.string(), questionMappingSchema).optional(),
+});
+export type SurveyFeed = z.output<typeof surveyFeedSchema>;

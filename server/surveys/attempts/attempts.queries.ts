@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '../../../contract/common';
 import type { Attempt, ShownSurvey } from '../../../contract/surveys/attempts';
+import type { Trait } from '../../../contract/surveys/questions';
 import type { Measured } from '../../../contract/surveys/ranking';
 import type { Sql, Transaction } from '../../libs/database';
 
@@ -11,7 +12,7 @@ export interface NewAttempt extends ShownSurvey {
   exclusionGroup: string | null;
   url: string;
   /** The profile questions whose answers the partner needs. */
-  questions: string[];
+  questions: Trait[];
 }
 
 /** The part of an attempt that changes. */
@@ -74,14 +75,29 @@ export const insertAttempt = (
     [JSON.stringify(attempt), reference, now],
   );
 
+const OWN_ATTEMPT = `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY} WHERE a.member_id = $1 AND a.id = $2`;
+
 export const findOwnAttempt = (
   sql: Sql,
   memberId: string,
   id: string,
+): Promise<AttemptRow | undefined> => sql.row(OWN_ATTEMPT, [memberId, id]);
+
+export const lockOwnAttempt = (
+  tx: Transaction,
+  memberId: string,
+  id: string,
+): Promise<AttemptRow | undefined> =>
+  tx.row(`${OWN_ATTEMPT} FOR NO KEY UPDATE OF a`, [memberId, id]);
+
+export const findAttemptAtSurvey = (
+  sql: Sql,
+  memberId: string,
+  surveyId: string,
 ): Promise<AttemptRow | undefined> =>
   sql.row(
-    `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY} WHERE a.id = $2 AND a.member_id = $1`,
-    [memberId, id],
+    `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY} WHERE a.member_id = $1 AND a.survey_id = $2`,
+    [memberId, surveyId],
   );
 
 export const findAttemptsWithFigures = (

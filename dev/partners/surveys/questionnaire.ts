@@ -1,0 +1,58 @@
+import escapeHtml from 'escape-html';
+import type { PartnerStatus } from '../../../contract/ledger/schemas';
+
+/** `silent` finishes without a callback, as when a partner loses one. */
+export type Ending =
+  | Extract<PartnerStatus, 'screened_out' | 'quota_full' | 'rejected'>
+  | 'completed'
+  | 'silent';
+
+type Choices = Record<string, Ending | 'next'>;
+
+const PAGES: [question: string, choices: Choices][] = [
+  [
+    'Does anyone in your household work in market research?',
+    { 'No, nobody': 'next', 'Yes, somebody': 'screened_out' },
+  ],
+  [
+    'How often does this subject come up in your week?',
+    {
+      'Most days': 'next',
+      'Once or twice': 'next',
+      'Hardly ever': 'quota_full',
+    },
+  ],
+  [
+    'How satisfied are you with the choices you have today?',
+    { Satisfied: 'completed', Neutral: 'completed', Unhappy: 'completed' },
+  ],
+];
+
+const OTHER_ENDINGS: Choices = {
+  'Fail the quality check': 'rejected',
+  'Finish, but lose the callback': 'silent',
+};
+
+/** Where an answer leads: an ending, or the number of the page to show. */
+export const afterAnswer = (page: number, answer: string): Ending | number => {
+  const choices = new Map(
+    Object.entries({ ...PAGES[page]?.[1], ...OTHER_ENDINGS }),
+  );
+  const result = choices.get(answer) ?? 0;
+  return result === 'next' ? page + 1 : result;
+};
+
+const buttonsFor = (choices: Choices): string =>
+  Object.keys(choices)
+    .map(label => `<button name="answer" value="${label}">${label}</button>`)
+    .join('');
+
+export const questionPage = (title: string, page: number): string => {
+  const [question, choices] = PAGES[page] ?? ['', {}];
+  return `<form method="post" dir="ltr">
+    <small><bdi>${escapeHtml(title)}</bdi> · question ${page + 1} of ${PAGES.length}</small>
+    <h1>${question}</h1>
+    ${buttonsFor(choices)}
+    <details><summary><small>Other ways that a survey can end</small></summary>${buttonsFor(OTHER_ENDINGS)}</details>
+  </form>`;
+};

@@ -1,0 +1,190 @@
+import { randomInt } from 'node:crypto';
+import { subDays } from 'date-fns';
+import { finishPath, type Attempt } from '../../../contract/surveys/attempts';
+import { traitsOf } from '../../../contract/surveys/matching';
+import {
+  PAY_PERIOD_DAYS,
+  type OpenedAttempt,
+  type SurveyPay,
+} from '../../../contract/surveys/schemas';
+import { deviceIdOf } from '../../accounts/devices.queries';
+import { lockMember } from '../../accounts/members.queries';
+import type { Core } from '../../libs/core';
+import type { Transaction } from '../../libs/database';
+import { Refusal, orNotFound } from '../../libs/refusal';
+import { entryLink } from '../../partners/entry-link';
+import { findPartner } from '../../partners/partners.config';
+import { toCard } from '../matching/listing';
+import type { Matcher, Visit } from '../matching/matching.service';
+import { touchProfile } from '../profile/profile.queries';
+import type { Respondent, Respondents } from '../profile/respondents.service';
+import { toPartnerAnswers } from '../supply/question-map';
+import {
+  findAttemptAtSurvey,
+  findLatestUnfinished,
+  findOwnAttempt,
+  insertAttempt,
+  lockOwnAttempt,
+  totalAttemptsSince,
+  type AttemptRow,
+  type NewAttempt,
+  type Progress,
+} from './attempts.queries';
+import { presentAttempt, resumableSince } from './present-attempt';
+import { abandoned, finished, resumed } from './progress';
+import type { Tracker } from './tracker.service';
+
+type Write = Visit & { tx: Transaction; params: { id: string } };
+
+/** What a member does with their own attempts. */
+export interface Attempts {
+  start(write: Write): Promise<OpenedAttempt>;
+  resume(write: Write): Promise<OpenedAttempt>;
+  leave(write: Write): Promise<Attempt>;
+  finish(write: Write): Promise<Attempt>;
+  rate(write: Write, stars: number): Promise<Attempt>;
+  get(memberId: string, id: string): Promise<Attempt>;
+  latestUnfinished(memberId: string): Promise<Attempt | null>;
+  payOf(memberId: string): Promise<SurveyPay>;
+}
+
+// No vowels, so no words; and nothing that is misread as another character.
+const REFERENCE_CHARACTERS = '23456789BCDFGHJKMNPQRSTVWXZ';
+const REFERENCE_LENGTH = 6;
+
+const newReference = (): string =>
+  `S-${Array.from({ length: REFERENCE_LENGTH }, () => REFERENCE_CHARACTERS[randomInt(REFERENCE_CHARACTERS.length)]).join('')}`;
+
+export const createAttempts = (
+  core: Core,
+  respondents: Respondents,
+  matcher: Matcher,
+  tracker: Tracker,
+): Attempts => {
+  const { db, clock, config, settings } = core;
+
+  const change = async (
+    { tx, caller, params }: Write,
+    step: (attempt: AttemptRow, now: Date) => Progress,
+  ): Promise<AttemptRow> => {
+    const before = orNotFound(await lockOwnAttempt(tx, caller.id, params.id));
+    const after = step(before, clock.now());
+    await tracker.save(tx, after === before ? [] : [after]);
+    return { ...before, ...after };
+  };
+
+  const present = (attempt: AttemptRow): Attempt =>
+    presentAttempt(attempt, clock.now());
+
+  /** The link is made afresh each time, so that a deleted answer is never sent again. */
+  const open = async (
+    { tx, client }: Write,
+    member: Respondent,
+    { id, partnerId, url, questions }: AttemptRow,
+  ): Promise<OpenedAttempt> => {
+    const partner = findPartner(config, partnerId);
+    if (!partner?.surveys) {
+      throw new Refusal('attempt_over');
+    }
+    const entrant = {
+      memberId: member.id,
+      attemptId: id,
+      country: member.country,
+      deviceId: await deviceIdOf(tx, member.id, client),
+    };
+    return {
+      id,
+      url: entryLink(core, partner, url, entrant, {
+        ...toPartnerAnswers(partner.surveys, questions, member.facts),
+        return: settings.PUBLIC_URL + finishPath(id),
+      }),
+    };
+  };
+
+  const resume: Attempts['resume'] = async write => {
+    const attempt = await change(write, (before, now) => {
+      if (!present(before).resumable) {
+        throw new Refusal('attempt_over');
+      }
+      return resumed(before, now);
+    });
+    return open(write, await respondents.load(write.tx, write.caller), attempt);
+  };
+
+  const insert = async (
+    tx: Transaction,
+    attempt: NewAttempt,
+  ): Promise<AttemptRow> =>
+    (await insertAttempt(tx, attempt, newReference(), clock.now())) ??
+    insert(tx, attempt);
+
+  return {
+    resume,
+    start: async write => {
+      const { tx, caller, client, params } = write;
+      await lockMember(tx, caller.id);
+      const member = await respondents.load(tx, caller, client.deviceKind);
+      const earlier =
+        member.tried.has(params.id) &&
+        (await findAttemptAtSurvey(tx, caller.id, params.id));
+      if (earlier && present(earlier).resumable) {
+        return resume({ ...write, params: earlier });
+      }
+
+      const match = await matcher.check(tx, member, client, params.id);
+      if (match.open.length > 0) {
+        throw new Refusal('questions_open', {
+          questions: match.open.join(', '),
+        });
+      }
+      const { survey } = match.listing;
+      const attempt = await insert(tx, {
+        ...toCard(match, match.partner),
+        memberId: caller.id,
+        surveyId: survey.id,
+        partnerId: survey.partnerId,
+        itemId: survey.itemId,
+        exclusionGroup: survey.exclusionGroup,
+        url: survey.url,
+        questions: traitsOf(survey.qualifications.concat(...survey.fullQuotas)),
+      });
+      await touchProfile(tx, caller.id);
+      return open(write, member, attempt);
+    },
+    leave: write => change(write, abandoned).then(present),
+    finish: write =>
+      change(write, (attempt, now) =>
+        finished(attempt, 'member', tracker.hoursToConfirm(attempt), now),
+      ).then(present),
+    rate: (write, rating) =>
+      change(write, attempt => {
+        if (attempt.status === 'started') {
+          throw new Refusal('attempt_unfinished');
+        }
+        return { ...attempt, rating };
+      }).then(present),
+    get: async (memberId, id) =>
+      present(orNotFound(await findOwnAttempt(db, memberId, id))),
+    latestUnfinished: async memberId => {
+      const attempt = await findLatestUnfinished(
+        db,
+        memberId,
+        resumableSince(clock.now()),
+      );
+      return attempt ? present(attempt) : null;
+    },
+    payOf: async memberId => {
+      const { coins, ...totals } = await totalAttemptsSince(
+        db,
+        memberId,
+        subDays(clock.now(), PAY_PERIOD_DAYS),
+      );
+      const { secondsSpent } = totals;
+      return {
+        ...totals,
+        coinsPerHour:
+          secondsSpent >= 60 ? Math.round((coins * 3600) / secondsSpent) : null,
+      };
+    },
+  };
+};

@@ -1,0 +1,98 @@
+import { differenceInYears, parseISO } from 'date-fns';
+import { LRUCache } from 'lru-cache';
+import type { DeviceKind } from '../../../contract/headers';
+import type { Facts } from '../../../contract/surveys/matching';
+import { QUESTION_IDS } from '../../../contract/surveys/questions';
+import {
+  DEFAULT_ALERTS,
+  type AlertSettings,
+  type ProfileItem,
+} from '../../../contract/surveys/schemas';
+import { dayIn } from '../../libs/calendar';
+import type { Caller } from '../../libs/caller';
+import type { Clock } from '../../libs/clock';
+import type { Sql } from '../../libs/database';
+import type { Seeker } from '../matching/listing';
+import { getRespondent, getStamp, type RespondentRow } from './profile.queries';
+import { profileItemsOf } from './profile.service';
+
+/** A member as surveys see them. */
+export interface Respondent extends Seeker {
+  id: string;
+  profile: ProfileItem[];
+  alerts: AlertSettings;
+}
+
+export interface Respondents {
+  /** Always current. In a transaction, call it before changing the profile, or a rollback could leave a false copy. */
+  load(sql: Sql, caller: Caller, device?: DeviceKind): Promise<Respondent>;
+}
+
+// Every time zone's midnight, and so every birthday, begins on a quarter of an hour.
+const QUARTER_HOUR_MS = 15 * 60_000;
+// Sizes are in remembered survey ids.
+const CACHE_SIZE = 500_000;
+const PROFILE_SIZE = 50;
+
+const factsOf = (profile: ProfileItem[], age: number): Facts => {
+  const facts: Facts = { age };
+  for (const id of QUESTION_IDS) {
+    // A question that the country is never asked can never be met.
+    const { state = 'declined', answer = null } =
+      profile.find(item => item.question === id) ?? {};
+    facts[id] =
+      state === 'answered' || state === 'declined' ? answer : undefined;
+  }
+  return facts;
+};
+
+const toRespondent = (
+  row: RespondentRow,
+  { id, country, timeZone }: Caller,
+  now: Date,
+): Respondent => {
+  const profile = profileItemsOf(row.answers ?? {}, country, now);
+  const age = differenceInYears(
+    parseISO(dayIn(now, timeZone)),
+    parseISO(row.birthDate),
+  );
+  return {
+    id,
+    country,
+    languages: row.surveyLanguages,
+    device: undefined,
+    profile,
+    facts: factsOf(profile, age),
+    alerts: row.alerts ?? DEFAULT_ALERTS,
+    tried: new Set(row.tried?.map(([surveyId]) => surveyId)),
+    triedGroups: new Set(row.tried?.flatMap(([, group]) => group ?? [])),
+    hidden: new Set(row.hidden),
+  };
+};
+
+/** Keeps a copy of each active member, and checks it against the database with one small read. */
+export const createRespondents = (clock: Clock): Respondents => {
+  const copies = new LRUCache<string, { key: string; member: Respondent }>({
+    maxSize: CACHE_SIZE,
+    sizeCalculation: ({ member }) =>
+      PROFILE_SIZE + member.tried.size + member.hidden.size,
+  });
+
+  return {
+    load: async (sql, caller, device) => {
+      const now = clock.now();
+      const keyOf = (stamp: string): string =>
+        `${stamp} ${caller.country} ${caller.timeZone} ${Math.floor(now.getTime() / QUARTER_HOUR_MS)}`;
+      let copy = copies.get(caller.id);
+      if (!copy || copy.key !== keyOf(await getStamp(sql, caller.id))) {
+        const row = await getRespondent(sql, caller.id);
+        copy = {
+          key: keyOf(row.stamp),
+          member: toRespondent(row, caller, now),
+        };
+        copies.set(caller.id, copy);
+      }
+      return { ...copy.member, device };
+    },
+  };
+};
