@@ -39,7 +39,7 @@ export interface App {
 export const createApp = (core: Core, extras: Subject[] = []): App => {
   const sessions = createSessions(core);
   const ledger = createLedger(core);
-  const surveys = createSurveys(core, ledger);
+  const surveys = createSurveys(core);
   const offers = createOffers(core);
   const payouts = createPayouts(core, ledger);
   const settleRewards = createRewards(core, ledger, {
@@ -48,7 +48,7 @@ export const createApp = (core: Core, extras: Subject[] = []): App => {
   });
 
   const otherSubjects: Subject[] = [
-    createSupport(core, { sessions, ledger, surveys, offers, payouts }),
+    createSupport(core, { sessions, ledger, payouts }),
     createCallbacks(core, settleRewards),
     surveys,
     ...extras,

@@ -58,7 +58,10 @@ const RootNavigator: React.FC<RootNavigatorProps> = ({ standing }) => {
       theme={theme}
       direction={useDirection()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* A back swipe from anywhere would take the touch from sliders. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Group navigationKey={standing}>
           {Object.entries(SCREEN_GROUPS[standing]).map(([name, screen]) => (
             <Stack.Screen

@@ -63,6 +63,8 @@ const settle = async (page: Page, screen: string): Promise<void> => {
 const checkAccess = async (page: Page, picture: string): Promise<void> => {
   const { violations } = await new AxeBuilder({ page })
     .exclude('iframe')
+    // A sheet under another, from which react-native-web has taken the role.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   for (const { id, impact, nodes } of violations) {
     if (impact === 'serious' || impact === 'critical') {

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     gap: 2,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingHorizontal: 10,
     paddingVertical: space.s,
     borderRadius: radius.m,
     borderWidth: 2,

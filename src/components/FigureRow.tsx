@@ -7,15 +7,17 @@ interface FigureRowProps {
   figures: { value: string; label: string }[];
 }
 
-const WIDE_CHARACTER = 13.5;
+const WIDE_CHARACTER = 14.5;
+const NARROW_PHONE = 350;
 
 const FigureRow: React.FC<FigureRowProps> = ({ figures }) => {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const longest = Math.max(...figures.map(figure => figure.value.length));
   const fits =
+    width >= NARROW_PHONE &&
     longest * WIDE_CHARACTER * fontScale <
-    (width - 2 * space.l) / figures.length;
+      (width - 2 * space.l) / figures.length;
   return (
     <View style={styles.row}>
       {figures.map(({ value, label }, index) => (
@@ -32,6 +34,8 @@ const FigureRow: React.FC<FigureRowProps> = ({ figures }) => {
             variant={fits ? 'figure' : 'title'}
             weight="bold"
             tone="figure"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
             center
           >
@@ -48,7 +52,7 @@ const FigureRow: React.FC<FigureRowProps> = ({ figures }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  figure: { flex: 1, paddingHorizontal: space.xs },
+  figure: { flex: 1, paddingHorizontal: 2 },
   ruled: { borderStartWidth: 1 },
 });
 

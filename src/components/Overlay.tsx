@@ -107,7 +107,7 @@ const Overlay: React.FC<OverlayProps> = ({
       aria-label={label}
       onRequestClose={onClose}
     >
-      {layers}{' '}
+      {layers}
     </Modal>
   );
 };

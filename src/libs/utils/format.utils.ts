@@ -45,6 +45,11 @@ const createFormat = (language: Language): Format => {
     return instant => toAsciiDigits(formatter.format(new Date(instant)));
   };
 
+  const leftToRight: Format['leftToRight'] = text =>
+    directionOf(language) === 'rtl'
+      ? `\u2066${text.replace(/[\u200f\u2066\u2069]/g, '')}\u2069`
+      : text;
+
   const currencies: Record<string, Format['number']> = {};
   const money: Format['money'] = (amount, currency) => {
     const value = Number(amount);
@@ -55,11 +60,11 @@ const createFormat = (language: Language): Format => {
     // A few coins of cashback must not look like nothing.
     const roundsAway =
       value !== 0 && Math.abs(value) < 1 && usual(Math.abs(value)) === usual(0);
-    return (
-      roundsAway
+    return leftToRight(
+      (roundsAway
         ? numbers({ style: 'currency', currency, maximumSignificantDigits: 1 })
-        : usual
-    )(value);
+        : usual)(value),
+    );
   };
 
   const time = dates({ hour: 'numeric', minute: '2-digit' });
@@ -117,10 +122,7 @@ const createFormat = (language: Language): Format => {
       seconds < 3600
         ? `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`
         : duration(seconds / 60),
-    leftToRight: text =>
-      directionOf(language) === 'rtl'
-        ? `\u2066${text.replace(/\u200f/g, '')}\u2069`
-        : text,
+    leftToRight,
   };
 };
 
