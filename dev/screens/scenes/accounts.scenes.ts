@@ -147,9 +147,10 @@ const passkeys: Scene = {
     await shoot('passkeys-empty');
     await tap('accounts.passkeys.add');
     await page.getByLabel(t('accounts.passkeys.remove')).waitFor();
-    await page.reload();
-    await tap('common.settings');
-    await tap('accounts.passkeys.title');
+    await page
+      .getByText(t('accounts.passkeys.added'))
+      .first()
+      .waitFor({ state: 'detached' });
     await shoot('passkeys');
     await shootSheet(take, 'accounts.passkeys.remove', 'passkeys-remove');
   },

@@ -50,6 +50,7 @@ const SignInFlow: React.FC<SignInFlowProps> = ({ open, onClose }) => {
       <Sheet
         title={t(`accounts.${step.name}.title`)}
         cornerRadius={36}
+        ownScroll={step.name === 'signUp'}
         onClose={onClose}
       >
         {step.name === 'email' && (

@@ -1,10 +1,13 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import { useAction } from '../../libs/hooks/useAction';
 import { useLanguage } from '../../libs/hooks/useLanguage';
+import { space } from '../../libs/theme';
 import BirthDateField from './BirthDateField';
 import ConsentField from './ConsentField';
 import CountryField from './CountryField';
@@ -24,11 +27,16 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
 }) => {
   const { t } = useTranslation();
   const language = useLanguage();
+  const scroller = useRef<ScrollView>(null);
+  // On a small phone the first two fields are out of sight from the button.
+  const showTopFields = (): void => scroller.current?.scrollTo({ y: 0 });
+
   const signUp = useAction(accountRoutes.signUp, {
     onDone: ({ token }) => enter(token, { isNewcomer: true }),
     onError: ({ code, details: { field } }) => {
       if (field === 'birthDate' || field === 'country') {
         setError(field, { type: code });
+        showTopFields();
         return true;
       }
       if (code === 'sign_up_expired') {
@@ -37,8 +45,16 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
     },
   });
 
+  const submit = handleSubmit(
+    answers =>
+      signUp.run({
+        body: { ...answers, signUpPass, language, timeZone: getTimeZone() },
+      }),
+    ({ country, birthDate }) => (country ?? birthDate) && showTopFields(),
+  );
+
   return (
-    <>
+    <ScrollView ref={scroller} contentContainerStyle={styles.form}>
       <CountryField control={control} />
       <BirthDateField control={control} />
       <ConsentField control={control} />
@@ -46,16 +62,7 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
         <Button
           label={t('accounts.signUp.create')}
           busy={signUp.busy}
-          onPress={handleSubmit(answers =>
-            signUp.run({
-              body: {
-                ...answers,
-                signUpPass,
-                language,
-                timeZone: getTimeZone(),
-              },
-            }),
-          )}
+          onPress={submit}
         />
         <Button
           small
@@ -64,8 +71,10 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
           onPress={onRestart}
         />
       </Column>
-    </>
+    </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({ form: { gap: space.l } });
 
 export default SignUpStep;
