@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../libs/theme';
 import Column from './Column';
 import Label from './Label';
 import Row from './Row';
 import Touchable from './Touchable';
-import { TOUCH_TARGET } from '../libs/theme';
 
 interface ActionRowProps {
   title: string;
@@ -41,7 +41,7 @@ const ActionRow: React.FC<ActionRowProps> = ({
       ) : (
         <Column style={styles.text}>{text}</Column>
       )}
-      {action}
+      {action ? <Column style={styles.action}>{action}</Column> : null}
     </Row>
   );
 };
@@ -49,10 +49,12 @@ const ActionRow: React.FC<ActionRowProps> = ({
 const styles = StyleSheet.create({
   text: {
     flexBasis: 150,
-    flexGrow: 1,
+    // Takes nearly all the spare room, so the action widens only on a line of its own.
+    flexGrow: 1000,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },
+  action: { flexGrow: 1 },
 });
 
 export default ActionRow;

@@ -111,6 +111,22 @@ test('Home paints from its cache while its requests, sent together, are unanswer
   await expect.poll(() => unanswered.size).toBe(4);
 });
 
+test('one tap retries the cards that did not load', async () => {
+  const page = await openPhone(member);
+  await see(page, 'Your balance');
+  await page.addInitScript("sessionStorage.removeItem('account/answers')");
+  await page.route(/\/(daily|missions)$/, async route =>
+    route.fulfill({ response: await route.fetch(), status: 500 }),
+  );
+  await page.reload();
+  await whenListening(server, member);
+  await see(page, 'Your bonuses did not load');
+  await page.waitForLoadState('networkidle');
+  await page.unrouteAll({ behavior: 'wait' });
+  await tap(page, 'Your bonuses did not load');
+  await see(page, 'Daily bonus · Day 1');
+});
+
 test('offline, the bonus shows but cannot be claimed', async () => {
   const page = await openPhone(member);
   await see(page, 'Claim 15');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { accountRoutes } from '../../../contract/accounts/routes';
+import { inLanguage } from '../../../contract/common';
 import { competeRoutes } from '../../../contract/compete/routes';
 import type { Achievement } from '../../../contract/compete/schemas';
 import Amount from '../../components/Amount';
@@ -16,7 +17,6 @@ import { TOUCH_TARGET, space } from '../../libs/theme';
 import { withItem } from '../../libs/utils/page.utils';
 import { updateCached } from '../../services/query.service';
 import { toastSuccess } from '../../services/toast.service';
-import { inLanguage } from '../../../contract/common';
 import Medal from './Medal';
 
 interface AchievementTileProps {

@@ -5,6 +5,7 @@ import type { Race } from '../../../contract/compete/schemas';
 import ActionRow from '../../components/ActionRow';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import Column from '../../components/Column';
 import Countdown from '../../components/Countdown';
 import Icon from '../../components/Icon';
 import Label from '../../components/Label';
@@ -63,24 +64,26 @@ const RaceRow: React.FC<RaceRowProps> = ({ race }) => {
     : t('compete.race.ended', { date });
   return (
     <Card onPress={open}>
-      <ActionRow
-        title={name}
-        action={
-          <Row gap="xs">
-            {prize !== undefined && (
-              <Badge
-                look="good"
-                label={t('compete.race.won', { amount: unit.amount(prize) })}
-              />
-            )}
-            <Icon name="chevron-right" tone="muted" />
-          </Row>
-        }
-      >
-        <Label variant="note" tone="muted">
-          {status === 'final' ? result : t('compete.race.status.counting')}
-        </Label>
-      </ActionRow>
+      <Row gap="xs">
+        <Column fill>
+          <ActionRow
+            title={name}
+            action={
+              prize !== undefined && (
+                <Badge
+                  look="good"
+                  label={t('compete.race.won', { amount: unit.amount(prize) })}
+                />
+              )
+            }
+          >
+            <Label variant="note" tone="muted">
+              {status === 'final' ? result : t('compete.race.status.counting')}
+            </Label>
+          </ActionRow>
+        </Column>
+        <Icon name="chevron-right" tone="muted" />
+      </Row>
     </Card>
   );
 };

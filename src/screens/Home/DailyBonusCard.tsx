@@ -7,11 +7,10 @@ import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Countdown from '../../components/Countdown';
-import Loaded from '../../components/Loaded';
 import { useAction } from '../../libs/hooks/useAction';
-import { useApi } from '../../libs/hooks/useApi';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { updateCached } from '../../services/query.service';
+import HomeSection from './HomeSection';
 import StreakWeek from './StreakWeek';
 import { useAnnounceClaim } from './useAnnounceClaim';
 
@@ -19,7 +18,6 @@ const DailyBonusCard: React.FC = () => {
   const { t } = useTranslation();
   const unit = useUnit();
   const announce = useAnnounceClaim();
-  const query = useApi(bonusRoutes.daily, {}, { keepOffline: true });
   const claim = useAction(bonusRoutes.claimDaily, {
     refreshes: [bonusRoutes.daily, accountRoutes.me],
     onDone: bonus => {
@@ -29,7 +27,7 @@ const DailyBonusCard: React.FC = () => {
   });
 
   return (
-    <Loaded compact query={query} rowHeight={146}>
+    <HomeSection route={bonusRoutes.daily} height={142}>
       {({ day, coins, claimed, nextClaimAt }) => (
         <Card look="outline">
           <ActionRow
@@ -65,7 +63,7 @@ const DailyBonusCard: React.FC = () => {
           <StreakWeek today={day} claimed={claimed} />
         </Card>
       )}
-    </Loaded>
+    </HomeSection>
   );
 };
 

@@ -1,15 +1,10 @@
 import { bonusRoutes } from '../../../contract/bonuses/routes';
-import Loaded from '../../components/Loaded';
-import { useApi } from '../../libs/hooks/useApi';
 import DropCard from './DropCard';
+import HomeSection from './HomeSection';
 import NextDrop from './NextDrop';
 
 const Drops: React.FC = () => (
-  <Loaded
-    compact
-    rowHeight={76}
-    query={useApi(bonusRoutes.drops, {}, { keepOffline: true })}
-  >
+  <HomeSection route={bonusRoutes.drops} height={76}>
     {({ items, nextStartsAt }) =>
       items.length > 0
         ? items.map(drop => (
@@ -17,7 +12,7 @@ const Drops: React.FC = () => (
           ))
         : nextStartsAt && <NextDrop startsAt={nextStartsAt} />
     }
-  </Loaded>
+  </HomeSection>
 );
 
 export default Drops;

@@ -3,11 +3,12 @@ import Body from '../../components/Body';
 import Screen from '../../components/Screen';
 import { usePorts } from '../../libs/hooks/usePorts';
 import { queryClient } from '../../services/query.service';
-import CurrentMission from '../Missions/CurrentMission';
 import BestSurvey from '../Surveys/BestSurvey';
 import BalanceHeader from './BalanceHeader';
+import CurrentMission from './CurrentMission';
 import DailyBonusCard from './DailyBonusCard';
 import Drops from './Drops';
+import LoadFailure from './LoadFailure';
 
 const refetchShown = (): Promise<void> =>
   queryClient.refetchQueries({ type: 'active' });
@@ -20,6 +21,7 @@ const HomeScreen: React.FC = () => {
     <Screen tab title={t('common.tabs.Home')}>
       <Body onRefresh={refetchShown}>
         <BalanceHeader />
+        <LoadFailure />
         <DailyBonusCard />
         <Drops />
         <BestSurvey />

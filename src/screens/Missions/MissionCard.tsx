@@ -24,7 +24,13 @@ const MissionCard: React.FC<MissionCardProps> = ({ mission }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const name = useRoundName('bonuses.mission.names', mission);
-  const { paid, endsAt } = mission;
+  const { paid, startsAt, countsFrom, endsAt } = mission;
+  const deadline = t(
+    countsFrom > startsAt
+      ? 'bonuses.mission.window'
+      : 'bonuses.mission.deadline',
+    { from: format.moment(countsFrom), until: format.moment(endsAt) },
+  );
   const tone = paid ? 'good' : 'muted';
   return (
     <Card style={styles.card}>
@@ -57,11 +63,7 @@ const MissionCard: React.FC<MissionCardProps> = ({ mission }) => {
             tone={tone}
           />
           <Label variant="note" tone={tone}>
-            {paid
-              ? t('bonuses.mission.paid')
-              : t('bonuses.mission.deadline', {
-                  moment: format.moment(endsAt),
-                })}
+            {paid ? t('bonuses.mission.paid') : deadline}
           </Label>
         </Row>
       </Column>

@@ -1,11 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Mission } from '../../../contract/bonuses/schemas';
 import ActionRow from '../../components/ActionRow';
 import Amount from '../../components/Amount';
-import ProgressBar from '../../components/ProgressBar';
 import Card from '../../components/Card';
+import ProgressBar from '../../components/ProgressBar';
 import { useRoundName } from '../../libs/hooks/useRoundName';
-import { useNavigation } from '@react-navigation/native';
 import { fractionDone } from './mission-progress';
 import MissionStatus from './MissionStatus';
 
