@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { TOUCH_TARGET, radius, space } from '../libs/theme';
 import type { ChoiceProps } from '../types/choice.types';
@@ -12,7 +12,14 @@ const Segments = <Value,>({
 }: ChoiceProps<Value>): React.ReactNode => {
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.bar, { borderColor: colors.hairline }]}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderColor: colors.hairline }]}
+      contentContainerStyle={styles.segments}
+    >
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -27,8 +34,7 @@ const Segments = <Value,>({
               weight={chosen ? 'semibold' : 'medium'}
               tone={chosen ? 'accent' : 'muted'}
               maxFontSizeMultiplier={1.3}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+
               center
             >
               {option.label}
@@ -40,19 +46,20 @@ const Segments = <Value,>({
             )}
           </Touchable>
         );
-      })}
-    </View>
+      })}{' '}
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderBottomWidth: 1 },
+  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
+  segments: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.s,
   },
   underline: {
     position: 'absolute',
