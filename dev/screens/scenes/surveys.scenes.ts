@@ -1,3 +1,214 @@
-import type { Scene } from '../scene';
+import { randomUUID } from 'node:crypto';
+import { surveyRoutes } from '../../../contract/surveys/routes';
+import { signInAs, type SignedIn } from '../../api-client';
+import { panelRoutes } from '../../partners/surveys/panels.contract';
+import { SAMPLE_MARKETS } from '../../partners/surveys/sample-markets';
+import { devRoutes } from '../../routes.contract';
+import { shootReadStates } from '../read-states';
+import type { Scene, Take } from '../scene';
 
-export const surveyScenes: Scene[] = [];
+/** A scene for someone who has tried nothing yet, so that every take starts alike. */
+const newcomerScene = (
+  name: string,
+  play: (take: Take, member: SignedIn) => Promise<void>,
+): Scene => {
+  let member: SignedIn;
+  return {
+    name,
+    who: async ({ stage, language }) =>
+      (member = await signInAs(stage.url, {
+        email: `${randomUUID()}@sayworth.test`,
+        language,
+      })),
+    play: take => play(take, member),
+  };
+};
+
+const press = ({ page }: Take, name: string): Promise<void> =>
+  page.getByRole('button', { name }).last().click();
+
+/** Opens one of the worldwide sample studies from the list. */
+const openStudy = (take: Take, index: number): Promise<void> =>
+  press(take, SAMPLE_MARKETS[take.language][1].split('|')[index] ?? '');
+
+const answerPanel = async (
+  { page }: Take,
+  ...answers: string[]
+): Promise<void> => {
+  for (const answer of answers) {
+    await page
+      .frameLocator('iframe')
+      .getByText(answer, { exact: true })
+      .click();
+  }
+};
+
+const shootOutcome = async (
+  { page, t, shoot }: Take,
+  outcome: string,
+): Promise<void> => {
+  await page
+    .getByRole('heading', { name: t(`surveys.outcomes.${outcome}.title`) })
+    .waitFor();
+  await shoot(`surveys-result-${outcome.replace('_', '-')}`);
+};
+
+const openList = ({ page, t }: Take): Promise<void> =>
+  page.getByRole('tab', { name: t('common.tabs.Earn') }).click();
+
+const openMySurveys = async (take: Take): Promise<void> => {
+  await openList(take);
+  await take.tap('surveys.mine.title');
+};
+
+const NOTHING = { items: [], nextCursor: null };
+
+export const surveyScenes: Scene[] = [
+  {
+    name: 'surveys-member',
+    play: async take => {
+      const { page, t, tap, shoot } = take;
+      await openList(take);
+      await shoot('surveys-list');
+      await tap('surveys.alerts.title');
+      await shoot('surveys-alerts');
+      await tap('surveys.alerts.minRate');
+      await shoot('surveys-alerts-rate');
+      await page.getByRole('radio').first().click();
+      await tap('common.back');
+      await tap('surveys.mine.title');
+      await shoot('surveys-mine');
+      await press(take, t('surveys.outcomes.overdue.badge'));
+      await shootOutcome(take, 'overdue');
+      await tap('common.back');
+      await shoot('surveys-mine-overdue');
+      await tap('common.back');
+
+      await tap('profile.better.title');
+      await tap('profile.title');
+      await shoot('surveys-profile');
+      for (const question of ['postcode', 'income', 'pets', 'health']) {
+        await tap(`profile.questions.${question}.name`);
+        await shoot(`surveys-profile-${question}`);
+        await page.keyboard.press('Escape');
+      }
+      await tap('profile.deleteAll');
+      await shoot('surveys-profile-delete');
+    },
+  },
+  newcomerScene('surveys-questions', async (take, member) => {
+    const { page, t, tap, shoot } = take;
+    await openList(take);
+    await shoot('surveys-list-newcomer');
+    await page
+      .getByRole('button', { name: t('surveys.card.details') })
+      .first()
+      .click();
+    await shoot('surveys-sheet');
+    await page.keyboard.press('Escape');
+    await openStudy(take, 3);
+    await page.getByRole('radio').nth(1).click();
+    await shoot('surveys-sheet-question');
+    await page.getByRole('radio').first().click();
+    await tap('surveys.sheet.start');
+    await page.getByText(t('surveys.sheet.ruledOut')).waitFor();
+    await shoot('surveys-sheet-ruled-out');
+    await page.keyboard.press('Escape');
+
+    const { plan } = await member.call(surveyRoutes.matches);
+    await tap('profile.better.title');
+    await shoot('surveys-better-matches');
+    for (const [index] of plan.questions.entries()) {
+      await page
+        .getByText(
+          t('profile.better.position', {
+            number: index + 1,
+            total: plan.questions.length,
+          }),
+        )
+        .waitFor();
+      await tap('profile.declined');
+    }
+    await page.getByText(t('profile.better.thanks')).waitFor();
+    await shoot('surveys-better-matches-done');
+    await tap('surveys.browse');
+
+    await member.call(panelRoutes.publishOne);
+    await page
+      .getByText(t('surveys.list.arrivals', { count: 1 }), { exact: true })
+      .waitFor();
+    await shoot('surveys-list-arrivals');
+    await member.call(panelRoutes.restore);
+    await page.context().setOffline(true);
+    await page.getByText(t('common.offline')).last().waitFor();
+    await shoot('surveys-list-offline');
+  }),
+  newcomerScene('surveys-attempts', async (take, member) => {
+    const { page, t, tap, shoot } = take;
+    await openList(take);
+    await page.route('**/take?*', route => route.abort());
+    await openStudy(take, 0);
+    await page.getByText(t('surveys.browser.dead')).waitFor();
+    await shoot('surveys-browser-error');
+    await page.unroute('**/take?*');
+    await tap('common.retry');
+    await answerPanel(take, 'No, nobody');
+    await page.frameLocator('iframe').getByText('Most days').waitFor();
+    await shoot('surveys-browser');
+    await tap('common.back');
+    await shoot('surveys-browser-leave');
+    await tap('surveys.browser.leave');
+    await shootOutcome(take, 'abandoned');
+    await tap('surveys.attempt.resume');
+    await answerPanel(take, 'Most days', 'Satisfied');
+    await shootOutcome(take, 'awaiting');
+
+    const { items } = await member.call(surveyRoutes.attempts);
+    const id = items[0]?.id ?? '';
+    for (const status of ['pending', 'confirmed', 'reversed'] as const) {
+      await member.call(devRoutes.callback, {
+        body: {
+          memberId: member.id,
+          kind: 'survey',
+          attemptId: id,
+          transactionId: id,
+          status,
+          coins: 620,
+        },
+      });
+      await shootOutcome(take, status);
+    }
+
+    const endings: [study: number, outcome: string, ...answers: string[]][] = [
+      [1, 'screened_out', 'Yes, somebody'],
+      [7, 'quota_full', 'No, nobody', 'Hardly ever'],
+      [
+        2,
+        'rejected',
+        'Other ways that a survey can end',
+        'Fail the quality check',
+      ],
+    ];
+    for (const [study, outcome, ...answers] of endings) {
+      await tap('surveys.seeAll');
+      await openStudy(take, study);
+      await answerPanel(take, ...answers);
+      await shootOutcome(take, outcome);
+    }
+  }),
+  newcomerScene('surveys-states', async take => {
+    await take.page.route('**/me/survey-matches', () => {});
+    await shootReadStates(take, {
+      screen: 'surveys-list',
+      reads: /\/surveys(\?|$)/,
+      empty: NOTHING,
+      open: () => openList(take),
+    });
+    await shootReadStates(take, {
+      screen: 'surveys-mine',
+      reads: /\/attempts(\?|$)/,
+      empty: NOTHING,
+      open: () => openMySurveys(take),
+    });
+  }),
+];

@@ -12,7 +12,19 @@ const EarnScreen: React.FC<TabProps<'Earn'>> = ({ route, navigation }) => {
   const { t } = useTranslation();
   const segment = route.params?.segment ?? 'surveys';
   return (
-    <Screen tab title={t('common.tabs.Earn')}>
+    <Screen
+      tab
+      title={t('common.tabs.Earn')}
+      action={
+        segment === 'surveys'
+          ? {
+              icon: 'bell-outline',
+              label: t('surveys.alerts.title'),
+              onPress: () => navigation.navigate('SurveyAlerts'),
+            }
+          : undefined
+      }
+    >
       <Segments
         options={SEGMENTS.map(value => ({
           value,

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  answerSchemaFor,
+  questionIn,
+} from '../../../../contract/surveys/answers';
+import {
+  QUESTIONS,
+  type Answer,
+  type QuestionId,
+} from '../../../../contract/surveys/questions';
+import { surveyRoutes } from '../../../../contract/surveys/routes';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import Label from '../../../components/Label';
+import { useAction } from '../../../libs/hooks/useAction';
+import { useMe } from '../../../libs/hooks/useMe';
+import { MATCH_READS } from '../match-reads';
+import AnswerInput from './AnswerInput';
+import { useAnswerText } from './useAnswerText';
+
+interface QuestionFormProps {
+  id: QuestionId;
+  /** A line above the question. */
+  lead?: string;
+  previous?: Answer | null;
+  submitLabel: string;
+  busy?: boolean;
+  /** Called for an answer, and for declining to give one. */
+  onSaved(): unknown;
+}
+
+/** Asks one profile question and saves the answer. Give it a new `key` for each question. */
+const QuestionForm: React.FC<QuestionFormProps> = ({
+  id,
+  lead,
+  previous,
+  submitLabel,
+  busy,
+  onSaved,
+}) => {
+  const { t } = useTranslation();
+  const text = useAnswerText();
+  const country = useMe(me => me.country) ?? '';
+  const question = questionIn(id, country) ?? QUESTIONS[id];
+  const [consent, setConsent] = useState(Boolean(previous));
+  const { control, handleSubmit } = useForm<{ answer: Answer }>({
+    defaultValues: { answer: previous ?? '' },
+    resolver: zodResolver(
+      z.object({ answer: answerSchemaFor(question, country) }),
+    ),
+  });
+  const { field, fieldState } = useController({ control, name: 'answer' });
+  const saving = useAction(surveyRoutes.answer, {
+    refreshes: MATCH_READS,
+    onDone: onSaved,
+  });
+
+  const save = (answer: Answer | null): void =>
+    saving.run({ params: { question: id }, body: { answer, consent } });
+  const submit = handleSubmit(({ answer }) => save(answer));
+  const needsConsent = question.sensitive && !consent;
+
+  return (
+    <Column gap="l">
+      <Column>
+        {lead ? (
+          <Label variant="note" tone="muted">
+            {lead}
+          </Label>
+        ) : null}
+        <Label role="heading" variant="control">
+          {text.question(id)}
+        </Label>
+      </Column>
+      {needsConsent ? (
+        <Banner
+          icon="shield-lock-outline"
+          title={t('profile.form.sensitive')}
+          detail={t('profile.form.sensitiveDetail')}
+        />
+      ) : (
+        <AnswerInput
+          id={id}
+          question={question}
+          value={field.value}
+          invalid={fieldState.invalid}
+          onChange={field.onChange}
+          onSubmit={submit}
+        />
+      )}
+      <Column>
+        {needsConsent ? (
+          <Button
+            label={t('profile.form.agree')}
+            onPress={() => setConsent(true)}
+          />
+        ) : (
+          <Button
+            needsNetwork
+            label={submitLabel}
+            busy={busy || saving.busy}
+            onPress={submit}
+          />
+        )}
+        <Button
+          small
+          needsNetwork
+          look="quiet"
+          label={t('profile.declined')}
+          onPress={() => save(null)}
+        />
+      </Column>
+    </Column>
+  );
+};
+
+export default QuestionForm;

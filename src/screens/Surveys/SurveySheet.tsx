@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { surveyRoutes } from '../../../contract/surveys/routes';
+import type { SurveyCard } from '../../../contract/surveys/schemas';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import Loaded from '../../components/Loaded';
+import Sheet from '../../components/Sheet';
+import { useApi } from '../../libs/hooks/useApi';
+import { useFormat } from '../../libs/hooks/useFormat';
+import { asApiError } from '../../libs/utils/api-error.utils';
+import NextBest from './NextBest';
+import QuestionForm from './Profile/QuestionForm';
+import SurveyFacts from './SurveyFacts';
+import SurveyHeading from './SurveyHeading';
+import type { Launcher } from './SurveyTile';
+import { useSurveyText } from './useSurveyText';
+import Verdict from './Verdict';
+
+interface SurveySheetProps {
+  survey: SurveyCard;
+  launcher: Launcher;
+  onStart(): void;
+  onHide(): void;
+  onClose(): void;
+}
+
+const DEAD_ENDS = ['survey_mismatch', 'survey_closed', 'survey_tried'] as const;
+
+const SurveySheet: React.FC<SurveySheetProps> = ({
+  survey,
+  launcher,
+  onStart,
+  onHide,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = useSurveyText().title(survey);
+  const details = useApi(surveyRoutes.details, { params: { id: survey.id } });
+  const isStarting = launcher.startingId === survey.id;
+  const deadEnd = DEAD_ENDS.find(
+    code => code === asApiError(details.error).code,
+  );
+
+  if (deadEnd && !isStarting) {
+    return (
+      <Sheet hideTitle title={title} onClose={onClose}>
+        <Verdict
+          icon="sign-direction"
+          mood="tint"
+          title={t(
+            deadEnd === 'survey_mismatch'
+              ? 'surveys.sheet.ruledOut'
+              : 'surveys.sheet.gone',
+          )}
+          message={t(`surveys.refusals.${deadEnd}`)}
+        />
+        <NextBest launcher={launcher} exceptId={survey.id} />
+        <Button look="outline" label={t('common.done')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+
+  const count = details.data?.ratings ?? 0;
+  const rated = {
+    partner: survey.partnerName,
+    rating: format.decimal(survey.rating),
+  };
+  return (
+    <Sheet hideTitle title={title} onClose={onClose}>
+      <SurveyHeading
+        large
+        survey={survey}
+        note={
+          count > 0
+            ? t('surveys.sheet.ratedBy', { ...rated, count })
+            : t('surveys.sheet.rated', rated)
+        }
+      >
+        <IconButton
+          icon="eye-off-outline"
+          label={t('surveys.sheet.hide')}
+          onPress={onHide}
+        />
+      </SurveyHeading>
+      <Loaded query={details} rows={2}>
+        {loaded => {
+          const [question, ...later] = loaded.questions;
+          return (
+            <>
+              <SurveyFacts survey={loaded} />
+              {question ? (
+                <QuestionForm
+                  key={question}
+                  id={question}
+                  lead={t('surveys.sheet.questionsFirst', {
+                    count: later.length + 1,
+                  })}
+                  submitLabel={t(
+                    later.length > 0
+                      ? 'common.continue'
+                      : 'surveys.sheet.start',
+                  )}
+                  busy={isStarting || details.isFetching}
+                  onSaved={() => later.length === 0 && onStart()}
+                />
+              ) : (
+                <Button
+                  needsNetwork
+                  label={t('surveys.sheet.start')}
+                  busy={isStarting}
+                  onPress={onStart}
+                />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Sheet>
+  );
+};
+
+export default SurveySheet;
