@@ -10,7 +10,7 @@ const CODES = new Set(
   ),
 );
 
-export const isCountry = (code: string): boolean => CODES.has(code);
+const isCountry = (code: string): boolean => CODES.has(code);
 
 export const checkCountry = (code: string): void => {
   if (!isCountry(code)) {

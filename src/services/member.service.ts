@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid/non-secure';
 import { accountRoutes } from '../../contract/accounts/routes';
 import type { Me } from '../../contract/accounts/schemas';
 import type { RouteInput } from '../../contract/route';
@@ -17,12 +16,4 @@ export const showMe = async (me: Me): Promise<void> => {
 /** Saves preferences that the app sends by itself. */
 export const reportPreferences = async (
   body: RouteInput<typeof accountRoutes.updateMe>['body'],
-): Promise<void> =>
-  // A new key each time: going back to an earlier value is not a retry.
-  showMe(
-    await callApi(
-      accountRoutes.updateMe,
-      { body },
-      { idempotencyKey: nanoid() },
-    ),
-  );
+): Promise<void> => showMe(await callApi(accountRoutes.updateMe, { body }));

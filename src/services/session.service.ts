@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { jwtDecode } from 'jwt-decode';
-import { nanoid } from 'nanoid/non-secure';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -99,10 +98,7 @@ export const renewTokenIfDue = async ({ id }: Me): Promise<void> => {
 };
 
 export const signOut = async (): Promise<void> => {
-  // With its own key, it is never taken for a retry of an earlier sign-out.
-  callApi(accountRoutes.signOut, {}, { idempotencyKey: nanoid() }).catch(
-    () => {},
-  );
+  callApi(accountRoutes.signOut, {}).catch(() => {});
   leavingByChoice = true;
   useSessionStore.setState({ token: null });
   leavingByChoice = false;
