@@ -1,6 +1,6 @@
 import type { SettleRewards } from '../ledger/rewards.service';
 import type { Core } from '../libs/core';
-import type { Transaction } from '../libs/database';
+import type { Sql, Transaction } from '../libs/database';
 import { Problem } from '../libs/problem';
 import { HIGHEST_CAP } from '../partners/callbacks.config';
 import { findEndpoint } from '../partners/endpoints';
@@ -23,14 +23,19 @@ export interface ReplayOptions {
   approve?: boolean;
 }
 
+export const getCall = async (sql: Sql, id: number): Promise<StoredCall> => {
+  const call = await lockCall(sql, id);
+  if (!call) {
+    throw new Problem(`There is no call ${id}.`);
+  }
+  return call;
+};
+
 const lockUnsettled = async (
   tx: Transaction,
   id: number,
 ): Promise<StoredCall> => {
-  const call = await lockCall(tx, id);
-  if (!call) {
-    throw new Problem(`There is no call ${id}.`);
-  }
+  const call = await getCall(tx, id);
   if (!isHeld(call.verdict) && !isRefused(call.verdict)) {
     throw new Problem(`Call ${id} is already settled, as "${call.verdict}".`);
   }

@@ -8,8 +8,6 @@ export const problemsIn = (heading: string, faults: string[]): Problem =>
     [
       heading,
       ...faults.slice(0, MOST_SHOWN),
-      ...(faults.length > MOST_SHOWN
-        ? [`and ${faults.length - MOST_SHOWN} more`]
-        : []),
+      ...(faults.length > MOST_SHOWN ? ['and more'] : []),
     ].join('\n  '),
   );

@@ -63,6 +63,9 @@ const settingsSchema = z
     },
   );
 
+export const isSettingName = (name: string): boolean =>
+  name in settingsSchema.shape;
+
 export type Environment = Record<string, string | undefined>;
 
 export type Settings = z.output<typeof settingsSchema> & {

@@ -20,7 +20,7 @@ export const callbacksSchema = sourceSchema.extend({
   maxCoins: sourceSchema.shape.maxCoins.default(200_000),
   /** By the last part of their path. Without any, the partner speaks our own dialect. */
   endpoints: z
-    .record(slugSchema, endpointSchema.extend(sourceSchema.partial().shape))
+    .record(slugSchema, endpointSchema.safeExtend(sourceSchema.partial().shape))
     .optional(),
 });
 export type CallbacksConfig = z.output<typeof callbacksSchema>;

@@ -31,7 +31,7 @@ export const entryLink = (
     ...(deviceId && { device: deviceId }),
   };
   Object.entries(fields).forEach(([name, value]) =>
-    url.searchParams.set(name, value),
+    url.searchParams.set(partner.linkParams?.[name] ?? name, value),
   );
   if (partner.linkSecretEnv) {
     const unsigned = url.origin + url.pathname + url.search;

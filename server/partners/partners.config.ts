@@ -16,6 +16,18 @@ const partnerSchema = z.strictObject({
   confirmsWithinHours: z.number().positive().default(24),
   /** Signs the links that members enter by. */
   linkSecretEnv: secretNameSchema.optional(),
+  /** The partner's own names for the parameters that we add to its links. */
+  linkParams: z
+    .record(
+      z
+        .string()
+        .regex(
+          /^(member|attempt|country|device|return)$/,
+          'Our names are member, attempt, country, device and return',
+        ),
+      typedText(60),
+    )
+    .optional(),
   callbacks: callbacksSchema.optional(),
   surveys: surveyFeedSchema.optional(),
   offers: offerFeedSchema.optional(),

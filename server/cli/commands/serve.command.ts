@@ -3,8 +3,10 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Command } from 'commander';
 import { createMetricsApp, observeRequests } from '../../libs/metrics';
-import { Problem } from '../../libs/problem';
+import { Problem, problemsIn } from '../../libs/problem';
 import { createPublicServer } from '../../libs/public-server';
+import { partnersSection } from '../../partners/partners.config';
+import { checkSecrets } from '../config/checks';
 import { loadEnvironment, withContext, type Context } from '../context';
 
 const listen = async (
@@ -18,7 +20,18 @@ const listen = async (
   return (server.address() as AddressInfo).port;
 };
 
-const serve = async ({ env, core, app }: Context): Promise<void> => {
+const requireSecrets = ({ core, env }: Context): void => {
+  const findings = checkSecrets(core.config.get(partnersSection), env);
+  if (findings.length > 0) {
+    throw problemsIn('Check the secrets that partners name:', [
+      ...new Set(findings.map(({ message }) => message)),
+    ]);
+  }
+};
+
+const serve = async (context: Context): Promise<void> => {
+  requireSecrets(context);
+  const { env, core, app } = context;
   const { settings, log, bus } = core;
   const stopSignal = new Promise(resolve =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
@@ -31,6 +44,8 @@ const serve = async ({ env, core, app }: Context): Promise<void> => {
     try {
       Object.assign(env, await loadEnvironment());
       api.reloadCertificate();
+      await core.config.load();
+      requireSecrets(context);
       log.info('Reloaded');
     } catch (err) {
       log.error({ err }, 'Could not reload');

@@ -105,25 +105,36 @@ const replySchema = z.strictObject({
 });
 
 /** How one of a partner's callback URLs is read, checked and answered. */
-export const endpointSchema = z.strictObject({
-  kind: rewardKindSchema,
-  fields: z.strictObject({
-    transaction: fieldSchema,
-    /** The transaction that a reversal with an id of its own is about. */
-    original: fieldSchema.optional(),
-    /** The partner's id for this event, the same in each retry. */
-    event: fieldSchema.optional(),
-    member: fieldSchema.optional(),
-    attempt: fieldSchema.optional(),
-    item: fieldSchema.optional(),
-    step: fieldSchema.optional(),
-    reason: fieldSchema.optional(),
-  }),
-  signature: signatureSchema,
-  rules: z.array(ruleSchema).min(1),
-  amount: amountSchema,
-  replies: z
-    .partialRecord(z.enum(['accepted', 'repeated', 'refused']), replySchema)
-    .default({}),
-});
+export const endpointSchema = z
+  .strictObject({
+    kind: rewardKindSchema,
+    fields: z.strictObject({
+      transaction: fieldSchema,
+      /** The transaction that a reversal with an id of its own is about. */
+      original: fieldSchema.optional(),
+      /** The partner's id for this event, the same in each retry. */
+      event: fieldSchema.optional(),
+      member: fieldSchema.optional(),
+      attempt: fieldSchema.optional(),
+      item: fieldSchema.optional(),
+      step: fieldSchema.optional(),
+      reason: fieldSchema.optional(),
+    }),
+    signature: signatureSchema,
+    rules: z.array(ruleSchema).min(1),
+    amount: amountSchema,
+    replies: z
+      .partialRecord(z.enum(['accepted', 'repeated', 'refused']), replySchema)
+      .default({}),
+  })
+  .refine(
+    ({ fields, rules }) =>
+      fields.member ??
+      fields.attempt ??
+      rules.every(({ status }) => status !== 'confirmed'),
+    {
+      path: ['fields'],
+      error: 'Needs "member" or "attempt", to know whom to pay',
+    },
+  );
 export type EndpointConfig = z.output<typeof endpointSchema>;
