@@ -22,7 +22,7 @@ const READERS: Record<DestinationKind, Reader> = {
     return phone?.isValid() && !phone.ext ? phone.number : undefined;
   },
   iban: text => {
-    const iban = electronicFormatIBAN(text) ?? '';
+    const iban = electronicFormatIBAN(text.replace(/^IBAN:?/i, '')) ?? '';
     return isValidIBAN(iban) ? iban : undefined;
   },
   account: text => text || undefined,

@@ -1,7 +1,12 @@
 import Big from 'big.js';
 import { millisecondsInDay } from 'date-fns/constants';
 import { COINS_PER_USD } from '../ledger/rules';
-import type { PayoutMethod, Rate, WithdrawalStatus } from './schemas';
+import type {
+  PayoutMethod,
+  Rate,
+  WithdrawalStatus,
+  WithdrawalSummary,
+} from './schemas';
 
 export const MIN_WITHDRAWAL_COINS = 5000;
 export const MAX_WITHDRAWAL_COINS = 2_000_000_000;
@@ -9,6 +14,12 @@ const RATE_LIFE_DAYS = 4;
 
 export const isOpen = (status: WithdrawalStatus): boolean =>
   status === 'requested' || status === 'processing';
+
+/** Open, or settled since its account was locked: a locked account follows its request to the end. */
+export const isCurrent = (
+  { status, updatedAt }: Pick<WithdrawalSummary, 'status' | 'updatedAt'>,
+  lockedAt: string | null | undefined,
+): boolean => isOpen(status) || Boolean(lockedAt && updatedAt >= lockedAt);
 
 /** A rate serves through the fourth UTC day after its date. */
 export const isFresh = (rate: Rate, now: Date | number): boolean =>

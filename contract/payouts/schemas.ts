@@ -42,8 +42,8 @@ export const payoutMethodSchema = z.object({
   name: z.string(),
   destinationKind: destinationKindSchema,
   /** The operator's name for the destination, such as "Pix key". */
-  destinationLabel: z.string().nullable(),
-  destinationPattern: z.string().nullable(),
+  destinationLabel: z.string().optional(),
+  destinationPattern: z.string().optional(),
   minCoins: z.int(),
   feeCoins: z.int(),
   feePercent: z.number(),

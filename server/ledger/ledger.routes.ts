@@ -14,7 +14,7 @@ import { findEntry } from './ledger.queries';
 
 export const ledgerHandlers = (
   core: Core,
-  findPartner: FindPartner = () => undefined,
+  findPartner: FindPartner,
 ): Handler[] => [
   handle(ledgerRoutes.history, async ({ caller, query }) =>
     toPage(

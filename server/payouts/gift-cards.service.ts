@@ -12,39 +12,29 @@ import {
   type GiftCard,
 } from '../../contract/payouts/schemas';
 import type { RouteRequest } from '../../contract/route';
-import type { Member } from '../accounts/members.queries';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
 import { Refusal, parseOrRefuse } from '../libs/refusal';
+import { onOffer } from './on-offer';
 import {
   giftCardsSection,
-  isOfferedIn,
   positiveDecimalSchema,
   type CardConfig,
 } from './payouts.config';
-import { freshRates } from './rates.service';
-import { checkAmount, type PricedOrder } from './requests.service';
+import { checkAmount, type Buyer, type PricedOrder } from './requests.service';
 import { findEmptyShelves, insertCodes } from './stock.queries';
+
+type PricedCard = CardConfig & { perUsd: string };
 
 /** A card whose currency has no rate has no price, and is left out. */
 const cardsOnSale = async (
-  { config, clock }: Core,
+  core: Core,
   sql: Sql,
   country: string,
-): Promise<(CardConfig & { perUsd: string })[]> => {
-  const cards = config
-    .get(giftCardsSection)
-    .filter(card => isOfferedIn(config, card, country));
-  const rates = await freshRates(
-    sql,
-    cards.map(card => card.currency),
-    clock.now(),
+): Promise<PricedCard[]> =>
+  (await onOffer(core, sql, core.config.get(giftCardsSection), country)).filter(
+    (card): card is PricedCard => card.perUsd !== null,
   );
-  return cards.flatMap(card => {
-    const rate = rates.get(card.currency);
-    return rate ? { ...card, perUsd: rate.perUsd } : [];
-  });
-};
 
 export const giftCardsFor = async (
   core: Core,
@@ -90,11 +80,10 @@ export const giftCardsFor = async (
 
 export const priceGiftCard = async (
   core: Core,
-  sql: Sql,
-  member: Member,
+  buyer: Buyer,
   { params, body }: RouteRequest<typeof payoutRoutes.redeem>,
 ): Promise<PricedOrder> => {
-  const card = (await cardsOnSale(core, sql, member.country)).find(
+  const card = (await cardsOnSale(core, buyer.tx, buyer.country)).find(
     ({ id }) => id === params.id,
   );
   const value = card?.denominations.find(offered =>
@@ -105,7 +94,7 @@ export const priceGiftCard = async (
   }
   const { id, category, brandColor, perUsd, currency } = card;
   const coins = giftCardPrice(value, perUsd);
-  checkAmount(member, coins);
+  checkAmount(buyer, coins);
   if (coins !== (body.quotedCoins ?? coins)) {
     throw new Refusal('quote_changed');
   }
@@ -153,7 +142,9 @@ export const addGiftCodes = async (
   );
   const codes = checked.map(({ value, ...gift }) => ({
     value,
-    digest: vault.digest(gift.code?.replace(/[\s-]/g, '') ?? gift.link ?? ''),
+    digest: vault.digest(
+      gift.code?.replace(/[\s-]/g, '').toUpperCase() ?? gift.link ?? '',
+    ),
     sealedGift: vault.seal(JSON.stringify(gift)),
   }));
   const added = await insertCodes(db, card.id, card.currency, codes);

@@ -1,70 +1,68 @@
 import Big from 'big.js';
 import { inLanguage } from '../../contract/common';
 import { parseDestination } from '../../contract/payouts/destination';
-import { quoteFor } from '../../contract/payouts/rules';
 import type { payoutRoutes } from '../../contract/payouts/routes';
+import { quoteFor } from '../../contract/payouts/rules';
 import type { PayoutMethod } from '../../contract/payouts/schemas';
 import type { RouteRequest } from '../../contract/route';
-import type { Member } from '../accounts/members.queries';
+import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
-import type { Sql } from '../libs/database';
 import { Refusal } from '../libs/refusal';
-import { isOfferedIn, payoutMethodsSection } from './payouts.config';
-import { freshRates } from './rates.service';
-import { checkAmount, type PricedOrder } from './requests.service';
+import { onOffer } from './on-offer';
+import { payoutMethodsSection } from './payouts.config';
+import { checkAmount, type Buyer, type PricedOrder } from './requests.service';
 
 export const methodsFor = async (
-  { config, clock }: Core,
-  sql: Sql,
-  { country, language }: Pick<Member, 'country' | 'language'>,
+  core: Core,
+  { country, language }: Caller,
 ): Promise<PayoutMethod[]> => {
-  const methods = config
-    .get(payoutMethodsSection)
-    .filter(method => isOfferedIn(config, method, country));
-  const rates = await freshRates(
-    sql,
-    methods.map(method => method.currency),
-    clock.now(),
+  const methods = await onOffer(
+    core,
+    core.db,
+    core.config.get(payoutMethodsSection),
+    country,
   );
   return methods.map(method => ({
     id: method.id,
     name: inLanguage(method.name, language),
     destinationKind: method.destinationKind,
-    destinationLabel: method.destinationLabel
-      ? inLanguage(method.destinationLabel, language)
-      : null,
-    destinationPattern: method.destinationPattern ?? null,
+    destinationLabel:
+      method.destinationLabel && inLanguage(method.destinationLabel, language),
+    destinationPattern: method.destinationPattern,
     minCoins: method.minCoins,
     feeCoins: method.feeCoins,
     feePercent: method.feePercent,
     currency: method.currency,
     decimals: method.decimals,
-    perUsd: rates.get(method.currency)?.perUsd ?? null,
+    perUsd: method.perUsd,
     usualHours: method.usualHours,
   }));
 };
 
 export const priceWithdrawal = async (
   core: Core,
-  sql: Sql,
-  member: Member,
+  buyer: Buyer,
   {
     coins,
     quotedAmount,
     ...asked
   }: RouteRequest<typeof payoutRoutes.withdraw>['body'],
 ): Promise<PricedOrder> => {
-  const method = (await methodsFor(core, sql, member)).find(
-    ({ id }) => id === asked.method,
+  const methods = await onOffer(
+    core,
+    buyer.tx,
+    core.config.get(payoutMethodsSection),
+    buyer.country,
   );
-  checkAmount(member, coins, method?.minCoins);
+  const method = methods.find(({ id }) => id === asked.method);
+  checkAmount(buyer, coins, method?.minCoins);
   if (!method?.perUsd) {
     throw new Refusal('method_unavailable');
   }
   const destination = parseDestination(
     asked.destination,
     method,
-    member.country,
+    buyer.country,
   );
   if (!destination) {
     throw new Refusal('invalid_destination', { field: 'destination' });
@@ -73,21 +71,15 @@ export const priceWithdrawal = async (
   if (quotedAmount && !Big(quotedAmount).eq(quote.fiatAmount)) {
     throw new Refusal('quote_changed');
   }
-  const configured = core.config
-    .get(payoutMethodsSection)
-    .find(({ id }) => id === method.id);
-  if (!configured) {
-    throw new Refusal('method_unavailable');
-  }
   return {
     ...quote,
     coins,
     destination,
     method: method.id,
-    title: configured.name,
+    title: method.name,
     card: null,
     perUsd: method.perUsd,
     currency: method.currency,
-    providerId: configured.provider ?? null,
+    providerId: method.provider ?? null,
   };
 };

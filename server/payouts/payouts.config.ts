@@ -30,7 +30,8 @@ export const positiveDecimalSchema = z
     'Needs a number such as 12.50',
   )
   .transform(value => Big(value).toFixed())
-  .refine(text => Number(text) > 0, 'Must be more than 0');
+  .refine(text => Number(text) > 0, 'Must be more than 0')
+  .pipe(decimalSchema);
 
 const compiles = (pattern: string): boolean => {
   try {
@@ -100,7 +101,7 @@ const cardSchema = z.strictObject({
   brandColor: colorSchema,
   category: giftCategorySchema.default('shopping'),
   denominations: z
-    .array(positiveDecimalSchema.pipe(decimalSchema))
+    .array(positiveDecimalSchema)
     .min(1)
     .transform(values => [...new Set(values)].sort((a, b) => Big(a).cmp(b))),
 });
@@ -126,12 +127,3 @@ export const findProvider = (
   id: string | null | undefined,
 ): PayoutProvider | undefined =>
   id ? findPartner(config, id)?.payouts : undefined;
-
-/** One that names a missing provider is not offered, since its requests could never be sent. */
-export const isOfferedIn = (
-  config: Config,
-  { countries, provider }: MethodConfig | CardConfig,
-  country: string,
-): boolean =>
-  countries.includes(country) &&
-  (!provider || Boolean(findProvider(config, provider)));

@@ -1,6 +1,6 @@
 import { payoutRoutes } from '../../contract/payouts/routes';
-import { isOpen } from '../../contract/payouts/rules';
-import { getMember, lockMember } from '../accounts/members.queries';
+import { isCurrent } from '../../contract/payouts/rules';
+import { getMember } from '../accounts/members.queries';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import { handle, type Handler } from '../libs/handler';
@@ -20,7 +20,6 @@ import {
 export const payoutHandlers = (core: Core, requests: Requests): Handler[] => {
   const { db, vault } = core;
 
-  /** A locked account follows its open request to the end, and sees no earlier one. */
   const visibleTo = async (
     caller: Caller,
     found: StoredRequest[],
@@ -28,9 +27,7 @@ export const payoutHandlers = (core: Core, requests: Requests): Handler[] => {
     const lockedAt =
       caller.locked && (await getMember(db, caller.id)).deletionRequestedAt;
     return lockedAt
-      ? found.filter(
-          request => isOpen(request.status) || request.updatedAt >= lockedAt,
-        )
+      ? found.filter(request => isCurrent(request, lockedAt))
       : found;
   };
 
@@ -39,33 +36,28 @@ export const payoutHandlers = (core: Core, requests: Requests): Handler[] => {
       localRateOf(core, caller.country),
     ),
     handle(payoutRoutes.methods, async ({ caller }) => ({
-      items: await methodsFor(core, db, caller),
+      items: await methodsFor(core, caller),
       nextCursor: null,
     })),
     handle(payoutRoutes.giftCards, async ({ caller }) => ({
       items: await giftCardsFor(core, caller.country),
       nextCursor: null,
     })),
-    handle(payoutRoutes.withdraw, async ({ tx, caller, client, body }) => {
-      const member = await lockMember(tx, caller.id);
-      const order = await priceWithdrawal(core, tx, member, body);
-      return presentWithdrawal(
+    handle(payoutRoutes.withdraw, async call =>
+      presentWithdrawal(
         vault,
-        await requests.open(tx, member, client, order),
-        caller.language,
-      );
-    }),
-    handle(
-      payoutRoutes.redeem,
-      async ({ tx, caller, client, params, body }) => {
-        const member = await lockMember(tx, caller.id);
-        const order = await priceGiftCard(core, tx, member, { params, body });
-        return presentWithdrawal(
-          vault,
-          await requests.open(tx, member, client, order),
-          caller.language,
-        );
-      },
+        await requests.open(call, buyer =>
+          priceWithdrawal(core, buyer, call.body),
+        ),
+        call.caller.language,
+      ),
+    ),
+    handle(payoutRoutes.redeem, async call =>
+      presentWithdrawal(
+        vault,
+        await requests.open(call, buyer => priceGiftCard(core, buyer, call)),
+        call.caller.language,
+      ),
     ),
     handle(payoutRoutes.list, async ({ caller, query }) =>
       toPage(

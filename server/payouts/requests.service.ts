@@ -2,10 +2,10 @@ import {
   MIN_WITHDRAWAL_COINS,
   amountFault,
 } from '../../contract/payouts/rules';
-import type { HoldReason, TimelineEvent } from '../../contract/payouts/schemas';
+import type { HoldReason } from '../../contract/payouts/schemas';
 import { deviceIdOf } from '../accounts/devices.queries';
-import type { Member } from '../accounts/members.queries';
 import type { Ledger } from '../ledger/ledger.service';
+import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
 import type { Client } from '../libs/handler';
@@ -14,14 +14,27 @@ import { createSignal, type Signal } from '../libs/signal';
 import { reserveCode } from './stock.queries';
 import type { Timeline } from './timeline.service';
 import {
-  findHoldReason,
   insertRequest,
   lockRequest,
+  lockTraces,
   type Order,
   type StoredRequest,
 } from './withdrawals.queries';
 
+/** Who asks to cash out, with their wallet locked. */
+export interface Buyer {
+  tx: Transaction;
+  country: string;
+  balance: number;
+}
+
 export type PricedOrder = Order & { destination?: string };
+
+interface Call {
+  tx: Transaction;
+  caller: Caller;
+  client: Client;
+}
 
 interface Hold {
   id: string;
@@ -38,22 +51,20 @@ export interface Holds {
 
 export interface Requests {
   holds: Holds;
-  /** `member` must be locked, and the order checked against their balance. */
+  /** `price` must check the order against the buyer's balance. */
   open(
-    tx: Transaction,
-    member: Member,
-    client: Client,
-    order: PricedOrder,
+    call: Call,
+    price: (buyer: Buyer) => Promise<PricedOrder>,
   ): Promise<StoredRequest>;
   cancel(tx: Transaction, memberId: string, id: string): Promise<StoredRequest>;
 }
 
 export const checkAmount = (
-  member: Member,
+  buyer: Buyer,
   coins: number,
   min: number = MIN_WITHDRAWAL_COINS,
 ): void => {
-  const fault = amountFault(coins, member.confirmedCoins, min);
+  const fault = amountFault(coins, buyer.balance, min);
   if (fault) {
     throw new Refusal(fault, { field: 'coins', min });
   }
@@ -94,43 +105,31 @@ export const createRequests = (
     },
   };
 
-  const open: Requests['open'] = async (
-    tx,
-    member,
-    client,
-    { destination, ...order },
-  ) => {
-    const { id: memberId, country } = member;
+  const record = async (
+    { tx, caller, client }: Call,
+    { destination, ...order }: PricedOrder,
+  ): Promise<StoredRequest> => {
     const traces = {
       destinationDigest: destination && vault.digest(destination.toLowerCase()),
-      deviceId: await deviceIdOf(tx, memberId, client),
+      deviceId: await deviceIdOf(tx, caller.id, client),
     };
-    const holdReason = await findHoldReason(tx, memberId, traces);
-    const now = clock.now();
-    const made: TimelineEvent = {
-      status: 'requested',
-      reason: null,
-      at: now.toISOString(),
-    };
+    await lockTraces(tx, traces);
     const request = await insertRequest(
       tx,
       {
         ...order,
         ...traces,
-        memberId,
-        country,
-        holdReason,
+        memberId: caller.id,
+        country: caller.country,
         sealedDestination: destination ? vault.seal(destination) : null,
-        events: holdReason ? [made, { ...made, reason: 'held' }] : [made],
-        nextTryAt: holdReason ? undefined : timeline.planSending(tx, order),
+        nextTryAt: timeline.planSending(tx, order),
       },
-      now,
+      clock.now(),
     );
     if (!request) {
       throw new Refusal('request_open');
     }
-
-    const { id, card, coins, title, currency, fiatAmount: value } = request;
+    const { id, card, currency, fiatAmount: value } = request;
     if (
       card &&
       !request.providerId &&
@@ -138,16 +137,37 @@ export const createRequests = (
     ) {
       throw new Refusal('out_of_stock');
     }
-    await ledger.post(tx, {
-      memberId,
-      source: card ? 'giftcard' : 'withdrawal',
-      refId: id,
-      coins: -coins,
-      title,
+    return request;
+  };
+
+  const open: Requests['open'] = async (call, price) => {
+    const {
+      tx,
+      caller: { id: memberId, country },
+    } = call;
+    const request = await ledger.withBook(tx, [memberId], async book => {
+      const balance = book.wallet(memberId).confirmedCoins;
+      const recorded = await record(
+        call,
+        await price({ tx, country, balance }),
+      );
+      const { id: refId, card, coins, title } = recorded;
+      book.add({
+        memberId,
+        source: card ? 'giftcard' : 'withdrawal',
+        refId,
+        coins: -coins,
+        title,
+      });
+      return recorded;
     });
     timeline.announce(tx, request);
-    if (holdReason) {
-      await holds.held.emit(tx, { id, memberId, reason: holdReason });
+    if (request.holdReason) {
+      await holds.held.emit(tx, {
+        id: request.id,
+        memberId,
+        reason: request.holdReason,
+      });
     }
     return timeline.deliverFromStock(tx, request);
   };

@@ -6,12 +6,19 @@ import { Refusal } from '../libs/refusal';
 import type { Timeline } from './timeline.service';
 import { lockRequest, type StoredRequest } from './withdrawals.queries';
 
+// Providers write a missing part as null or as empty text.
+const withoutBlanks = z
+  .record(z.string(), z.unknown())
+  .transform(parts =>
+    Object.fromEntries(Object.entries(parts).filter(([, part]) => part)),
+  );
+
 /** What a provider, or an operator who pays by hand, says of a request. */
 export const reportSchema = z.object({
   id: idSchema,
   status: z.enum(['processing', 'paid', 'failed', 'returned']),
-  reference: typedText(200).nullish(),
-  gift: giftSchema.nullish(),
+  reference: typedText(200, 0).nullish(),
+  gift: withoutBlanks.pipe(giftSchema).nullish(),
 });
 export type Report = z.output<typeof reportSchema>;
 

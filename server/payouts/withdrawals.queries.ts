@@ -25,7 +25,6 @@ interface NewRequest extends Order {
   memberId: string;
   country: string;
   sealedDestination: Buffer | null;
-  holdReason: HoldReason | null;
 }
 
 export interface StoredRequest extends NewRequest {
@@ -33,6 +32,7 @@ export interface StoredRequest extends NewRequest {
   seq: number;
   status: WithdrawalStatus;
   held: boolean;
+  holdReason: HoldReason | null;
   events: TimelineEvent[];
   providerRef: string | null;
   accepted: boolean;
@@ -52,50 +52,60 @@ export const REQUEST_COLUMNS = `id, seq, member_id, method, title, card, country
   per_usd, fiat_amount, currency, sealed_destination, hold_reason, held, status, events,
   provider_id, provider_ref, accepted, tries, sealed_gift, created_at, updated_at`;
 
-/** Holds both traces until the commit, so that two accounts asking at once see each other. */
-export const findHoldReason = async (
+/** Until the commit, so that two accounts asking at once see each other. */
+export const lockTraces = (
   tx: Transaction,
-  memberId: string,
   { destinationDigest, deviceId }: Traces,
-): Promise<HoldReason | null> => {
-  await tx.run(
+): Promise<number> =>
+  tx.run(
     `SELECT pg_advisory_xact_lock(hashtext('payout destination'), hashtext($1)),
        pg_advisory_xact_lock(hashtext('payout device'), hashtext($2))`,
     [destinationDigest, deviceId],
   );
-  const others = `FROM withdrawals WHERE member_id <> $1 AND status IN ('requested', 'processing', 'paid')`;
-  const { reason } = await tx.one<{ reason: HoldReason | null }>(
-    `SELECT CASE WHEN EXISTS (SELECT ${others} AND destination_digest = $2) THEN 'destination'
-       WHEN EXISTS (SELECT ${others} AND device_id = $3) THEN 'device' END AS reason`,
-    [memberId, destinationDigest, deviceId],
-  );
-  return reason;
-};
 
-/** Returns nothing when the member already has an open request. */
+const OTHERS_REQUESTS = `SELECT FROM withdrawals
+  WHERE member_id <> r."memberId" AND status IN ('requested', 'processing', 'paid')`;
+
+/** Holds the request if it shares a trace. Returns nothing when the member already has an open one. */
 export const insertRequest = (
   tx: Transaction,
-  request: NewRequest &
-    Traces & { events: TimelineEvent[]; nextTryAt: Date | undefined },
+  {
+    sealedDestination,
+    ...request
+  }: NewRequest & Traces & { nextTryAt: Date | undefined },
   now: Date,
-): Promise<StoredRequest | undefined> =>
-  tx.row(
+): Promise<StoredRequest | undefined> => {
+  const made: TimelineEvent = {
+    status: 'requested',
+    reason: null,
+    at: now.toISOString(),
+  };
+  return tx.row(
     `INSERT INTO withdrawals (member_id, method, title, card, country, coins, fee_coins, per_usd,
-       fiat_amount, currency, destination_digest, device_id, hold_reason, events, provider_id,
-       next_try_at, held, sealed_destination, status, created_at, updated_at)
-     SELECT r.*, r."holdReason" IS NOT NULL, $2, 'requested', $3, $3
+       fiat_amount, currency, destination_digest, device_id, provider_id, sealed_destination, status,
+       created_at, updated_at, hold_reason, held, next_try_at, events)
+     SELECT r.*, $2, 'requested', $3, $3, reason, reason IS NOT NULL,
+       CASE WHEN reason IS NULL THEN $4::timestamptz END,
+       CASE WHEN reason IS NULL THEN $5::jsonb ELSE $6::jsonb END
      FROM json_to_record($1) AS r ("memberId" uuid, method text, title jsonb, card jsonb, country text,
-       coins int, "feeCoins" int, "perUsd" numeric, "fiatAmount" numeric, currency text,
-       "destinationDigest" text, "deviceId" text, "holdReason" text, events jsonb, "providerId" text,
-       "nextTryAt" timestamptz)
+         coins int, "feeCoins" int, "perUsd" numeric, "fiatAmount" numeric, currency text,
+         "destinationDigest" text, "deviceId" text, "providerId" text),
+       LATERAL (SELECT CASE
+         WHEN EXISTS (${OTHERS_REQUESTS} AND destination_digest = r."destinationDigest") THEN 'destination'
+         WHEN EXISTS (${OTHERS_REQUESTS} AND device_id = r."deviceId") THEN 'device'
+         END AS reason LIMIT 1) hold
      ON CONFLICT (member_id) WHERE status IN ('requested', 'processing') DO NOTHING
      RETURNING ${REQUEST_COLUMNS}`,
     [
-      JSON.stringify({ ...request, sealedDestination: undefined }),
-      request.sealedDestination,
+      JSON.stringify(request),
+      sealedDestination,
       now,
+      request.nextTryAt,
+      JSON.stringify([made]),
+      JSON.stringify([made, { ...made, reason: 'held' }]),
     ],
   );
+};
 
 export const findRequest = (
   sql: Sql,
@@ -108,19 +118,16 @@ export const findRequest = (
   );
 
 /** Locks the request's member, then the request. */
-export const lockRequest = async (
+export const lockRequest = (
   tx: Transaction,
   id: string,
-): Promise<StoredRequest | undefined> => {
-  await tx.run(
-    'SELECT FROM members WHERE id = (SELECT member_id FROM withdrawals WHERE id = $1) FOR NO KEY UPDATE',
+): Promise<StoredRequest | undefined> =>
+  tx.row(
+    `SELECT ${REQUEST_COLUMNS} FROM withdrawals WHERE id = $1 AND member_id = (
+       SELECT id FROM members WHERE id = (SELECT member_id FROM withdrawals WHERE id = $1) FOR NO KEY UPDATE)
+     FOR NO KEY UPDATE`,
     [id],
   );
-  return tx.row(
-    `SELECT ${REQUEST_COLUMNS} FROM withdrawals WHERE id = $1 FOR NO KEY UPDATE`,
-    [id],
-  );
-};
 
 export const listRequests = (
   sql: Sql,

@@ -30,7 +30,7 @@ const market = (
   countries: countries.split(' '),
 });
 
-export const MARKETS = [
+const MARKETS = [
   market('USD', 1, 5, 'US'),
   market('EUR', 0.92, 5, 'DE AT FR BE ES PT IT NL IE'),
   market('GBP', 0.79, 5, 'GB'),
@@ -53,6 +53,10 @@ export const MARKETS = [
   market('AED', 3.6725, 25, 'AE'),
   market('KWD', 0.307, 2, 'KW'),
 ];
+
+export const SAMPLE_RATES = Object.fromEntries(
+  MARKETS.map(({ currency, perUsd }) => [currency, perUsd]),
+);
 
 const WITH_IBAN = 'EUR GBP CHF DKK SEK PLN TRY SAR AED KWD EGP'.split(' ');
 

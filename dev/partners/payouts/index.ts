@@ -4,7 +4,7 @@ import { handle } from '../../../server/libs/handler';
 import { Refusal } from '../../../server/libs/refusal';
 import { SEND_JOB } from '../../../server/payouts/timeline.service';
 import type { Stage, StandIn } from '../../stage';
-import { MARKETS, PROVIDER_ID } from './catalogue';
+import { PROVIDER_ID, SAMPLE_RATES } from './catalogue';
 import { createProvider } from './provider';
 import { devPayoutRoutes } from './routes';
 
@@ -53,9 +53,7 @@ export const createPayoutProvider = (stage: Stage): StandIn => {
         response.json({
           base: 'USD',
           date: dayIn(stage.clock.now(), 'UTC'),
-          rates: Object.fromEntries(
-            MARKETS.map(({ currency, perUsd }) => [currency, perUsd]),
-          ),
+          rates: SAMPLE_RATES,
         });
       }),
     stop: provider.stop,
