@@ -28,6 +28,18 @@ const INSET = 4;
 const FAR_ENOUGH = 0.85;
 const HOLD_MS = 1200;
 
+const glide = (
+  progress: Animated.Value,
+  toValue: number,
+  duration: number = 150,
+): Animated.CompositeAnimation =>
+  Animated.timing(progress, {
+    toValue,
+    duration,
+    easing: Easing.linear,
+    useNativeDriver: true,
+  });
+
 /** Confirms a cash-out. Someone who cannot drag holds the track, or activates it with a screen reader. */
 const ConfirmSlider: React.FC<ConfirmSliderProps> = ({
   label,
@@ -45,22 +57,8 @@ const ConfirmSlider: React.FC<ConfirmSliderProps> = ({
   const atEnd = confirming || busy;
   const inert = unavailable || atEnd;
 
-  useEffect(() => {
-    Animated.timing(progress, {
-      toValue: atEnd ? 1 : 0,
-      duration: 180,
-      useNativeDriver: true,
-    }).start();
-  }, [atEnd, progress]);
-
-  const glide = (toValue: number, duration: number): void =>
-    Animated.timing(progress, {
-      toValue,
-      duration,
-      easing: Easing.linear,
-      useNativeDriver: true,
-    }).start();
-  const letGo = (): void => glide(atEnd ? 1 : 0, 150);
+  useEffect(() => glide(progress, Number(atEnd)).start(), [atEnd, progress]);
+  const letGo = (): void => glide(progress, Number(atEnd)).start();
 
   const confirm = async (): Promise<void> => {
     if (!inert) {
@@ -97,10 +95,12 @@ const ConfirmSlider: React.FC<ConfirmSliderProps> = ({
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={confirm}
         onAccessibilityTap={confirm}
-        delayLongPress={HOLD_MS}
-        onPressIn={() => glide(1, HOLD_MS)}
+        onPressIn={() =>
+          glide(progress, 1, HOLD_MS).start(
+            ({ finished }) => finished && confirm(),
+          )
+        }
         onPressOut={letGo}
-        onLongPress={confirm}
         style={[styles.track, { backgroundColor: colors.button }]}
       >
         <Animated.View style={{ opacity: between(1, 0) }}>

@@ -17,7 +17,9 @@ const RequestStages: React.FC<RequestStagesProps> = ({
   const { t } = useTranslation();
   const failed = !USUAL_WAY.includes(status);
   const stages = failed
-    ? [...new Set(events.map(event => event.status))]
+    ? [...new Set(events.map(event => event.status))].filter(
+        stage => stage !== 'paid',
+      )
     : USUAL_WAY;
   return (
     <StageBar

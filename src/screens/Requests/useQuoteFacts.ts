@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { COINS_PER_USD } from '../../../contract/ledger/rules';
+import { MIN_WITHDRAWAL_COINS } from '../../../contract/payouts/rules';
 import type { WithdrawalSummary } from '../../../contract/payouts/schemas';
 import type { Fact } from '../../components/FactCard';
 import { useFormat } from '../../libs/hooks/useFormat';
@@ -20,6 +21,8 @@ export const useQuoteFacts = ({
   const { t } = useTranslation();
   const format = useFormat();
   const inCoins = (count: number): string => t('common.coins', { count });
+  // A percentage of a half-typed amount can be 0 too.
+  const isFree = feeCoins === 0 && coins >= MIN_WITHDRAWAL_COINS;
   return [
     {
       label: t('payouts.to'),
@@ -28,7 +31,7 @@ export const useQuoteFacts = ({
     { label: t('payouts.fromBalance'), value: inCoins(coins) },
     {
       label: t('payouts.fee'),
-      value: feeCoins > 0 ? inCoins(feeCoins) : t('payouts.noFee'),
+      value: isFree ? t('payouts.noFee') : inCoins(feeCoins),
     },
     {
       label: t('payouts.rate'),

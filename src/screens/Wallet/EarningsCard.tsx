@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
 import Card from '../../components/Card';
 import Label from '../../components/Label';
@@ -8,6 +9,7 @@ import Row from '../../components/Row';
 import { useApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useUnit } from '../../libs/hooks/useUnit';
+import { space } from '../../libs/theme';
 import BarGraph from './BarGraph';
 
 const EarningsCard: React.FC = () => {
@@ -21,6 +23,7 @@ const EarningsCard: React.FC = () => {
     <Loaded compact query={earnings} rowHeight={156}>
       {({ days }) => {
         const values = days.map(day => day.coins);
+        const total = values.reduce((sum, coins) => sum + coins, 0);
         const marked = touched ?? days.length - 1;
         // A bare date would be read as midnight in UTC, which is the day before in the Americas.
         const dateAt = (index: number): string =>
@@ -33,16 +36,23 @@ const EarningsCard: React.FC = () => {
                 {t('wallet.last30Days')}
               </Label>
               <Label variant="control" tone="accent">
-                {unit.amount(values.reduce((sum, coins) => sum + coins, 0))}
+                {unit.amount(total)}
               </Label>
             </Row>
-            <BarGraph
-              label={t('wallet.last30Days')}
-              values={values}
-              marked={marked}
-              reading={reading}
-              onMark={setTouched}
-            />
+            <View>
+              {total === 0 && (
+                <Label variant="note" tone="muted" center style={styles.blank}>
+                  {t('wallet.noEarnings')}
+                </Label>
+              )}
+              <BarGraph
+                label={t('wallet.last30Days')}
+                values={values}
+                marked={marked}
+                reading={reading}
+                onMark={setTouched}
+              />
+            </View>
             {touched === undefined ? (
               <Row spread>
                 <Label variant="note" tone="muted">
@@ -63,5 +73,9 @@ const EarningsCard: React.FC = () => {
     </Loaded>
   );
 };
+
+const styles = StyleSheet.create({
+  blank: { position: 'absolute', top: space.l, start: 0, end: 0 },
+});
 
 export default EarningsCard;

@@ -9,9 +9,9 @@ import Label from '../../components/Label';
 import SectionTitle from '../../components/SectionTitle';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useUnit } from '../../libs/hooks/useUnit';
-import { serverNow } from '../../libs/utils/server-time.utils';
 import { SOURCE_ICONS } from './entry-looks';
 import EntrySum from './EntrySum';
+import { expectedBy } from './expected-by';
 
 interface EntryDetailsProps {
   entry: EntryStory;
@@ -22,6 +22,7 @@ const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
   const format = useFormat();
   const unit = useUnit();
   const { source, status, expectedAt } = entry;
+  const moment = expectedBy(entry, format);
   const sourceName = t(`wallet.sources.${source}`);
 
   return (
@@ -38,10 +39,8 @@ const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
           icon="clock-outline"
           title={t('wallet.entry.waiting')}
           detail={
-            new Date(expectedAt) > serverNow()
-              ? t('wallet.entry.expected', {
-                  moment: format.moment(expectedAt),
-                })
+            moment
+              ? t('wallet.entry.expected', { moment })
               : t('wallet.entry.late')
           }
         />

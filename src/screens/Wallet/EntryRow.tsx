@@ -10,6 +10,7 @@ import type { Format } from '../../libs/utils/format.utils';
 import { serverNow } from '../../libs/utils/server-time.utils';
 import { SOURCE_ICONS } from './entry-looks';
 import EntrySum from './EntrySum';
+import { expectedBy } from './expected-by';
 import SumRow from './SumRow';
 
 interface EntryRowProps {
@@ -32,13 +33,11 @@ const whatOf = (
   return title && t(`wallet.sources.${source}`);
 };
 
-const whenOf = (
-  { expectedAt, createdAt }: HistoryEntry,
-  t: TFunction,
-  format: Format,
-): string => {
-  if (expectedAt && new Date(expectedAt) > serverNow()) {
-    return t('wallet.usuallyBy', { moment: format.moment(expectedAt) });
+const whenOf = (entry: HistoryEntry, t: TFunction, format: Format): string => {
+  const { createdAt } = entry;
+  const moment = expectedBy(entry, format);
+  if (moment) {
+    return t('wallet.usuallyBy', { moment });
   }
   return isSameDay(createdAt, serverNow())
     ? format.time(createdAt)

@@ -5,6 +5,7 @@ import Label from '../../components/Label';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import { useMe } from '../../libs/hooks/useMe';
+import { useUnit } from '../../libs/hooks/useUnit';
 import OpenRequest from '../Requests/OpenRequest';
 import { useOpenRequest } from '../Requests/useOpenRequest';
 
@@ -15,6 +16,7 @@ interface SpendingPowerProps {
 /** What the member can cash out, or what stands in the way. */
 const SpendingPower: React.FC<SpendingPowerProps> = ({ neededCoins }) => {
   const { t } = useTranslation();
+  const unit = useUnit();
   const balance = useMe(me => me.balance.confirmed) ?? 0;
   if (useOpenRequest()) {
     return <OpenRequest detail={t('payouts.refusals.request_open')} />;
@@ -25,8 +27,10 @@ const SpendingPower: React.FC<SpendingPowerProps> = ({ neededCoins }) => {
   return (
     <Card>
       <Row spread wrap>
-        <Label tone="muted">{t('payouts.available')}</Label>
-        <Amount coins={balance} variant="title" />
+        <Label tone="muted">
+          {t('payouts.available')} · {unit.other(Math.max(0, balance))}
+        </Label>
+        <Amount coins={Math.max(0, balance)} variant="title" />
       </Row>
       {balance < neededCoins && (
         <>
