@@ -1,7 +1,6 @@
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
 import { payoutRoutes } from '../../../contract/payouts/routes';
-import { offerSamplePayouts } from '../../../dev/seed/payouts.seed';
 import {
   cancel,
   memberWith,
@@ -9,15 +8,12 @@ import {
   requestsOf,
   reread,
   timelineOf,
+  withPayouts,
   withdraw,
 } from '../../support/payouts';
-import { balanceOf, withServer } from '../../support/server';
+import { balanceOf } from '../../support/server';
 
-const server = withServer();
-beforeAll(async () => {
-  await offerSamplePayouts(server);
-  await server.advance({ seconds: 1 });
-});
+const server = withPayouts();
 
 const coinsOf = async member => (await balanceOf(member)).confirmed;
 
