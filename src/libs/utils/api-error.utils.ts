@@ -1,4 +1,4 @@
-import { t, type ParseKeys } from 'i18next';
+import { t } from 'i18next';
 import type { RefusalDetails } from '../../../contract/refusal';
 import {
   refusalsBySubject,
@@ -34,7 +34,7 @@ export const describeError = (error: unknown): string => {
     ) ?? [];
   // A newer server may refuse with a code that this build has no words for.
   return t(
-    `${subject}.refusals.${code}` as ParseKeys,
+    `${subject}.refusals.${code}` as 'common.refusals.server_error',
     t('common.refusals.server_error'),
     details,
   );
