@@ -9,7 +9,7 @@ import { findMessagesBefore } from './messages.queries';
 import type { Messages } from './messages.service';
 import { pageById, pageBySeq } from './pages';
 
-const REPORTS_PER_HOUR = 30;
+export const REPORTS_PER_HOUR = 30;
 
 export const chatHandlers = (
   { db, config }: Core,
