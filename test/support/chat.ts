@@ -18,10 +18,8 @@ export const enterRoom = async (server, member, room = 'en') => {
   };
 };
 
-/** Holds a message down until its sheet opens. */
-export const holdMessage = async (page, text) => {
-  await page.getByText(text).hover();
-  await page.mouse.down();
-  await page.getByRole('dialog').waitFor();
-  await page.mouse.up();
+export const openChat = async page => {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Community chat' }).click();
+  return page;
 };
