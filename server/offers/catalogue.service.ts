@@ -48,7 +48,7 @@ export const createCatalogue = ({
         ),
     });
   let byCountry = emptyCache();
-  // Replaced, because clearing it would fail the requests that are waiting on a load.
+  // Replaced, so that a load already on its way cannot put the old offers back.
   const forget = (): void => {
     byCountry = emptyCache();
   };

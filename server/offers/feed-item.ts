@@ -17,9 +17,23 @@ const MAX_STEP_COINS = 10_000_000;
 const asText = z.union([z.string().trim(), z.number().transform(String)]);
 const decimal = asText.pipe(z.string().regex(/^\d{1,9}(\.\d{1,20})?$/));
 
-const priceSchema = decimal
-  .nullish()
-  .transform(price => (Number(price) > 0 ? Big(price ?? 0).toFixed(2) : null));
+/** Feeds leave a value out by omitting it, by null or by empty text. */
+const optional = <Schema extends z.ZodType>(schema: Schema) =>
+  z
+    .union([
+      z
+        .string()
+        .trim()
+        .length(0)
+        .transform(() => null),
+      schema,
+    ])
+    .nullable()
+    .default(null);
+
+const priceSchema = optional(decimal).transform(price =>
+  price && Number(price) > 0 ? Big(price).toFixed(2) : null,
+);
 
 const stepsSchema = z
   .array(
@@ -42,19 +56,16 @@ export const feedItemSchema = z
     id: asText.pipe(typedText(200)),
     countries: z.union([z.literal('all'), z.array(countrySchema).min(1)]),
     title: operatorTextSchema,
-    description: z
-      .union([z.literal('').transform(() => null), operatorTextSchema])
-      .nullable()
-      .default(null),
+    description: optional(operatorTextSchema),
     type: offerTypeSchema,
     // A topic only picks a picture, so an unknown one costs the offer nothing.
     topic: offerTopicSchema.nullable().default(null).catch(null),
     url: typedText(2000).pipe(z.url({ protocol: /^https?$/ })),
-    expiresAt: z.iso
-      .datetime({ offset: true })
-      .transform(instant => new Date(instant).toISOString())
-      .nullable()
-      .default(null),
+    expiresAt: optional(
+      z.iso
+        .datetime({ offset: true })
+        .transform(instant => new Date(instant).toISOString()),
+    ),
     steps: stepsSchema,
   })
   .transform(({ id, countries, ...terms }) => ({

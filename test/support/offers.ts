@@ -15,9 +15,9 @@ export const feedOffer = (title, more = {}) => ({
   ...more,
 });
 
-/** Replaces the feed of the stand-in partner Playhaven. */
-export const publishOffers = (server, items) =>
+/** Replaces the feed of a stand-in partner. */
+export const publishOffers = (server, items, partnerId = 'playhaven') =>
   server.call(offerDevRoutes.setFeed, {
-    params: { partnerId: 'playhaven' },
+    params: { partnerId },
     body: items,
   });

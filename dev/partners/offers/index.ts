@@ -1,3 +1,4 @@
+import { addMonths, endOfMonth } from 'date-fns';
 import { idSchema } from '../../../contract/common';
 import { handle } from '../../../server/libs/handler';
 import { orNotFound } from '../../../server/libs/refusal';
@@ -11,15 +12,19 @@ import { SAMPLE_PARTNERS } from './sample-feeds';
 export const createOfferPartners = (stage: Stage): StandIn => {
   const home = (partnerId: string): string =>
     `${stage.url}/dev/offers/${partnerId}`;
-  const feeds = new Map<string, unknown[]>(
-    SAMPLE_PARTNERS.map(({ id, feed }) => [
-      id,
-      feed.map(item => ({ ...item, url: `${home(id)}/pages/${item.id}` })),
-    ]),
-  );
+  const replacedFeeds = new Map<string, unknown[]>();
+  const feedOf = (partnerId: string): unknown[] | undefined =>
+    replacedFeeds.get(partnerId) ??
+    SAMPLE_PARTNERS.find(({ id }) => id === partnerId)?.feed.map(item => ({
+      ...item,
+      url: `${home(partnerId)}/pages/${item.id}`,
+      expiresAt:
+        item.type === 'level'
+          ? endOfMonth(addMonths(stage.clock.now(), 2)).toISOString()
+          : null,
+    }));
   const { router, stop } = createOfferPages(stage, (partnerId, itemId) =>
-    feeds
-      .get(partnerId)
+    feedOf(partnerId)
       ?.map(item => feedItemSchema.safeParse(item).data)
       .find(item => item?.id === itemId),
   );
@@ -27,7 +32,7 @@ export const createOfferPartners = (stage: Stage): StandIn => {
   return {
     stop,
     router: router.get('/offers/:partnerId/feed', ({ params }, response) => {
-      response.json({ items: feeds.get(params.partnerId) });
+      response.json({ items: feedOf(params.partnerId) });
     }),
     partners: [
       ...SAMPLE_PARTNERS.map(({ id, name, brandColor }) => ({
@@ -40,8 +45,8 @@ export const createOfferPartners = (stage: Stage): StandIn => {
     ].map(partner => ({ ...partner, kind: 'offerwall', ...STAND_IN_SIGNING })),
     handlers: [
       handle(offerDevRoutes.setFeed, async ({ params, body }) => {
-        orNotFound(feeds.get(params.partnerId));
-        feeds.set(params.partnerId, body);
+        orNotFound(feedOf(params.partnerId));
+        replacedFeeds.set(params.partnerId, body);
         await stage.app.offers.sync();
         return {};
       }),

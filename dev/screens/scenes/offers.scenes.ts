@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { signInAs } from '../../api-client';
+import { shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
-
-const LIST = /\/offers(\?|$)/;
 
 const openOffers = async ({ tap }: Take): Promise<void> => {
   await tap('common.tabs.Earn');
@@ -37,28 +34,20 @@ export const offerScenes: Scene[] = [
   },
   {
     name: 'offers-states',
-    who: ({ stage }) =>
-      signInAs(stage.url, {
-        email: `${randomUUID()}@sayworth.test`,
-        country: 'IS',
-      }),
     play: async take => {
-      const { page, tap, shoot } = take;
-      await page.route(LIST, () => {});
-      await openOffers(take);
-      await shoot('offers-loading');
-      await page.route(LIST, route =>
-        route.fulfill({
-          status: 500,
-          headers: { 'x-server-time': String(Date.now()) },
-        }),
-      );
-      await page.reload();
-      await openOffers(take);
-      await shoot('offers-error');
-      await page.unrouteAll();
-      await tap('common.retry');
-      await shoot('offers-empty');
+      const empty = { items: [], nextCursor: null, startedCount: 0 };
+      await shootReadStates(take, {
+        screen: 'offers',
+        reads: /\/offers$/,
+        empty,
+        open: () => openOffers(take),
+      });
+      await shootReadStates(take, {
+        screen: 'offers-mine',
+        reads: /\/offer-clicks$/,
+        empty,
+        open: () => openOffers(take).then(() => take.tap('offers.mine')),
+      });
     },
   },
   {

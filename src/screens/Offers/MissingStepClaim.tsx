@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OfferClick, OfferStep } from '../../../contract/offers/schemas';
 import Banner from '../../components/Banner';
+import Label from '../../components/Label';
 import MenuRow from '../../components/MenuRow';
 import Sheet from '../../components/Sheet';
 import { useFormat } from '../../libs/hooks/useFormat';
@@ -48,14 +49,23 @@ const MissingStepClaim: React.FC<MissingStepClaimProps> = ({
       />
       {choosing && (
         <Sheet title={t('offers.whichStep')} onClose={() => setChoosing(false)}>
+          <Label tone="muted" center>
+            {t('offers.claimWait')}
+          </Label>
           <View>
             {unsettled.map(({ id, title, claimFrom }) =>
               new Date(claimFrom) <= serverNow() ? (
-                <MenuRow key={id} label={title} onPress={() => claim(id)} />
+                <MenuRow
+                  key={id}
+                  label={title}
+                  icon="lifebuoy"
+                  onPress={() => claim(id)}
+                />
               ) : (
                 <MenuRow
                   key={id}
                   label={title}
+                  icon="clock-outline"
                   detail={t('offers.claimFrom', {
                     moment: format.moment(claimFrom),
                   })}

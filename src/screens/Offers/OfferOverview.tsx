@@ -35,8 +35,8 @@ const OfferOverview: React.FC<OfferOverviewProps> = ({ offer, onRefresh }) => {
         gap="m"
         style={[styles.content, { backgroundColor: useColors().page }]}
       >
-        <Row gap="m" style={styles.heading}>
-          <Column fill>
+        <Row wrap gap="m" style={styles.heading}>
+          <Column fill style={styles.title}>
             <Label role="heading" variant="heading">
               {offer.title}
             </Label>
@@ -104,6 +104,8 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.xl,
   },
   heading: { alignItems: 'flex-start' },
+  // A long sum in a local currency moves below the title instead of squeezing it.
+  title: { minWidth: '55%' },
 });
 
 export default OfferOverview;

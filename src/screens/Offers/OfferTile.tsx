@@ -51,7 +51,7 @@ const OfferTile: React.FC<OfferTileProps> = ({ offer }) => {
         <Label
           variant="note"
           tone="muted"
-          numberOfLines={3}
+          numberOfLines={offer.priceUsd ? undefined : 3}
           style={styles.facts}
         >
           {useFacts(offer).join(' · ')}

@@ -32,16 +32,18 @@ const StartedOfferCard: React.FC<StartedOfferCardProps> = ({
       <Row gap="m">
         <IconTile icon={iconOfOffer(offer)} color={offer.brandColor} />
         <Column fill>
-          <Label variant="control" numberOfLines={2}>
-            {offer.title}
-          </Label>
-          <Label variant="note" tone="muted">
-            {offer.partnerName} · {useFormat().day(startedAt)}
-          </Label>
-        </Column>
-        <Column align="end" gap="xs">
-          <Amount coins={offer.coins} />
-          {!current && <Badge look="good" label={t('offers.completed')} />}
+          <Row spread wrap gap="xs">
+            <Label variant="control" numberOfLines={2}>
+              {offer.title}
+            </Label>
+            <Amount coins={offer.coins} />
+          </Row>
+          <Row spread wrap gap="xs">
+            <Label variant="note" tone="muted">
+              {useFormat().day(startedAt)} · {offer.partnerName}
+            </Label>
+            {!current && <Badge look="good" label={t('offers.completed')} />}
+          </Row>
         </Column>
       </Row>
       {current && (

@@ -23,6 +23,11 @@ const StepCard: React.FC<StepCardProps> = ({ step, number, progress }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { status = 'todo', entryId, changedAt } = progress ?? {};
+  // A partner's confirmation pays its own amount, which may not be the one shown.
+  const coins =
+    progress && status !== 'todo' && status !== 'reversed'
+      ? progress.coins
+      : step.coins;
   return (
     <Card
       onPress={
@@ -43,7 +48,7 @@ const StepCard: React.FC<StepCardProps> = ({ step, number, progress }) => {
             </Label>
           ) : null}
         </Column>
-        <Amount coins={step.coins} />
+        <Amount coins={coins} />
       </Row>
       {changedAt ? (
         <Row>

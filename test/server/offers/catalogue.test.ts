@@ -1,8 +1,10 @@
 import { addHours } from 'date-fns';
 import { expect, test } from 'vitest';
+import { parse } from 'yaml';
 import { offerRoutes } from '../../../contract/offers/routes';
 import { offerDevRoutes } from '../../../dev/partners/offers/routes.contract';
 import { partnersSection } from '../../../server/partners/partners.config';
+import { blocksIn } from '../../support/docs';
 import { feedOffer, publishOffers } from '../../support/offers';
 import { withServer } from '../../support/server';
 
@@ -92,7 +94,7 @@ test('numbers written as text add up exactly, in the language of the member', as
       title: { en: 'Garden', de: 'Garten' },
       description: '',
       topic: 'gardening',
-      expiresAt: null,
+      expiresAt: ' ',
       steps: [
         { id: 1, title: 'Seeds', coins: '150.00', priceUsd: 0.1 },
         { id: 2, title: 'Spade', coins: 50, priceUsd: '0.2000' },
@@ -129,6 +131,19 @@ test('a broken item is skipped, and a wholly broken feed keeps the last good one
   expect(await titlesFor(member)).toEqual(['Sound']);
   await publishOffers(server, broken);
   expect(await titlesFor(member)).toEqual(['Sound']);
+});
+
+test("the manual's partner and feed are accepted as printed", async () => {
+  const [config] = blocksIn('offers.md', 'Connecting a feed', 'yaml');
+  expect(partnersSection.schema.parse(parse(config).partners)).toHaveLength(1);
+
+  const [feed] = blocksIn('offers.md', 'The feed format', 'json');
+  await publishOffers(server, JSON.parse(feed).items);
+  const member = await server.signIn({ country: 'DE', language: 'de' });
+  expect((await member.call(offerRoutes.list)).items[0]).toMatchObject({
+    priceUsd: '4.99',
+    steps: [{ title: 'Konto erstellen' }, { title: 'Subscribe' }],
+  });
 });
 
 test('an offerwall gets an alias that its callbacks credit by, once', async () => {
