@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
+import { LRUCache } from 'lru-cache';
 import { dailyCoins } from '../../contract/bonuses/rules';
 import type { DailyBonus } from '../../contract/bonuses/schemas';
 import { dayIn } from './calendar';
@@ -15,15 +16,19 @@ export interface StreakRecord {
 const dayAfter = (date: string): string =>
   addHours(new Date(date), 24).toISOString().slice(0, 10);
 
-/** Where clocks change at midnight, that midnight comes twice or not at all. */
-const startOfDayIn = (date: string, timeZone: string): Date => {
-  const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
-  return (
-    [addHours(midnight, -1), midnight].find(
+/** When a date begins in a zone, by "date zone". Slow to work out, and the same for all who live there. */
+const dayStarts = new LRUCache<string, string>({
+  max: 2000,
+  memoMethod: key => {
+    const [date = '', timeZone = ''] = key.split(' ');
+    const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
+    // Where clocks change at midnight, that midnight comes twice or not at all.
+    const start = [addHours(midnight, -1), midnight].find(
       instant => dayIn(instant, timeZone) >= date,
-    ) ?? addHours(midnight, 1)
-  );
-};
+    );
+    return (start ?? addHours(midnight, 1)).toISOString();
+  },
+});
 
 /** The day after the last claim, unless a move east cut that date short or skipped it. */
 const lastDateToContinue = (
@@ -59,6 +64,6 @@ export const dailyBonusOf = (record: StreakRecord, now: Date): DailyBonus => {
     coins: dailyCoins(day),
     claimed,
     streakDays,
-    nextClaimAt: startOfDayIn(nextDate, timeZone).toISOString(),
+    nextClaimAt: dayStarts.memo(`${nextDate} ${timeZone}`),
   };
 };
