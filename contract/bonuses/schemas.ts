@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, operatorTextSchema } from '../common';
 
 /** One turn of a schedule: a drop, mission or race. It runs in [startsAt, endsAt). */
-export const roundSchema = z.object({
+const roundSchema = z.object({
   id: idSchema,
   startsAt: instantSchema,
   endsAt: instantSchema,

@@ -26,7 +26,6 @@ const milestoneSchema = z.strictObject({
   threshold: z.int().min(1),
   rewardCoins: prizeCoinsSchema,
 });
-export type Milestone = z.output<typeof milestoneSchema>;
 
 export const achievementsSection = {
   name: 'achievements',
