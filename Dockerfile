@@ -1,9 +1,7 @@
 FROM node:24-slim AS build
 WORKDIR /app
-COPY package.json package-lock.json .npmrc ./
-RUN npm ci --ignore-scripts
 COPY . .
-RUN npm run prepare && npm prune --omit=dev --ignore-scripts
+RUN npm ci --omit=dev
 
 FROM node:24-slim
 WORKDIR /app

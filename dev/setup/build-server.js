@@ -1,13 +1,14 @@
 // Compiles the package into dist/. It runs at every install, so checking types is left to `npm test`.
-const { execFileSync } = require('node:child_process');
+const { execSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { devDependencies } = require('../../package.json');
 
 process.chdir(path.join(__dirname, '../..'));
 fs.rmSync('dist', { recursive: true, force: true });
-execFileSync(
-  process.execPath,
-  [require.resolve('typescript/bin/tsc'), '-p', 'tsconfig.build.json'],
+// Fetches the compiler where it is not installed, as in a fresh clone or with --omit=dev.
+execSync(
+  `npm exec --yes --no-global --package typescript@${devDependencies.typescript} -- tsc -p tsconfig.build.json`,
   { stdio: 'inherit' },
 );
 fs.cpSync('server', 'dist/server', {

@@ -3,6 +3,7 @@ import {
   partnerStatusSchema,
   rewardKindSchema,
 } from '../../../contract/ledger/schemas';
+import { sharePercentSchema, unitSchema } from '../amounts';
 import { placeholdersOf } from './template';
 
 /** The ways to spell the whole query in a signed text. */
@@ -89,9 +90,8 @@ const amountSchema = z.union(
   [
     z.strictObject({
       from: referenceSchema,
-      unit: z.enum(['coins', 'usd', 'cents']),
-      /** The member's part of the amount. */
-      sharePercent: z.number().positive().max(100).default(100),
+      unit: unitSchema,
+      sharePercent: sharePercentSchema,
     }),
     z.strictObject({ fixed: z.int().min(0) }),
   ],

@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import type { PartnerStatus } from '../../../contract/ledger/schemas';
-import { COINS_PER_USD } from '../../../contract/ledger/rules';
+import { memberCoinsOf } from '../amounts';
 import { readEvent, type Reading } from '../partner-call';
 import { readField, type ValueOf } from './call-values';
 import type {
@@ -9,11 +8,6 @@ import type {
   EndpointConfig,
 } from './endpoint.config';
 
-const COINS_PER_UNIT = {
-  coins: 1,
-  cents: COINS_PER_USD / 100,
-  usd: COINS_PER_USD,
-};
 const DECIMAL = /^-?(\d{1,12}(\.\d{0,30})?|\.\d{1,30})$/;
 const MAX_REASON = 500;
 
@@ -42,13 +36,8 @@ const coinsOf = (
   if (!DECIMAL.test(text)) {
     return takesBack || (!pays && text === '') ? 0 : undefined;
   }
-  const coins = Big(text)
-    .times(COINS_PER_UNIT[amount.unit])
-    .times(amount.sharePercent)
-    .div(100);
-  return coins.lt(0) && !takesBack
-    ? undefined
-    : coins.abs().round(0, Big.roundDown).toNumber();
+  const coins = memberCoinsOf(text, amount.unit, amount.sharePercent);
+  return coins < 0 && !takesBack ? undefined : Math.abs(coins);
 };
 
 export const readCall = (
