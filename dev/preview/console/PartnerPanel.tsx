@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { panelRoutes } from '../../partners/surveys/panels.contract';
 import { devRoutes } from '../../routes.contract';
 import Panel from './Panel';
 import PayoutActions from './PayoutActions';
@@ -42,6 +43,9 @@ const PartnerPanel: React.FC<PartnerPanelProps> = ({ account }) => {
       }),
     onSuccess: (_verdict, report) => setLast(report),
   });
+  const publish = useMutation({
+    mutationFn: () => call(panelRoutes.publishOne),
+  });
 
   const report = (memberId: string, status: Report): void =>
     send.mutate({
@@ -60,7 +64,7 @@ const PartnerPanel: React.FC<PartnerPanelProps> = ({ account }) => {
     <Panel
       icon="handshake-outline"
       title="Partners"
-      error={send.error}
+      error={send.error ?? publish.error}
       note={<output>{last ? REPORTS[last.status].outcome : about}</output>}
     >
       <div className="actions">
@@ -78,6 +82,14 @@ const PartnerPanel: React.FC<PartnerPanelProps> = ({ account }) => {
             {REPORTS[status].label}
           </button>
         ))}
+      </div>
+      <div className="actions">
+        <span>Survey feed</span>
+        <button disabled={publish.isPending} onClick={() => publish.mutate()}>
+          {publish.isSuccess
+            ? 'Published. Send another'
+            : 'Publish a new survey'}
+        </button>
       </div>
       {account && <PayoutActions account={account} />}
     </Panel>
