@@ -7,6 +7,7 @@ import {
 import { AppState } from 'react-native';
 import { useSessionStore } from '../../src/libs/stores/session.store';
 import { queryClient } from '../../src/services/query.service';
+import { beginSession } from '../../src/services/session.service';
 import { accountStorage } from '../../src/services/storage.service';
 import { earn, launch, openApp, settle, signIn } from './support/app';
 import { network } from './support/network';
@@ -19,6 +20,14 @@ const netInfoSays = isInternetReachable =>
     isConnected: isInternetReachable,
     isInternetReachable,
   });
+
+/** Returns the function that lets them through. */
+const holdAnswers = () => {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  network.gate = () => released;
+  return release;
+};
 
 test('NetInfo says unreachable but the API answers: the app is online', async () => {
   await openApp(await signIn());
@@ -81,16 +90,28 @@ test('Home paints from the cache before the network answers', async () => {
   await accountStorage.setItem('answers', saved);
   await earn(member, 100);
 
-  let answer;
-  const slowNetwork = new Promise(resolve => (answer = resolve));
-  network.gate = () => slowNetwork;
+  const answer = holdAnswers();
   await launch();
   await screen.findByLabelText('1,234 coins');
-  // No request of Home's waits for another's answer.
-  expect(
-    new Set([...network.waiting].map(({ url }) => url)).size,
-  ).toBeGreaterThan(0);
+  await screen.findByText(/Daily bonus/);
 
   answer();
   await screen.findByLabelText('1,334 coins');
+});
+
+test("Home's requests go out together", async () => {
+  await beginSession((await signIn()).token);
+  const answer = holdAnswers();
+
+  await launch();
+
+  await waitFor(() =>
+    expect(
+      [...network.waiting].map(({ url }) => new URL(url).pathname),
+    ).toEqual(
+      expect.arrayContaining(['/daily', '/drops', '/missions', '/surveys']),
+    ),
+  );
+  answer();
+  await settle();
 });

@@ -11,6 +11,7 @@ import i18next from 'i18next';
 import { getUniqueId } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import { apiClient, signInAs } from '../../../dev/api-client';
+import { localPush } from '../../../dev/phone/local-push';
 import { devRoutes } from '../../../dev/routes.contract';
 import App from '../../../src/App';
 import { useSessionStore } from '../../../src/libs/stores/session.store';
@@ -26,6 +27,15 @@ import { network } from './network';
 const url = process.env.SEEDED_SERVER_URL;
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The app's leftover timers must neither keep Jest from ending nor fire once it has.
+let ended = false;
+afterAll(() => {
+  ended = true;
+});
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (run, ms, ...values) =>
+  startTimer(() => ended || run(...values), ms).unref();
 
 let complaints;
 
@@ -55,13 +65,14 @@ afterEach(async () => {
   expect([...new Set(complaints)]).toEqual([]);
 });
 
-export const callServer = apiClient(url);
-
 export const signIn = (login = {}) =>
   signInAs(url, { email: `${randomUUID()}@example.com`, ...login });
 
+export const mailTo = async to =>
+  (await apiClient(url)(devRoutes.mail, { query: { to } })).items;
+
 export const earn = (member, coins) =>
-  callServer(devRoutes.callback, {
+  apiClient(url)(devRoutes.callback, {
     body: {
       memberId: member.id,
       kind: 'offer',
@@ -82,7 +93,7 @@ export const settle = () =>
 
 /** Starts the app as the phone last left it. */
 export const launch = async () => {
-  await renderAsync(<App />);
+  await renderAsync(<App push={localPush} />);
   await waitFor(() => expect(rootNavigation.isReady()).toBe(true));
 };
 

@@ -22,6 +22,11 @@ jest.mock(
 );
 
 // These ship no mock of their own.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
@@ -49,8 +54,13 @@ jest.mock('react-native-keychain', () => {
 jest.mock('react-native-passkey', () => ({
   Passkey: { isSupported: () => true, create: jest.fn(), get: jest.fn() },
 }));
-jest.mock('react-native-webview', () => ({
-  __esModule: true,
-  default: 'WebView',
-  WebView: 'WebView',
-}));
+jest.mock('react-native-webview', () => {
+  const { useEffect } = require('react');
+  const WebView = ({ onLoadProgress }) => {
+    useEffect(() => onLoadProgress({ nativeEvent: { progress: 1 } }));
+    return null;
+  };
+  return { __esModule: true, default: WebView, WebView };
+});
+
+require('react-native').Linking.openURL.mockResolvedValue(true);
