@@ -66,6 +66,15 @@ module.exports = {
       rules: {
         'import/no-nodejs-modules': 'error',
         'react-native/no-color-literals': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement[openingElement.name.name!="Label"] > JSXExpressionContainer > Literal',
+            message:
+              'A browser forgives text outside a Label; a phone does not.',
+          },
+        ],
       },
     },
     {

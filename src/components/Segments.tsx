@@ -46,7 +46,7 @@ const Segments = <Value,>({
             )}
           </Touchable>
         );
-      })}{' '}
+      })}
     </ScrollView>
   );
 };

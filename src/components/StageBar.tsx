@@ -49,7 +49,7 @@ const StageBar: React.FC<StageBarProps> = ({ stages, current, failed }) => {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.s },
-  stage: { flex: 1, gap: 6 },
+  stage: { flexGrow: 1, flexShrink: 1, minWidth: '28%', gap: 6 },
   line: { height: 8, borderRadius: radius.pill },
 });
 
