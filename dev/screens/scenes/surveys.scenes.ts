@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { signInAs, type SignedIn } from '../../api-client';
+import { sendCallbackFor } from '../../partners/stand-in-partner';
 import { panelRoutes } from '../../partners/surveys/panels.contract';
 import { SAMPLE_MARKETS } from '../../partners/surveys/sample-markets';
 import { devRoutes } from '../../routes.contract';
@@ -15,11 +16,21 @@ const newcomerScene = (
   let member: SignedIn;
   return {
     name,
-    who: async ({ stage, language }) =>
-      (member = await signInAs(stage.url, {
+    who: async ({ stage, language }) => {
+      member = await signInAs(stage.url, {
         email: `${randomUUID()}@sayworth.test`,
         language,
-      })),
+      });
+      // Otherwise the notice of a first survey's achievement would cover the results.
+      await sendCallbackFor(stage, {
+        memberId: member.id,
+        kind: 'survey',
+        transactionId: member.id,
+        status: 'confirmed',
+        coins: 100,
+      });
+      return member;
+    },
     play: take => play(take, member),
   };
 };
@@ -81,6 +92,7 @@ export const surveyScenes: Scene[] = [
       await press(take, t('surveys.outcomes.overdue.badge'));
       await shootOutcome(take, 'overdue');
       await tap('common.back');
+      await page.getByText('Coffee at home').scrollIntoViewIfNeeded();
       await shoot('surveys-mine-overdue');
       await tap('common.back');
 
@@ -127,7 +139,7 @@ export const surveyScenes: Scene[] = [
           }),
         )
         .waitFor();
-      await tap('profile.declined');
+      await tap('profile.better.skip');
     }
     await page.getByText(t('profile.better.thanks')).waitFor();
     await shoot('surveys-better-matches-done');
@@ -159,6 +171,8 @@ export const surveyScenes: Scene[] = [
     await shoot('surveys-browser-leave');
     await tap('surveys.browser.leave');
     await shootOutcome(take, 'abandoned');
+    await tap('surveys.seeAll');
+    await shoot('surveys-list-unfinished');
     await tap('surveys.attempt.resume');
     await answerPanel(take, 'Most days', 'Satisfied');
     await shootOutcome(take, 'awaiting');

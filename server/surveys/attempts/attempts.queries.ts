@@ -3,6 +3,7 @@ import type { Attempt, ShownSurvey } from '../../../contract/surveys/attempts';
 import type { Trait } from '../../../contract/surveys/questions';
 import type { Measured } from '../../../contract/surveys/ranking';
 import type { Sql, Transaction } from '../../libs/database';
+import { TOUCH_PROFILE } from '../profile/profile.queries';
 
 export interface NewAttempt extends ShownSurvey {
   memberId: string;
@@ -64,15 +65,16 @@ export const insertAttempt = (
   now: Date,
 ): Promise<AttemptRow | undefined> =>
   tx.row(
-    `INSERT INTO survey_attempts AS a (member_id, survey_id, partner_id, item_id, partner_name,
+    `WITH touched AS (${TOUCH_PROFILE})
+     INSERT INTO survey_attempts AS a (member_id, survey_id, partner_id, item_id, partner_name,
        brand_color, title, topic, coins, minutes, exclusion_group, url, questions,
        reference, started_at, opened_at, changed_at)
-     SELECT n.*, $2, $3, $3, $3 FROM json_to_record($1) AS n ("memberId" uuid, "surveyId" text,
+     SELECT n.*, $3, $4, $4, $4 FROM json_to_record($2) AS n ("memberId" uuid, "surveyId" text,
        "partnerId" text, "itemId" text, "partnerName" text, "brandColor" text, title text,
        topic text, coins int, minutes float8, "exclusionGroup" text, url text, questions text[])
      ON CONFLICT (reference) DO NOTHING
      RETURNING ${COLUMNS}, 0 AS paid_coins, false AS paid_by_support`,
-    [JSON.stringify(attempt), reference, now],
+    [attempt.memberId, JSON.stringify(attempt), reference, now],
   );
 
 const OWN_ATTEMPT = `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY} WHERE a.member_id = $1 AND a.id = $2`;

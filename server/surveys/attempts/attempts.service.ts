@@ -16,7 +16,6 @@ import { entryLink } from '../../partners/entry-link';
 import { findPartner } from '../../partners/partners.config';
 import { toCard } from '../matching/listing';
 import type { Matcher, Visit } from '../matching/matching.service';
-import { touchProfile } from '../profile/profile.queries';
 import type { Respondent, Respondents } from '../profile/respondents.service';
 import { toPartnerAnswers } from '../supply/question-map';
 import {
@@ -148,7 +147,6 @@ export const createAttempts = (
         url: survey.url,
         questions: traitsOf(survey.qualifications.concat(...survey.fullQuotas)),
       });
-      await touchProfile(tx, caller.id);
       return open(write, member, attempt);
     },
     leave: write => change(write, abandoned).then(present),

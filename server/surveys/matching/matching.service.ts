@@ -53,7 +53,7 @@ export interface Matcher {
 }
 
 // The count and the plan look this far down the ranking.
-const SUMMARY_DEPTH = 200;
+const SUMMARY_DEPTH = 100;
 
 /** A cursor names a spot in the ranking, so paging neither skips nor repeats as surveys come and go. */
 const readCursor = (cursor: string): Ranked => {

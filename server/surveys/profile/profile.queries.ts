@@ -47,12 +47,8 @@ export const getRespondent = (
   );
 
 const UPSERT = 'ON CONFLICT (member_id) DO UPDATE SET version = p.version + 1';
-const TOUCH = `INSERT INTO survey_profiles AS p (member_id) VALUES ($1) ${UPSERT}`;
-
-export const touchProfile = (
-  tx: Transaction,
-  memberId: string,
-): Promise<number> => tx.run(TOUCH, [memberId]);
+/** Raises the version of the member in `$1`. */
+export const TOUCH_PROFILE = `INSERT INTO survey_profiles AS p (member_id) VALUES ($1) ${UPSERT}`;
 
 export const mergeAnswers = (
   tx: Transaction,
@@ -70,7 +66,10 @@ export const deleteAnswers = (
   memberId: string,
   questions: QuestionId[],
 ): Promise<number> =>
-  tx.run(`${TOUCH}, answers = p.answers - $2::text[]`, [memberId, questions]);
+  tx.run(`${TOUCH_PROFILE}, answers = p.answers - $2::text[]`, [
+    memberId,
+    questions,
+  ]);
 
 export const saveAlerts = (
   tx: Transaction,
@@ -94,7 +93,7 @@ export const hideSurvey = (
      dropped AS (
        DELETE FROM hidden_surveys WHERE member_id = $1 AND seq <=
          (SELECT seq FROM hidden_surveys WHERE member_id = $1 ORDER BY seq DESC OFFSET 1000 LIMIT 1))
-     ${TOUCH}`,
+     ${TOUCH_PROFILE}`,
     [memberId, surveyId],
   );
 
@@ -107,7 +106,7 @@ export const showSurveys = (
   tx.run(
     `WITH shown AS (
        DELETE FROM hidden_surveys WHERE member_id = $1 AND survey_id = coalesce($2, survey_id))
-     ${TOUCH}`,
+     ${TOUCH_PROFILE}`,
     [memberId, surveyId],
   );
 

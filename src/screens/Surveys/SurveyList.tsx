@@ -8,7 +8,6 @@ import {
 } from '../../../contract/surveys/ranking';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import type { SurveyCard } from '../../../contract/surveys/schemas';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Chips from '../../components/Chips';
 import Label from '../../components/Label';
@@ -17,6 +16,7 @@ import Row from '../../components/Row';
 import TextLink from '../../components/TextLink';
 import { useApi, usePagedApi } from '../../libs/hooks/useApi';
 import { space } from '../../libs/theme';
+import PlanBanner from './Profile/PlanBanner';
 import ResumeBanner from './ResumeBanner';
 import SurveyTile from './SurveyTile';
 import { useArrivals } from './useArrivals';
@@ -49,11 +49,10 @@ const SurveyList: React.FC = () => {
         onChange={setOrder}
       />
       {unfinished && <ResumeBanner attempt={unfinished} />}
-      {plan && plan.settles > 0 && (
-        <Banner
-          icon="crosshairs"
+      {plan && (
+        <PlanBanner
+          plan={plan}
           title={t('profile.better.title')}
-          detail={t('profile.better.settles', { count: plan.settles })}
           onPress={() => navigation.navigate('BetterMatches')}
         />
       )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import type { SurveyCard } from '../../../contract/surveys/schemas';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
+import Column from '../../components/Column';
 import Loaded from '../../components/Loaded';
 import Sheet from '../../components/Sheet';
 import { useApi } from '../../libs/hooks/useApi';
@@ -61,6 +61,11 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
     );
   }
 
+  const hide = {
+    label: t('surveys.sheet.hide'),
+    needsNetwork: true,
+    onPress: onHide,
+  };
   const count = details.data?.ratings ?? 0;
   const rated = {
     partner: survey.partnerName,
@@ -76,13 +81,7 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
             ? t('surveys.sheet.ratedBy', { ...rated, count })
             : t('surveys.sheet.rated', rated)
         }
-      >
-        <IconButton
-          icon="eye-off-outline"
-          label={t('surveys.sheet.hide')}
-          onPress={onHide}
-        />
-      </SurveyHeading>
+      />
       <Loaded query={details} rows={2}>
         {loaded => {
           const [question, ...later] = loaded.questions;
@@ -102,15 +101,19 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
                       : 'surveys.sheet.start',
                   )}
                   busy={isStarting || details.isFetching}
+                  aside={hide}
                   onSaved={() => later.length === 0 && onStart()}
                 />
               ) : (
-                <Button
-                  needsNetwork
-                  label={t('surveys.sheet.start')}
-                  busy={isStarting}
-                  onPress={onStart}
-                />
+                <Column>
+                  <Button
+                    needsNetwork
+                    label={t('surveys.sheet.start')}
+                    busy={isStarting}
+                    onPress={onStart}
+                  />
+                  <Button small look="quiet" {...hide} />
+                </Column>
               )}
             </>
           );

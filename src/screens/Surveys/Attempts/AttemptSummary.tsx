@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import {
   outcomeOf,
@@ -81,7 +82,12 @@ const AttemptSummary: React.FC<AttemptSummaryProps> = ({
       {isWaiting && dueAt ? (
         <Label variant="note" tone="muted">
           {new Date(dueAt) > serverNow()
-            ? t('surveys.attempt.dueBy', { moment: format.moment(dueAt) })
+            ? t(
+                isSameDay(dueAt, serverNow())
+                  ? 'surveys.attempt.dueToday'
+                  : 'surveys.attempt.dueLater',
+                { time: format.time(dueAt), date: format.date(dueAt) },
+              )
             : t('surveys.attempt.slow')}
         </Label>
       ) : null}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { surveyRoutes } from '../../../../contract/surveys/routes';
 import type { MatchSummary } from '../../../../contract/surveys/schemas';
-import Banner from '../../../components/Banner';
 import Body from '../../../components/Body';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -12,6 +11,7 @@ import Screen from '../../../components/Screen';
 import Skeleton from '../../../components/Skeleton';
 import { useApi } from '../../../libs/hooks/useApi';
 import type { ScreenProps } from '../../../types/navigation.types';
+import PlanBanner from './PlanBanner';
 import QuestionForm from './QuestionForm';
 
 type Round = MatchSummary['plan'] & { answered: number };
@@ -35,20 +35,19 @@ const BetterMatchesScreen: React.FC<ScreenProps<'BetterMatches'>> = ({
     const question = round?.questions[round.answered];
     if (round && question) {
       const [number, total] = [round.answered + 1, round.questions.length];
+      const goOn = (): void => setRound({ ...round, answered: number });
       const position = t('profile.better.position', { number, total });
       return (
         <>
           <ProgressBar fraction={number / (total + 1)} label={position} />
-          <Banner
-            icon="crosshairs"
-            title={t('profile.better.settles', { count: round.settles })}
-          />
+          <PlanBanner plan={round} />
           <QuestionForm
             key={question}
             id={question}
             lead={position}
             submitLabel={t('common.continue')}
-            onSaved={() => setRound({ ...round, answered: number })}
+            aside={{ label: t('profile.better.skip'), onPress: goOn }}
+            onSaved={goOn}
           />
         </>
       );
@@ -65,14 +64,11 @@ const BetterMatchesScreen: React.FC<ScreenProps<'BetterMatches'>> = ({
           )}
           detail={t('profile.better.thanks')}
         />
-        {plan.settles > 0 && (
-          <Banner
-            icon="crosshairs"
-            title={t('profile.better.more')}
-            detail={t('profile.better.settles', { count: plan.settles })}
-            onPress={() => setRound(undefined)}
-          />
-        )}
+        <PlanBanner
+          plan={plan}
+          title={t('profile.better.more')}
+          onPress={() => setRound(undefined)}
+        />
         <Button label={t('surveys.browse')} onPress={navigation.goBack} />
       </>
     );

@@ -8,7 +8,6 @@ import type {
 } from '../../../../contract/surveys/schemas';
 import Badge from '../../../components/Badge';
 import Body from '../../../components/Body';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Dialog from '../../../components/Dialog';
 import Label from '../../../components/Label';
@@ -124,19 +123,16 @@ const ProfileScreen: React.FC = () => {
             previous={editing.answer}
             submitLabel={t('common.save')}
             onSaved={close}
-          />
-          {editing.state !== 'unanswered' && (
-            <Button
-              small
-              needsNetwork
-              look="danger"
-              label={t('profile.deleteOne')}
-              busy={deleting.busy}
-              onPress={() =>
-                deleting.run({ params: { question: editing.question } })
+            aside={
+              editing.state !== 'unanswered' && {
+                needsNetwork: true,
+                label: t('profile.deleteOne'),
+                busy: deleting.busy,
+                onPress: () =>
+                  deleting.run({ params: { question: editing.question } }),
               }
-            />
-          )}
+            }
+          />
         </Sheet>
       )}
       {isClearing && (

@@ -14,9 +14,10 @@ import {
 } from '../../../../contract/surveys/questions';
 import { surveyRoutes } from '../../../../contract/surveys/routes';
 import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
+import Button, { type ButtonProps } from '../../../components/Button';
 import Column from '../../../components/Column';
 import Label from '../../../components/Label';
+import Row from '../../../components/Row';
 import { useAction } from '../../../libs/hooks/useAction';
 import { useMe } from '../../../libs/hooks/useMe';
 import { MATCH_READS } from '../match-reads';
@@ -30,6 +31,8 @@ interface QuestionFormProps {
   previous?: Answer | null;
   submitLabel: string;
   busy?: boolean;
+  /** Another way out, beside declining. */
+  aside?: ButtonProps | false;
   /** Called for an answer, and for declining to give one. */
   onSaved(): unknown;
 }
@@ -41,6 +44,7 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
   previous,
   submitLabel,
   busy,
+  aside,
   onSaved,
 }) => {
   const { t } = useTranslation();
@@ -107,13 +111,17 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
             onPress={submit}
           />
         )}
-        <Button
-          small
-          needsNetwork
-          look="quiet"
-          label={t('profile.declined')}
-          onPress={() => save(null)}
-        />
+        <Row>
+          <Button
+            fill
+            small
+            needsNetwork
+            look="quiet"
+            label={t('profile.declined')}
+            onPress={() => save(null)}
+          />
+          {aside && <Button fill small look="quiet" {...aside} />}
+        </Row>
       </Column>
     </Column>
   );
