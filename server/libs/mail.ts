@@ -15,7 +15,7 @@ interface Message {
   text: string;
 }
 
-export interface Letter extends Message {
+interface Letter extends Message {
   /** Null before an account exists. */
   memberId: string | null;
   /** For mail that is useless when late. */

@@ -52,7 +52,7 @@ export const readEvent = (input: unknown, callId: string): Reading => {
   };
 };
 
-export interface Reply {
+interface Reply {
   status: number;
   body: string;
 }
