@@ -34,14 +34,25 @@ export interface Person {
 /** A survey with more waits for the profile to grow. */
 export const MAX_OPEN_QUESTIONS = 3;
 
+// One qualification can list thousands of postcodes.
+const postcodeSets = new WeakMap<string[], Set<string>>();
+
+const coversPostcode = (values: string[], code: string): boolean => {
+  const listed = postcodeSets.get(values) ?? new Set(values);
+  postcodeSets.set(values, listed);
+  return (
+    listed.has(code) ||
+    [...code].some((_, at) => listed.has(`${code.slice(0, at + 1)}*`))
+  );
+};
+
 const isAmong = (values: string[], answer: Answer): boolean => {
   if (Array.isArray(answer)) {
     return answer.some(option => values.includes(option));
   }
-  const text = String(answer);
-  return values.some(value =>
-    value.endsWith('*') ? text.startsWith(value.slice(0, -1)) : value === text,
-  );
+  return typeof answer === 'number'
+    ? values.includes(String(answer))
+    : coversPostcode(values, answer);
 };
 
 export const meets = (

@@ -87,3 +87,9 @@ export const answerSchema = z.union([
   z.string().max(40),
 ]);
 export type Answer = z.output<typeof answerSchema>;
+
+/** Nothing for an age, a number or a postcode. */
+export const optionsOf = (trait: Trait): readonly string[] | undefined => {
+  const question = trait === 'age' ? undefined : QUESTIONS[trait];
+  return question && 'options' in question ? question.options : undefined;
+};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { QUESTIONS, traitSchema } from '../../contract/surveys/questions';
+import { optionsOf, traitSchema } from '../../contract/surveys/questions';
+import { sharePercentSchema, unitSchema } from './amounts';
 import { feedSchema } from './feed.config';
 
 const SURVEY_FIELDS = [
@@ -28,11 +29,9 @@ const questionMappingSchema = z
     answers: z.record(z.string(), z.array(z.string()).min(1)).optional(),
   })
   .superRefine(({ question, answers = {} }, context) => {
-    const ours = question === 'age' ? undefined : QUESTIONS[question];
-    const options = ours && 'options' in ours ? ours.options : [];
     const stray = Object.values(answers)
       .flat()
-      .find(option => !options.includes(option));
+      .find(option => !optionsOf(question)?.includes(option));
     if (stray) {
       context.addIssue(`"${stray}" is not an answer to ${question}`);
     }
@@ -45,9 +44,8 @@ export const surveyFeedSchema = feedSchema.extend({
   idPrefix: z.string().max(41).optional(),
   /** The partner's name for each field that it calls something else. */
   fields: z.partialRecord(z.enum(SURVEY_FIELDS), z.string()).default({}),
-  rewardUnit: z.enum(['coins', 'usd', 'cents']).default('coins'),
-  /** The member's part of the reward. */
-  sharePercent: z.number().positive().max(100).default(100),
+  rewardUnit: unitSchema.default('coins'),
+  sharePercent: sharePercentSchema,
   conversionUnit: z.enum(['fraction', 'percent']).default('fraction'),
   /** By the partner's question id. Left out, the partner uses our own ids. */
   questions: z.record(z.string(), questionMappingSchema).optional(),

@@ -2,7 +2,13 @@ import { beforeEach, expect, test } from 'vitest';
 import { surveyRoutes } from '../../contract/surveys/routes';
 import { see, tap, withPhones } from '../support/phone';
 import { balanceOf, withServer } from '../support/server';
-import { comeBack, publish, start, survey } from '../support/surveys';
+import {
+  answerPanel,
+  comeBack,
+  publish,
+  start,
+  survey,
+} from '../support/surveys';
 
 const server = withServer();
 const openPhone = withPhones(server);
@@ -18,11 +24,6 @@ beforeEach(async () => {
 });
 
 const panel = page => page.frameLocator('iframe');
-const reply = async (page, ...answers) => {
-  for (const name of answers) {
-    await panel(page).getByRole('button', { name }).click();
-  }
-};
 const attempts = async () => (await member.call(surveyRoutes.attempts)).items;
 
 const openTeaTime = async () => {
@@ -34,7 +35,7 @@ const openTeaTime = async () => {
 
 test('a completed survey is awaited, then pending, then confirmed, without a reload', async () => {
   const page = await openTeaTime();
-  await reply(page, 'No, nobody', 'Most days', 'Satisfied');
+  await answerPanel(page, 'No, nobody', 'Most days', 'Satisfied');
   await see(page, /^Awaiting confirmation$/);
 
   const [{ id }] = await attempts();
@@ -61,7 +62,7 @@ test.each([
   '"%s" pays for the time and offers the next survey',
   async (verdict, answers) => {
     const page = await openTeaTime();
-    await reply(page, ...answers);
+    await answerPanel(page, ...answers);
     await see(page, verdict);
     await see(page, '10 coins added to your wallet');
     await see(page, 'Bus routes');
@@ -71,7 +72,7 @@ test.each([
 
 test('a survey is left only after a question, and resumed where it stopped', async () => {
   const page = await openTeaTime();
-  await reply(page, 'No, nobody');
+  await answerPanel(page, 'No, nobody');
   await tap(page, 'Back');
   await tap(page, 'Keep going');
   await panel(page).getByText('question 2 of 3').waitFor();
@@ -82,7 +83,7 @@ test('a survey is left only after a question, and resumed where it stopped', asy
   await tap(page, 'Back');
   await tap(page, 'My surveys');
   await tap(page, /^Continue$/);
-  await reply(page, 'Most days', 'Satisfied');
+  await answerPanel(page, 'Most days', 'Satisfied');
   await see(page, /^Awaiting confirmation$/);
   expect(await attempts()).toMatchObject([
     { status: 'awaiting', finishedBy: 'link' },
@@ -91,7 +92,7 @@ test('a survey is left only after a question, and resumed where it stopped', asy
 
 test('after the app is killed, Home offers the same attempt', async () => {
   const page = await openTeaTime();
-  await reply(page, 'No, nobody');
+  await answerPanel(page, 'No, nobody');
   await panel(page).getByText('question 2 of 3').waitFor();
   await page.reload();
   await tap(page, 'Continue your survey');

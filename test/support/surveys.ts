@@ -38,3 +38,10 @@ export const attemptOf = (member, { id }) =>
 /** Follows the finish link that an attempt's entry link carries. */
 export const comeBack = ({ url }) =>
   fetch(new URL(url).searchParams.get('return'));
+
+/** Presses these answers, a page at a time, in the stand-in panel's questionnaire. */
+export const answerPanel = async (page, ...answers) => {
+  for (const name of answers) {
+    await page.frameLocator('iframe').getByRole('button', { name }).click();
+  }
+};

@@ -1,9 +1,6 @@
 import type { Condition } from '../../../contract/surveys/matching';
-import {
-  QUESTIONS,
-  TRAITS,
-  type Trait,
-} from '../../../contract/surveys/questions';
+import { TRAITS, optionsOf } from '../../../contract/surveys/questions';
+import { memberCoinsOf } from '../../../server/partners/amounts';
 import type { PartnerInput } from '../../../server/partners/partners.config';
 import { STAND_IN_SIGNING } from '../stand-in-partner';
 import type { PanelId, PanelSurvey } from './panels.contract';
@@ -69,11 +66,6 @@ export const PANELS: Record<PanelId, Panel> = {
 
 export const PANEL_IDS = Object.keys(PANELS) as PanelId[];
 
-const optionsOf = (trait: Trait): readonly string[] | undefined => {
-  const question = trait === 'age' ? undefined : QUESTIONS[trait];
-  return question && 'options' in question ? question.options : undefined;
-};
-
 const questionMapFrom = (firstId: number) =>
   Object.fromEntries(
     TRAITS.map((question, index) => {
@@ -104,8 +96,6 @@ export const partnerOf = (id: PanelId, siteUrl: string): PartnerInput => {
   };
 };
 
-const COINS_PER_UNIT = { coins: 1, cents: 10, usd: 1000 };
-
 /** A survey as its panel's feed lists it. */
 export const feedItemOf = (
   { panel, coins, conversion, qualifications, quotas, ...survey }: PanelSurvey,
@@ -128,7 +118,9 @@ export const feedItemOf = (
   const item = {
     ...survey,
     url: `${siteUrl}/dev/panels/${panel}/take?${new URLSearchParams({ survey: survey.id })}`,
-    reward: (coins / COINS_PER_UNIT[feed.rewardUnit ?? 'coins']).toFixed(4),
+    reward: (coins / memberCoinsOf(1, feed.rewardUnit ?? 'coins', 100)).toFixed(
+      4,
+    ),
     conversion:
       conversion && conversion * (feed.conversionUnit === 'percent' ? 100 : 1),
     qualifications: qualifications?.map(inOwnIds),

@@ -82,7 +82,7 @@ export const toldByPartner = (
   const isAside =
     attempt.status === 'completed' &&
     attempt.transactionRef !== transaction.refId &&
-    transaction.status !== 'confirmed';
+    (attempt.partnerStatus !== 'pending' || transaction.status !== 'confirmed');
   return isAside
     ? attempt
     : {

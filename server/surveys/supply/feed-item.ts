@@ -1,18 +1,12 @@
-import Big from 'big.js';
 import { z } from 'zod';
 import { countrySchema, typedText } from '../../../contract/common';
 import { DEVICE_KINDS } from '../../../contract/headers';
-import { COINS_PER_USD } from '../../../contract/ledger/rules';
 import { topicSchema } from '../../../contract/surveys/topics';
+import { memberCoinsOf } from '../../partners/amounts';
 import type { SurveyFeed } from '../../partners/survey-feed.config';
 import { toOurCondition } from './question-map';
 import { idPrefixOf, type Panel, type Survey } from './survey';
 
-const COINS_PER_UNIT = {
-  coins: 1,
-  usd: COINS_PER_USD,
-  cents: COINS_PER_USD / 100,
-};
 const MAX_COINS = 100_000_000;
 
 // Partners send ids as numbers and numbers as text.
@@ -65,12 +59,7 @@ const fieldsIn = (feed: SurveyFeed) => {
     url: typedText(2000).pipe(z.url({ protocol: /^https?$/ })),
     reward: figure
       .transform(amount =>
-        new Big(amount)
-          .times(COINS_PER_UNIT[feed.rewardUnit])
-          .times(feed.sharePercent)
-          .div(100)
-          .round(0, Big.roundDown)
-          .toNumber(),
+        memberCoinsOf(amount, feed.rewardUnit, feed.sharePercent),
       )
       .pipe(z.number().max(MAX_COINS)),
     minutes: upTo(600).optional(),

@@ -1,7 +1,7 @@
 import { tidyPostcode } from '../../../contract/surveys/answers';
 import type { Condition, Facts } from '../../../contract/surveys/matching';
 import {
-  QUESTIONS,
+  optionsOf,
   traitSchema,
   type Trait,
 } from '../../../contract/surveys/questions';
@@ -18,17 +18,14 @@ const own = <Value>(
 
 /** A value that needs no mapping, or nothing if it is no answer to the question. */
 const asOurValue = (trait: Trait, value: string): string[] | undefined => {
-  const question = trait === 'age' ? undefined : QUESTIONS[trait];
-  if (question?.kind === 'postcode') {
+  if (trait === 'postcode') {
     return [
       value.endsWith(' *')
         ? `${tidyPostcode(value.slice(0, -2))} *`
         : tidyPostcode(value),
     ];
   }
-  return question && 'options' in question && !question.options.includes(value)
-    ? undefined
-    : [value];
+  return optionsOf(trait)?.includes(value) === false ? undefined : [value];
 };
 
 /** Puts a partner's condition in our profile's terms, or returns why that cannot be done. */

@@ -42,7 +42,8 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
     code => code === asApiError(details.error).code,
   );
 
-  if (deadEnd && !isStarting) {
+  // An error cached from an earlier visit may no longer hold.
+  if (deadEnd && details.isFetchedAfterMount && !isStarting) {
     return (
       <Sheet hideTitle title={title} onClose={onClose}>
         <Verdict

@@ -105,6 +105,16 @@ describe('an attempt', () => {
     expect(await outcome(attempt)).toBe('confirmed');
   });
 
+  test('follows the transaction that paid it, not a duplicate', async () => {
+    const attempt = await start(member, 'tea');
+    await says(attempt, 'confirmed');
+    await says(attempt, 'confirmed', 500, { transactionId: 'duplicate' });
+    await says(attempt, 'reversed', 500, { transactionId: 'duplicate' });
+    expect(await outcome(attempt)).toBe('confirmed');
+    await says(attempt, 'reversed');
+    expect(await outcome(attempt)).toBe('reversed');
+  });
+
   test('is overdue after its partner’s usual time, until support pays it', async () => {
     const attempt = await start(member, 'harbor:rice');
     await act(surveyRoutes.finish, attempt);

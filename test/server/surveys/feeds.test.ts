@@ -1,9 +1,11 @@
 import { createServer } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { parse } from 'yaml';
 import { listenOnLoopback } from '../../../dev/loopback';
 import { partnersSection } from '../../../server/partners/partners.config';
 import { surveyFeedSchema } from '../../../server/partners/survey-feed.config';
 import { feedItemSchema } from '../../../server/surveys/supply/feed-item';
+import { blocksIn } from '../../support/docs';
 import { withServer } from '../../support/server';
 import { listed, listedIds, start } from '../../support/surveys';
 
@@ -51,6 +53,22 @@ describe('a feed item', () => {
     });
     expect(read(given, { ...settings, sharePercent: 65 }).data.coins).toBe(
       1306,
+    );
+  });
+
+  test('as the manual shows it is read by the manual’s settings', () => {
+    const [[settings], [feed]] = ['yaml', 'json'].map(language =>
+      blocksIn('surveys.md', 'Feeds', language),
+    );
+    expect(read(JSON.parse(feed).items[0], parse(settings)).data).toMatchObject(
+      {
+        coins: 1500,
+        qualifications: [
+          { question: 'age' },
+          { question: 'cars', noneOf: ['none'] },
+        ],
+        fullQuotas: [[{ question: 'age', ranges: [[18, 24]] }]],
+      },
     );
   });
 

@@ -1,9 +1,11 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { StyleSheet, View } from 'react-native';
+import { WebView, type WebViewProps } from 'react-native-webview';
 import EmptyState from '../../../components/EmptyState';
 import ProgressBar from '../../../components/ProgressBar';
+import { API_URL } from '../../../services/api.service';
+import { openLink } from '../../../services/link.service';
 
 export interface SurveyPageHandle {
   reload(): void;
@@ -17,6 +19,9 @@ interface SurveyPageProps {
 
 const isWebAddress = (url: string): boolean => /^https?:\/\//i.test(url);
 
+// What video players and captchas put in their frames.
+const EMBEDDED = /^(about|blob|data):/i;
+
 /** The partner's pages. They get the entry link and nothing else: no header, script or bridge of ours. */
 const SurveyPage: React.FC<SurveyPageProps> = ({ entryUrl, onLoaded, ref }) => {
   const { t } = useTranslation();
@@ -26,15 +31,38 @@ const SurveyPage: React.FC<SurveyPageProps> = ({ entryUrl, onLoaded, ref }) => {
   const [isDead, setDead] = useState(false);
   const die = (): void => setDead(true);
 
-  // A view whose process has gone cannot be reused, so each try gets a new one.
-  const reload = (): void => {
-    setVisit({ number: visit.number + 1, uri: reached.current });
+  // A view whose process has gone cannot be reused, so each visit gets a new one.
+  const goTo = (uri: string): void => {
+    setVisit({ number: visit.number + 1, uri });
     setLoaded(0);
     setDead(false);
+  };
+  const reload = (): void => {
+    goTo(reached.current);
     // Should this page not load either, the next try goes in by the entry link.
     reached.current = entryUrl;
   };
   useImperativeHandle(ref, () => ({ reload }));
+
+  const mayLoad: WebViewProps['onShouldStartLoadWithRequest'] = ({
+    url,
+    isTopFrame,
+  }) => {
+    if (isTopFrame === false) {
+      return isWebAddress(url) || EMBEDDED.test(url);
+    }
+    // A release refuses plain HTTP, so one such hop in a partner's redirects would end the survey.
+    if (/^http:/i.test(url) && API_URL.startsWith('https:')) {
+      const secure = url.replace(/^http/i, 'https');
+      if (secure === visit.uri) {
+        die();
+      } else {
+        goTo(secure);
+      }
+      return false;
+    }
+    return isWebAddress(url);
+  };
 
   if (isDead) {
     return (
@@ -53,11 +81,9 @@ const SurveyPage: React.FC<SurveyPageProps> = ({ entryUrl, onLoaded, ref }) => {
         source={{ uri: visit.uri }}
         // The library hands whatever is off this list to other apps, so we do the refusing.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={({ url }) =>
-          isWebAddress(url) || /^about:(blank|srcdoc)$/.test(url)
-        }
+        onShouldStartLoadWithRequest={mayLoad}
         onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-          isWebAddress(targetUrl) && Linking.openURL(targetUrl)
+          isWebAddress(targetUrl) && openLink(targetUrl)
         }
         allowsInlineMediaPlayback
         onLoadProgress={({ nativeEvent }) => setLoaded(nativeEvent.progress)}
