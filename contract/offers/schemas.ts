@@ -69,7 +69,7 @@ const stepProgressSchema = z.object({
 });
 export type StepProgress = z.output<typeof stepProgressSchema>;
 
-export const offerClickSchema = z.object({
+const offerClickSchema = z.object({
   id: idSchema,
   startedAt: instantSchema,
   /** In the order of the offer's steps. */
