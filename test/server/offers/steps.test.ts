@@ -3,6 +3,8 @@ import { addHours } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
 import { offerRoutes } from '../../../contract/offers/routes';
+import { agentRoutes } from '../../../contract/support/agent-routes';
+import { supportRoutes } from '../../../contract/support/routes';
 import { takeOffer } from '../../../dev/partners/offers/take-offer';
 import { sendCallback } from '../../../dev/partners/stand-in-partner';
 import { findOfferStep } from '../../../server/offers/evidence.service';
@@ -184,15 +186,19 @@ test('a step that support paid shows as paid, and the partner adds nothing to it
     await findOfferStep(db, randomUUID(), clickId, 'level-5'),
   ).toBeUndefined();
 
-  await db.transaction(tx =>
-    server.app.ledger.post(tx, {
-      memberId: member.id,
-      source: 'support',
-      refId: randomUUID(),
-      rewardKey: step.rewardKey,
-      coins: 500,
-    }),
-  );
+  const ticket = await member.call(supportRoutes.open, {
+    body: {
+      category: 'missing_coins',
+      subject: step.title,
+      message: 'I reached level 5.',
+      about: { kind: 'offerStep', id: clickId, step: 'level-5' },
+    },
+  });
+  const agent = await server.signIn({ role: 'agent' });
+  await agent.call(agentRoutes.credit, {
+    params: ticket,
+    body: { coins: 500 },
+  });
   expect((await detail()).click.progress[1]).toMatchObject({
     status: 'paid',
     coins: 500,
