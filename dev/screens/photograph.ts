@@ -95,7 +95,10 @@ const playScene = async (
     problems.push(`${scene.name}: ${error.message}`),
   );
   if (flags['large-text']) {
-    await page.addStyleTag({ content: LARGE_TEXT });
+    await page.addInitScript(
+      `document.adoptedStyleSheets = [new CSSStyleSheet()]; document.adoptedStyleSheets[0].replaceSync(${JSON.stringify(LARGE_TEXT)})`,
+    );
+    await page.reload();
   }
 
   const t = appWording(language);

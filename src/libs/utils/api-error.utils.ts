@@ -33,9 +33,8 @@ export const describeError = (error: unknown): string => {
       ([, refusals]) => code in refusals,
     ) ?? [];
   // A newer server may refuse with a code that this build has no words for.
-  return t(
-    `${subject}.refusals.${code}` as 'common.refusals.server_error',
-    t('common.refusals.server_error'),
-    details,
-  );
+  return t(`${subject}.refusals.${code}` as 'common.refusals.server_error', {
+    defaultValue: t('common.refusals.server_error'),
+    replace: details,
+  });
 };
