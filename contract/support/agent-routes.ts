@@ -29,12 +29,14 @@ import { MAX_BODY_WITH_IMAGES } from './schemas';
 const read = { method: 'GET', access: 'agent' } as const;
 const readOfTicket = { ...read, params: idParams } as const;
 
-/** Every action answers with the ticket as it left it. */
+// An answer is stored for the agent's retries, where the member's erasure would not reach it.
+const outcomeSchema = agentTicketSchema.pick({ id: true, status: true });
+
 const action = {
   method: 'POST',
   access: 'agent',
   params: idParams,
-  response: agentTicketSchema,
+  response: outcomeSchema,
 } as const;
 
 export const agentRoutes = {
@@ -63,7 +65,7 @@ export const agentRoutes = {
     path: '/agent/next-ticket',
     access: 'agent',
     body: topicsSchema,
-    response: agentTicketSchema,
+    response: outcomeSchema,
   },
   ticket: {
     ...readOfTicket,

@@ -12,6 +12,21 @@ const REOPEN_MS = 14 * 24 * 3600 * 1000;
 export const canReopen = (closedAt: string, now: Date): boolean =>
   now.getTime() - Date.parse(closedAt) <= REOPEN_MS;
 
+/** The cap that a credit would pass, given the coins left under the ticket's and the agent's. */
+export const creditFault = (
+  coins: number,
+  room: { ticket: number; today: number },
+):
+  | { code: 'credit_over_limit' | 'credit_over_daily_limit'; max: number }
+  | undefined => {
+  if (coins > room.ticket) {
+    return { code: 'credit_over_limit', max: room.ticket };
+  }
+  return coins > room.today
+    ? { code: 'credit_over_daily_limit', max: room.today }
+    : undefined;
+};
+
 export const REPLY_VARIABLES = [
   'member',
   'agent',

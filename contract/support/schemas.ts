@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { colorSchema, idSchema, instantSchema, typedText } from '../common';
+import { sourceSchema } from '../ledger/schemas';
+import type { Attempt } from '../surveys/attempts';
+import { topicSchema } from '../surveys/topics';
 import { MAX_IMAGES, MAX_IMAGE_BYTES, MAX_MESSAGE, MAX_SUBJECT } from './rules';
 
 export const categorySchema = z.enum([
@@ -30,11 +33,25 @@ export const linkedItemSchema = ticketAboutSchema.extend({
   partnerName: z.string().optional(),
   color: colorSchema.optional(),
   reference: z.string().optional(),
-  topic: z.string().optional(),
+  topic: topicSchema.optional(),
   minutes: z.number().optional(),
+  source: sourceSchema.optional(),
   surveyId: z.string().optional(),
 });
 export type LinkedItem = z.output<typeof linkedItemSchema>;
+
+export const itemOfAttempt = (attempt: Attempt): LinkedItem => ({
+  kind: 'attempt',
+  id: attempt.id,
+  title: attempt.title,
+  coins: attempt.coins,
+  at: attempt.startedAt,
+  partnerName: attempt.partnerName,
+  color: attempt.brandColor,
+  reference: attempt.reference,
+  topic: attempt.topic,
+  minutes: Math.round(attempt.secondsSpent / 60),
+});
 
 /** JPEG, PNG or WebP files, each in base64. */
 const imagesSchema = z.array(z.string()).max(MAX_IMAGES).default([]);

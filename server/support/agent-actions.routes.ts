@@ -21,7 +21,7 @@ import {
 import { credit } from './credits.service';
 import { cleanImages } from './images.service';
 import { lockNextTicket } from './queue.queries';
-import { findWorkable, readAgentThread, workableBy } from './threads.service';
+import { findWorkable, workableBy } from './threads.service';
 import { TicketEdit } from './ticket-edit';
 import { lockTicket } from './tickets.queries';
 
@@ -35,7 +35,7 @@ type Work = (
   request: { tx: Transaction; caller: Caller; params: { id: string } },
   act: (edit: TicketEdit) => Promise<void>,
   news?: TicketNews,
-) => Promise<AgentTicket>;
+) => Promise<Pick<AgentTicket, 'id' | 'status'>>;
 
 export const agentActionHandlers = (
   core: Core,
@@ -49,7 +49,7 @@ export const agentActionHandlers = (
       ticket.idleSince = edit.now;
     }
     await edit.save(news);
-    return readAgentThread(core, tx, caller, ticket.id);
+    return { id: ticket.id, status: ticket.status };
   };
 
   /** For actions that reach the member's account, whose lock comes before the ticket's. */

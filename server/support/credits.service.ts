@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CreditRoom } from '../../contract/support/evidence';
+import { creditFault } from '../../contract/support/rules';
 import { findEntriesOfRewards } from '../ledger/ledger.queries';
 import type { Ledger } from '../ledger/ledger.service';
 import { unpaidPartOf } from '../ledger/reward-cap';
@@ -45,23 +46,17 @@ export const credit = async (
   coins: number,
 ): Promise<void> => {
   const { core, tx, ticket } = edit;
-  const room = await findCreditRoom(core, tx, agentId, ticket);
-  if (coins > room.ticket) {
-    throw new Refusal('credit_over_limit', {
-      field: 'coins',
-      max: room.ticket,
-    });
-  }
-  if (coins > room.today) {
-    throw new Refusal('credit_over_daily_limit', {
-      field: 'coins',
-      max: room.today,
-    });
+  const fault = creditFault(
+    coins,
+    await findCreditRoom(core, tx, agentId, ticket),
+  );
+  if (fault) {
+    throw new Refusal(fault.code, { field: 'coins', max: fault.max });
   }
   await ledger.post(tx, {
     memberId: ticket.memberId,
     source: 'support',
-    refId: `${ticket.id}:${randomUUID()}`,
+    refId: `ticket:${ticket.number}:${randomUUID()}`,
     rewardKey: rewardKeyOf(ticket),
     // Never the subject: ledger rows outlive erasure.
     title: ticket.rewardCoins === null ? null : ticket.item?.title,

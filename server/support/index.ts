@@ -9,10 +9,7 @@ import { createTicketSweep } from './sweeps.service';
 import { deleteTicketsOfMember } from './tickets.queries';
 import { ticketHandlers } from './tickets.routes';
 
-export const createSupport = (
-  core: Core,
-  needs: Needs & { surveys?: Subject; offers?: Subject },
-): Subject => {
+export const createSupport = (core: Core, needs: Needs): Subject => {
   const findLink = createLinkFinder(core, needs.payouts);
   followConfirmations(core, needs.ledger);
   followHolds(core, needs.payouts, findLink);

@@ -4,10 +4,11 @@ import {
   isPartnerReward,
 } from '../../contract/ledger/schemas';
 import type { Facts } from '../../contract/support/evidence';
-import type {
-  Category,
-  LinkedItem,
-  TicketAbout,
+import {
+  itemOfAttempt,
+  type Category,
+  type LinkedItem,
+  type TicketAbout,
 } from '../../contract/support/schemas';
 import { outcomeOf } from '../../contract/surveys/attempts';
 import type { Entry } from '../ledger/book';
@@ -39,6 +40,14 @@ export type FindLink = (
 
 export const withdrawalKey = (id: string): string => `withdrawal:${id}`;
 
+const claimFor = (
+  reversed: boolean,
+  overdue = false,
+): Pick<Link, 'category' | 'claimable'> => ({
+  category: reversed ? 'reversed_reward' : 'missing_coins',
+  claimable: reversed || overdue,
+});
+
 /** However a reward is reached, it has one claim and one cap. */
 const originOf = ({
   source,
@@ -63,30 +72,17 @@ export const createLinkFinder = (
   payouts: Payouts,
 ): FindLink => {
   const finders: Record<TicketAbout['kind'], FindLink> = {
-    attempt: async (sql, member, { kind, id }) => {
+    attempt: async (sql, member, { id }) => {
       const [attempt] = await findAttemptEvidence(sql, [id], clock.now());
       if (attempt?.memberId !== member.id) {
         return undefined;
       }
       const reversed = outcomeOf(attempt) === 'reversed';
       return {
-        item: {
-          kind,
-          id,
-          title: attempt.title,
-          coins: attempt.coins,
-          at: attempt.startedAt,
-          partnerName: attempt.partnerName,
-          color: attempt.brandColor,
-          reference: attempt.reference,
-          topic: attempt.topic,
-          minutes: Math.round(attempt.secondsSpent / 60),
-          surveyId: attempt.surveyId,
-        },
+        item: { ...itemOfAttempt(attempt), surveyId: attempt.surveyId },
         itemKey: attempt.rewardKey,
         rewardCoins: attempt.coins,
-        category: reversed ? 'reversed_reward' : 'missing_coins',
-        claimable: reversed || attempt.overdue,
+        ...claimFor(reversed, attempt.overdue),
         facts: { attempt },
       };
     },
@@ -114,8 +110,7 @@ export const createLinkFinder = (
         },
         itemKey: offerStep.rewardKey,
         rewardCoins: coins,
-        category: reversed ? 'reversed_reward' : 'missing_coins',
-        claimable: reversed || overdue,
+        ...claimFor(reversed, overdue),
         facts: { offerStep },
       };
     },
@@ -149,8 +144,13 @@ export const createLinkFinder = (
       const named = await findEntry(sql, member.id, id);
       const origin = named && originOf(named);
       const link = origin && (await finders[origin.kind](sql, member, origin));
-      if (link || !named) {
-        return link;
+      if (!named) {
+        return undefined;
+      }
+      const reversed = named.status === 'reversed';
+      if (link) {
+        // A rejection reverses the entry, though its attempt is not called reversed.
+        return reversed ? { ...link, ...claimFor(reversed) } : link;
       }
       // Cashback stands for the reward that earned it.
       const reward = (
@@ -163,19 +163,18 @@ export const createLinkFinder = (
       const rewardCoins = reward
         ? Math.max(...reward.history.map(({ coins }) => coins))
         : null;
-      const reversed = entry.status === 'reversed';
       return {
         item: {
           kind,
           id: entry.id,
           title: entry.title,
+          source: entry.source,
           coins: rewardCoins ?? entry.coins,
           at: entry.createdAt,
         },
         itemKey: reward?.rewardKey ?? `entry:${id}`,
         rewardCoins,
-        category: reversed ? 'reversed_reward' : 'missing_coins',
-        claimable: reversed,
+        ...claimFor(reversed),
         facts: { entry },
       };
     },

@@ -31,6 +31,11 @@ export const followConfirmations = (core: Core, ledger: Ledger): void =>
         kind: 'partner_confirmed',
         coins: paid.get(ticket.itemKey ?? ''),
       });
+      if (ticket.followUpAt) {
+        // The wait is over, and an answered ticket's days to closing start now.
+        ticket.followUpAt = null;
+        edit.moveTo(ticket.status);
+      }
       await edit.save(ticket.status === 'closed' ? null : 'update');
     }
   });

@@ -25,6 +25,12 @@ export const readTicket = (member, ticket) =>
 export const writeIn = (member, ticket, body, more = {}) =>
   on(member, supportRoutes.write, ticket, { body, ...more });
 
+/** Takes an agent's action, and resolves to the ticket as the agent then sees it. */
+export const act = async (agent, route, ticket, body) => {
+  await on(agent, route, ticket, body);
+  return on(agent, agentRoutes.ticket, ticket);
+};
+
 const lastSeenBy = async (agent, ticket) => ({
   lastSeenMessageId: (await on(agent, agentRoutes.ticket, ticket)).messages.at(
     -1,
@@ -38,20 +44,20 @@ export const replyTo = async (
   body = 'Here is the answer.',
   more = {},
 ) =>
-  on(agent, agentRoutes.reply, ticket, {
+  act(agent, agentRoutes.reply, ticket, {
     body,
     ...(await lastSeenBy(agent, ticket)),
     ...more,
   });
 
 export const setStatus = async (agent, ticket, status) =>
-  on(agent, agentRoutes.status, ticket, {
+  act(agent, agentRoutes.status, ticket, {
     status,
     ...(await lastSeenBy(agent, ticket)),
   });
 
 export const creditTicket = (agent, ticket, coins) =>
-  on(agent, agentRoutes.credit, ticket, { coins });
+  act(agent, agentRoutes.credit, ticket, { coins });
 
 export const queueOf = async (agent, query = {}) =>
   (await agent.call(agentRoutes.queue, { query })).items;

@@ -1,3 +1,33 @@
+import { t } from 'i18next';
+import { agentRoutes } from '../../../contract/support/agent-routes';
+import { supportRoutes } from '../../../contract/support/routes';
+import { isTicketOnScreen } from '../../services/outbox.service';
+import { refresh } from '../../services/query.service';
 import type { Reactions } from './live.types';
 
-export const supportReactions: Reactions = {};
+// A busy queue changes many times a second, and is fetched once for all of them.
+const QUEUE_PACE_MS = 1000;
+let queueTimer: ReturnType<typeof setTimeout> | undefined;
+
+export const supportReactions: Reactions = {
+  ticket: {
+    update: () =>
+      refresh(supportRoutes.ticket, supportRoutes.list, supportRoutes.unread),
+    notice: ({ id, number, news, preview }) =>
+      news && !isTicketOnScreen(id)
+        ? {
+            title: t(`support.notices.${news}`, { number }),
+            body: preview,
+            destination: { name: 'Ticket', params: { id } },
+          }
+        : undefined,
+  },
+  queue: {
+    update: () => {
+      queueTimer ??= setTimeout(() => {
+        queueTimer = undefined;
+        refresh(agentRoutes.queue, agentRoutes.desk);
+      }, QUEUE_PACE_MS);
+    },
+  },
+};

@@ -1,11 +1,12 @@
-/** What a ticket is about. `id` is the attempt's, ledger entry's, withdrawal's or offer click's. */
-export type TicketAbout =
-  | { kind: 'attempt' | 'entry' | 'withdrawal'; id: string }
-  | { kind: 'offerStep'; id: string; step: string };
+import type { TicketAbout } from '../../../contract/support/schemas';
+
+export type { TicketAbout };
 
 export type SupportParams = {
   Tickets: undefined;
   NewTicket: { about: TicketAbout } | undefined;
   Ticket: { id: string };
   AgentQueue: undefined;
+  AgentSearch: undefined;
+  AgentTicket: { id: string };
 };

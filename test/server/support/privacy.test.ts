@@ -7,6 +7,7 @@ import { MAX_IMAGE_BYTES } from '../../../contract/support/rules';
 import { tablesHolding } from '../../support/search-database';
 import { withServer } from '../../support/server';
 import {
+  act,
   bodiesOf,
   on,
   queueOf,
@@ -49,7 +50,7 @@ test('a note is in no member response, preview, event or email', async () => {
   const phone = await server.listen(member);
   const listBefore = await member.call(supportRoutes.list);
 
-  const noted = await on(agent, agentRoutes.note, ticket, {
+  const noted = await act(agent, agentRoutes.note, ticket, {
     body: 'Possibly a fraudster',
   });
   expect(noted.notes).toMatchObject([
@@ -221,7 +222,7 @@ test('erasure takes tickets with their messages, notes, images and search words'
     {},
     { message: 'Quokka', images: [await base64Of(picture().png())] },
   );
-  await on(agent, agentRoutes.note, ticket, { body: 'A note' });
+  await act(agent, agentRoutes.note, ticket, { body: 'A note' });
   await member.call(accountRoutes.requestDeletion);
   await server.advance({ days: 31 });
 

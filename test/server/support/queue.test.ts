@@ -4,6 +4,7 @@ import { supportRoutes } from '../../../contract/support/routes';
 import { testOnPostgres } from '../../support/database';
 import { withServer } from '../../support/server';
 import {
+  act,
   kindsOf,
   on,
   openTicket,
@@ -26,7 +27,7 @@ test('opened 09:00, noted 09:05, answered 11:00: the first reply took 120 minute
   const { member, agent, ticket } = await ticketStory(server);
   const openedAt = Date.parse(ticket.messages[0].at);
   await server.advance({ minutes: 5 });
-  const noted = await on(agent, agentRoutes.note, ticket, { body: 'Looking' });
+  const noted = await act(agent, agentRoutes.note, ticket, { body: 'Looking' });
   expect(Date.parse(noted.replyDueAt)).toBeCloseTo(
     openedAt + 24 * 3600_000,
     -5,
@@ -151,7 +152,7 @@ test('a ticket is handed over, released, and lapses when idle, all on record', a
   await assign(colleague.id);
 
   await server.advance({ hours: 3 });
-  await on(colleague, agentRoutes.note, ticket, { body: 'Still on it' });
+  await act(colleague, agentRoutes.note, ticket, { body: 'Still on it' });
   await server.advance({ hours: 3 });
   expect(await queueOf(colleague, { view: 'mine' })).toHaveLength(1);
   await server.advance({ hours: 2 });
@@ -194,9 +195,14 @@ test('an answered ticket is reminded once on day 3 and closed on day 7; an open 
 
 test('waiting for a partner stops the closing, and returns the ticket on its date', async () => {
   const { member, agent, ticket } = await ticketStory(server);
-  const { followUpAt, replyDueAt } = await on(agent, agentRoutes.wait, ticket, {
-    days: 10,
-  });
+  const { followUpAt, replyDueAt } = await act(
+    agent,
+    agentRoutes.wait,
+    ticket,
+    {
+      days: 10,
+    },
+  );
   expect(replyDueAt).not.toBeNull();
   await replyTo(agent, ticket, 'We have asked the partner.');
 

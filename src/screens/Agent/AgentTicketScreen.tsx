@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { agentRoutes } from '../../../contract/support/agent-routes';
+import Screen from '../../components/Screen';
+import Segments from '../../components/Segments';
+import { useApi } from '../../libs/hooks/useApi';
+import { useServerEvent } from '../../libs/hooks/useServerEvent';
+import { refresh } from '../../services/query.service';
+import type { ScreenProps } from '../../types/navigation.types';
+import LoadingScreen from '../Support/LoadingScreen';
+import AgentComposer from './AgentComposer';
+import AgentThread from './AgentThread';
+import HistoryTab from './HistoryTab';
+import MemberTab from './MemberTab';
+import type { Task } from './task.types';
+import TaskSheet from './TaskSheet';
+import { TICKET_READS } from './useTicketAction';
+import Viewers from './Viewers';
+
+const TABS = ['thread', 'member', 'history'] as const;
+
+const AgentTicketScreen: React.FC<ScreenProps<'AgentTicket'>> = ({ route }) => {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = useApi(agentRoutes.ticket, { params: { id } });
+  const [tab, setTab] = useState<(typeof TABS)[number]>('thread');
+  const [task, setTask] = useState<Task | null>(null);
+  useServerEvent('queue', event => event.id === id && refresh(...TICKET_READS));
+
+  const ticket = query.data;
+  if (!ticket) {
+    return <LoadingScreen title={t('support.title')} query={query} />;
+  }
+  return (
+    <Screen
+      title={t('support.ticket', { number: ticket.number })}
+      action={{
+        icon: 'dots-horizontal',
+        label: t('common.options'),
+        onPress: () => setTask('menu'),
+      }}
+      footer={
+        <>
+          <Viewers ticketId={id} />
+          {tab === 'thread' && (
+            <AgentComposer ticket={ticket} reload={query.refetch} />
+          )}
+        </>
+      }
+    >
+      <Segments
+        value={tab}
+        onChange={setTab}
+        options={TABS.map(value => ({
+          value,
+          label: t(`agent.tabs.${value}`),
+        }))}
+      />
+      {tab === 'thread' && <AgentThread ticket={ticket} onTask={setTask} />}
+      {tab === 'member' && <MemberTab ticketId={id} />}
+      {tab === 'history' && <HistoryTab ticket={ticket} />}
+      <TaskSheet ticket={ticket} task={task} onTask={setTask} />
+    </Screen>
+  );
+};
+
+export default AgentTicketScreen;

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { agentRoutes } from '../../../contract/support/agent-routes';
+import Icon from '../../components/Icon';
+import Loaded from '../../components/Loaded';
+import MenuRow from '../../components/MenuRow';
+import Sheet from '../../components/Sheet';
+import { useApi } from '../../libs/hooks/useApi';
+import type { TaskProps } from './task.types';
+import { useTicketAction } from './useTicketAction';
+
+const HandOverSheet: React.FC<TaskProps> = ({ ticket, onClose }) => {
+  const { t } = useTranslation();
+  const assign = useTicketAction(agentRoutes.assign, onClose);
+  return (
+    <Sheet title={t('agent.menu.handOver')} onClose={onClose}>
+      <Loaded query={useApi(agentRoutes.colleagues, {})} rows={2}>
+        {({ items }) => (
+          <View>
+            {items
+              .filter(({ id }) => id !== ticket.memberId)
+              .map(({ id, name }) => (
+                <MenuRow
+                  key={id}
+                  role="radio"
+                  aria-checked={id === ticket.assigneeId}
+                  icon="face-agent"
+                  label={name}
+                  trailing={
+                    id === ticket.assigneeId && (
+                      <Icon name="check-circle" tone="figure" />
+                    )
+                  }
+                  onPress={() =>
+                    assign.run({
+                      params: { id: ticket.id },
+                      body: { agentId: id },
+                    })
+                  }
+                />
+              ))}
+          </View>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+};
+
+export default HandOverSheet;
