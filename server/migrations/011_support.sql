@@ -45,6 +45,7 @@ CREATE TABLE tickets (
 
 CREATE INDEX tickets_member ON tickets (member_id, news_seq);
 CREATE INDEX tickets_queue ON tickets (status, queue_place, number);
+CREATE INDEX tickets_open_counts ON tickets (waiting_since) INCLUDE (member_id, assignee_id) WHERE status = 'open';
 CREATE INDEX tickets_assignee ON tickets (assignee_id, status, queue_place, number) WHERE assignee_id IS NOT NULL;
 CREATE INDEX tickets_item ON tickets (item_key) WHERE item_key IS NOT NULL;
 CREATE UNIQUE INDEX tickets_one_claim ON tickets (item_key, category) WHERE origin = 'claim';

@@ -3,7 +3,8 @@ import type { Sql } from '../libs/database';
 import { QUEUE_COLUMNS, type QueueRow } from './queue.queries';
 
 const NEWEST_PAGE = `ORDER BY number DESC LIMIT ${PAGE_SIZE + 1}`;
-const RECENT_TICKETS = 200;
+const SAMPLED_TICKETS = 200;
+const READ_BACK_TICKETS = 3000;
 
 export const searchByNumber = (
   sql: Sql,
@@ -28,20 +29,27 @@ export const searchByEmail = (
     [agentId, email, belowNumber],
   );
 
+// As a subquery, the words cannot sway the planner, which then plans once for all searches.
+const MATCHES = 'words @@ (SELECT $2::tsquery)';
+
 /**
- * A common word fills its page from the newest tickets, and the index, which would
- * return most of the table, is never read. `OFFSET 0` keeps rarer words on the index.
+ * Words that turn up three times among the newest tickets are common. Reading back from
+ * there fills their page sooner than the index, which would return much of the table.
+ * `OFFSET 0` keeps each branch on its own way in; the second runs only if it is needed.
  */
-const BY_WORDS = `WITH bounds AS (
-    SELECT (SELECT max(number) FROM ticket_words WHERE number < $3) - ${RECENT_TICKETS} AS older,
-      ARRAY(SELECT number FROM tickets WHERE member_id = $1) AS own)
+const BY_WORDS = `WITH bounds AS MATERIALIZED (
+    SELECT ARRAY(SELECT number FROM tickets WHERE member_id = $1) AS own, coalesce(
+      (SELECT number - ${READ_BACK_TICKETS}
+       FROM (SELECT * FROM ticket_words WHERE number < $3 ORDER BY number DESC LIMIT ${SAMPLED_TICKETS}) w
+       WHERE ${MATCHES} OFFSET 2 LIMIT 1), $3) AS read_from)
   SELECT ${QUEUE_COLUMNS} FROM tickets t WHERE number = ANY (ARRAY(
     SELECT number FROM bounds, LATERAL (
-      (SELECT number FROM (SELECT * FROM ticket_words WHERE number > older AND number < $3 OFFSET 0) w
-       WHERE words @@ $2::tsquery AND number <> ALL (own) ${NEWEST_PAGE})
+      (SELECT number FROM (SELECT * FROM ticket_words WHERE number >= read_from AND number < $3
+         ORDER BY number DESC OFFSET 0) w
+       WHERE ${MATCHES} AND number <> ALL (own) ${NEWEST_PAGE})
       UNION ALL
-      (SELECT number FROM (SELECT number FROM ticket_words WHERE words @@ $2::tsquery OFFSET 0) w
-       WHERE number <= older AND number <> ALL (own) ${NEWEST_PAGE})
+      (SELECT number FROM (SELECT number FROM ticket_words WHERE ${MATCHES} OFFSET 0) w
+       WHERE number < read_from AND number <> ALL (own) ${NEWEST_PAGE})
       LIMIT ${PAGE_SIZE + 1}) found))
   ORDER BY number DESC`;
 

@@ -74,32 +74,25 @@ export const findTicket = (
 ): Promise<TicketState | undefined> =>
   sql.row(`SELECT ${STATE_COLUMNS} FROM tickets WHERE id = $1`, [id]);
 
+const lockWhere = (condition: string): string =>
+  `SELECT ${STATE_COLUMNS} FROM tickets WHERE ${condition} FOR NO KEY UPDATE`;
+
 export const lockTicket = (
   tx: Transaction,
   id: string,
-): Promise<TicketState | undefined> =>
-  tx.row(
-    `SELECT ${STATE_COLUMNS} FROM tickets WHERE id = $1 FOR NO KEY UPDATE`,
-    [id],
-  );
+): Promise<TicketState | undefined> => tx.row(lockWhere('id = $1'), [id]);
 
 export const lockFollower = (
   tx: Transaction,
   id: string,
 ): Promise<TicketState | undefined> =>
-  tx.row(
-    `SELECT ${STATE_COLUMNS} FROM tickets WHERE follows_id = $1 FOR NO KEY UPDATE`,
-    [id],
-  );
+  tx.row(lockWhere('follows_id = $1'), [id]);
 
 export const lockTicketsOfItems = (
   tx: Transaction,
   itemKeys: string[],
 ): Promise<TicketState[]> =>
-  tx.rows(
-    `SELECT ${STATE_COLUMNS} FROM tickets WHERE item_key = ANY ($1) FOR NO KEY UPDATE`,
-    [itemKeys],
-  );
+  tx.rows(lockWhere('item_key = ANY ($1)'), [itemKeys]);
 
 /** A ticket about the item that is still going, or else the item's claim. */
 export const findCoveringTicket = (

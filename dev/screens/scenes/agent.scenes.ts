@@ -2,13 +2,9 @@ import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { limitsSection } from '../../../server/libs/limits';
 import type { SignedIn } from '../../api-client';
+import { shootReadStates } from '../read-states';
 import type { Scene, Setting, Take } from '../scene';
-import {
-  memberOwedCoins,
-  press,
-  shootLoadingAndError,
-  waitForText,
-} from './support-props';
+import { memberOwedCoins, press, waitForText } from './support-props';
 
 /** Every take credits a claim, which over all languages would pass the daily cap. */
 export const uncappedAgent = async ({
@@ -51,9 +47,7 @@ const shootTasks = async (take: Take): Promise<void> => {
 
 const browseQueue = async (take: Take): Promise<void> => {
   const { page, t, tap, shoot } = take;
-  await shootLoadingAndError(take, 'agent-queue', /\/agent\/tickets\?/, () =>
-    openQueue(take),
-  );
+  await openQueue(take);
   await waitForText(page, 'Fehlende Münzen');
   await shoot('agent-queue');
 
@@ -84,6 +78,11 @@ const browseQueue = async (take: Take): Promise<void> => {
   await press(take, 'common.done');
   await tap('agent.queue.mine');
   await shoot('agent-queue-empty');
+  await shootReadStates(take, {
+    screen: 'agent-queue',
+    reads: /\/agent\//,
+    open: () => openQueue(take),
+  });
 };
 
 const settleClaim = async (take: Take): Promise<void> => {

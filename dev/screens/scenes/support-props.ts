@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addHours, addMinutes, subDays } from 'date-fns';
 import type { Page } from 'playwright-core';
-import { SERVER_TIME_HEADER } from '../../../contract/headers';
 import { finishPath } from '../../../contract/surveys/attempts';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { signInAs, type SignedIn } from '../../api-client';
@@ -64,31 +63,3 @@ export const press = (
 
 export const waitForText = (page: Page, text: string): Promise<void> =>
   page.getByText(text).filter({ visible: true }).last().waitFor();
-
-/** Photographs the screen that `open` leads to while `reads` hang, and again once they have failed. */
-export const shootLoadingAndError = async (
-  { page, t, shoot }: Take,
-  screen: string,
-  reads: RegExp,
-  open: () => Promise<void>,
-): Promise<void> => {
-  let fail = (): void => {};
-  const failing = new Promise<void>(resolve => (fail = resolve));
-  await page.route(reads, async route => {
-    await failing;
-    await route.fulfill({
-      status: 500,
-      headers: { [SERVER_TIME_HEADER]: String(Date.now()) },
-    });
-  });
-  await open();
-  await shoot(`${screen}-loading`);
-  fail();
-  await waitForText(page, t('common.loadFailed'));
-  await shoot(`${screen}-error`);
-  await page.unroute(reads);
-  await page
-    .getByRole('button', { name: t('common.retry') })
-    .last()
-    .click();
-};

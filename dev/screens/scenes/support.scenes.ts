@@ -1,20 +1,26 @@
-import { SERVER_TIME_HEADER } from '../../../contract/headers';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { orNotFound } from '../../../server/libs/refusal';
 import type { SignedIn } from '../../api-client';
+import { answerWith, shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
 import { agentScenes, uncappedAgent } from './agent.scenes';
-import {
-  memberOwedCoins,
-  press,
-  shootLoadingAndError,
-  waitForText,
-} from './support-props';
+import { memberOwedCoins, press, waitForText } from './support-props';
 
 const openSupport = async ({ tap }: Take): Promise<void> => {
   await tap('common.tabs.More');
   await tap('accounts.more.support');
+};
+
+const shootClaim = async (take: Take): Promise<void> => {
+  const { page, t, tap, shoot } = take;
+  for (const tab of ['common.tabs.Earn', 'common.earn.surveys']) {
+    await page.getByRole('tab', { name: t(tab) }).click();
+  }
+  await tap('surveys.mine.title');
+  await press(take, 'surveys.attempt.claim');
+  await waitForText(page, t('support.form.sendClaim'));
+  await shoot('new-ticket-claim');
 };
 
 const writeTicket = async (take: Take): Promise<void> => {
@@ -89,11 +95,13 @@ const ticketScene = (): Scene => {
     who: async setting => (member = await memberOwedCoins(setting)),
     play: async take => {
       const { page, t, shoot } = take;
-      await shootLoadingAndError(take, 'tickets', /\/tickets$/, () =>
-        openSupport(take),
-      );
-      await waitForText(page, t('support.empty'));
-      await shoot('tickets-empty');
+      await shootClaim(take);
+      await shootReadStates(take, {
+        screen: 'tickets',
+        reads: /\/tickets$/,
+        empty: { items: [], nextCursor: null },
+        open: () => openSupport(take),
+      });
       await writeTicket(take);
       await settle(take, member);
       await shoot('ticket');
@@ -116,12 +124,7 @@ export const supportScenes: Scene[] = [
     play: async take => {
       const { page, t, shoot } = take;
       // The ticket stays unread for the next take.
-      await page.route(/\/read$/, route =>
-        route.fulfill({
-          headers: { [SERVER_TIME_HEADER]: String(Date.now()) },
-          json: {},
-        }),
-      );
+      await page.route(/\/read$/, answerWith(take, {}));
       await openSupport(take);
       await shoot('tickets');
       await page

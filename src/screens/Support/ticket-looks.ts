@@ -13,4 +13,5 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
 export const titleOfItem = (
   { title, topic, source = 'offer' }: LinkedItem,
   t: TFunction,
-): string => title ?? t(topic ? `surveys.topics.${topic}` : `wallet.sources.${source}`);
+): string =>
+  title ?? t(topic ? `surveys.topics.${topic}` : `wallet.sources.${source}`);

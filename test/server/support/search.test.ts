@@ -87,11 +87,13 @@ test('old and new tickets are found together, newest first', async () => {
   await server.core.db.run(
     'ALTER TABLE tickets ALTER number RESTART WITH 9000',
   );
-  await openTicket(member, { subject: 'New narwhal' });
-  expect(await subjectsIn(agent, { q: 'narwhal' })).toEqual([
-    'New narwhal',
-    'Old narwhal',
-  ]);
+  const expected = ['Old narwhal'];
+  // The word is rare at first, and common by the end.
+  for (const subject of ['Narwhal 1', 'Narwhal 2', 'Narwhal 3', 'Narwhal 4']) {
+    await openTicket(member, { subject });
+    expected.unshift(subject);
+    expect(await subjectsIn(agent, { q: 'narwhal' })).toEqual(expected);
+  }
 });
 
 test('nothing typed becomes an operator or an error', async () => {
