@@ -120,6 +120,6 @@ export const supportRoutes = {
     method: 'GET',
     path: '/support/images/:id',
     params: idParams,
-    response: z.object({ uri: z.string() }),
+    response: z.object({ uri: z.string(), aspectRatio: z.number() }),
   },
 } as const satisfies Record<string, Route>;

@@ -55,3 +55,13 @@ const toCleanJpeg = async (base64: string): Promise<Buffer> => {
 /** Draws each image anew, which leaves its location and other metadata behind. */
 export const cleanImages = (images: string[]): Promise<Buffer[]> =>
   Promise.all(images.map(toCleanJpeg));
+
+export const presentImage = async (
+  jpeg: Buffer,
+): Promise<{ uri: string; aspectRatio: number }> => {
+  const { width, height } = await sharp(jpeg).metadata();
+  return {
+    uri: `data:image/jpeg;base64,${jpeg.toString('base64')}`,
+    aspectRatio: width / height,
+  };
+};

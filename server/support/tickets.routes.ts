@@ -6,6 +6,7 @@ import { limitsSection } from '../libs/limits';
 import type { RateLimit } from '../libs/rate-limit';
 import { orNotFound } from '../libs/refusal';
 import { measureService } from './figures.queries';
+import { presentImage } from './images.service';
 import type { FindLink } from './links.service';
 import { findImage } from './parts.queries';
 import { countUnread } from './threads.queries';
@@ -92,7 +93,7 @@ export const ticketHandlers = (core: Core, findLink: FindLink): Handler[] => {
       const { jpeg } = orNotFound(
         await findImage(db, params.id, { id: caller.id, isAgent }),
       );
-      return { uri: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+      return presentImage(jpeg);
     }),
   ];
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { agentRoutes } from '../../../contract/support/agent-routes';
@@ -15,19 +16,25 @@ import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import SectionTitle from '../../components/SectionTitle';
 import { useApi, usePagedApi } from '../../libs/hooks/useApi';
+import { useCountryName } from '../../libs/hooks/useCountries';
 import { useFormat } from '../../libs/hooks/useFormat';
 import TicketRow from '../Support/TicketRow';
 import { SOURCE_ICONS } from '../Wallet/entry-looks';
 import EntrySum from '../Wallet/EntrySum';
-import CountryRow from './CountryRow';
+import CountryChange from './CountryChange';
 
 interface MemberTabProps {
   ticketId: string;
 }
 
-const MemberSummary: React.FC<MemberTabProps & { member: MemberFile }> = ({
-  ticketId,
+interface MemberSummaryProps {
+  member: MemberFile;
+  onChangeCountry(): void;
+}
+
+const MemberSummary: React.FC<MemberSummaryProps> = ({
   member,
+  onChangeCountry,
 }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -68,7 +75,12 @@ const MemberSummary: React.FC<MemberTabProps & { member: MemberFile }> = ({
         ]}
       />
       <View>
-        <CountryRow ticketId={ticketId} country={member.country} />
+        <MenuRow
+          icon="earth"
+          label={t('agent.member.country')}
+          value={useCountryName(member.country)}
+          onPress={onChangeCountry}
+        />
         <MenuRow
           icon="calendar-outline"
           label={t('agent.member.joined')}
@@ -103,33 +115,47 @@ const MemberTab: React.FC<MemberTabProps> = ({ ticketId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const params = { id: ticketId };
+  const [listOpen, setListOpen] = useState(false);
   const file = useApi(agentRoutes.member, { params });
   return (
-    <PagedList
-      flush
-      query={usePagedApi(agentRoutes.ledger, { params, query: {} })}
-      empty={{ icon: 'wallet-outline', title: t('wallet.empty') }}
-      header={
-        <Loaded compact query={file} rowHeight={220}>
-          {member => <MemberSummary ticketId={ticketId} member={member} />}
-        </Loaded>
-      }
-      renderItem={entry => (
-        <MenuRow
-          icon={SOURCE_ICONS[entry.source]}
-          label={entry.title ?? t(`wallet.sources.${entry.source}`)}
-          detail={[
-            entry.title && t(`wallet.sources.${entry.source}`),
-            entry.status !== 'confirmed' &&
-              t(`wallet.statuses.${entry.status}`),
-            format.moment(entry.createdAt),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          trailing={<EntrySum entry={entry} variant="control" />}
-        />
-      )}
-    />
+    <>
+      <PagedList
+        flush
+        query={usePagedApi(agentRoutes.ledger, { params, query: {} })}
+        empty={{ icon: 'wallet-outline', title: t('wallet.empty') }}
+        header={
+          <Loaded compact query={file} rowHeight={220}>
+            {member => (
+              <MemberSummary
+                member={member}
+                onChangeCountry={() => setListOpen(true)}
+              />
+            )}
+          </Loaded>
+        }
+        renderItem={entry => (
+          <MenuRow
+            icon={SOURCE_ICONS[entry.source]}
+            label={entry.title ?? t(`wallet.sources.${entry.source}`)}
+            detail={[
+              entry.title && t(`wallet.sources.${entry.source}`),
+              entry.status !== 'confirmed' &&
+                t(`wallet.statuses.${entry.status}`),
+              format.moment(entry.createdAt),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={<EntrySum entry={entry} variant="control" />}
+          />
+        )}
+      />
+      <CountryChange
+        ticketId={ticketId}
+        country={file.data?.country}
+        listOpen={listOpen}
+        onListClose={() => setListOpen(false)}
+      />
+    </>
   );
 };
 

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_IMAGES } from '../../../contract/support/rules';
 import Disc from '../../components/Disc';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { useColors } from '../../libs/hooks/useColors';
 import {
   changeDraft,
   useDraft,
   type Draft,
   type DraftKey,
 } from '../../libs/stores/drafts.store';
-import { radius } from '../../libs/theme';
 import { pickImages } from '../../services/images.service';
+import Thumbnail from './Thumbnail';
 
 interface DraftImagesProps {
   draftKey: DraftKey;
@@ -34,7 +33,6 @@ export const addImagesTo = async (
 /** The images that will go with a message. Tapping one takes it off. */
 const DraftImages: React.FC<DraftImagesProps> = ({ draftKey }) => {
   const { t } = useTranslation();
-  const { track } = useColors();
   const { images } = useDraft(draftKey);
   return (
     images.length > 0 && (
@@ -49,10 +47,7 @@ const DraftImages: React.FC<DraftImagesProps> = ({ draftKey }) => {
               })
             }
           >
-            <Image
-              source={{ uri }}
-              style={[styles.image, { borderColor: track }]}
-            />
+            <Thumbnail uri={uri} />
             <View style={styles.cross}>
               <Disc icon="close" size={24} ground="button" tone="onButton" />
             </View>
@@ -64,7 +59,6 @@ const DraftImages: React.FC<DraftImagesProps> = ({ draftKey }) => {
 };
 
 const styles = StyleSheet.create({
-  image: { width: 64, height: 64, borderRadius: radius.m, borderWidth: 1 },
   cross: { position: 'absolute', top: -6, end: -6 },
 });
 

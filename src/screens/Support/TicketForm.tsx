@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useState } from 'react';
 import { useController, useForm, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RouteResponse } from '../../../contract/route';
 import { supportRoutes } from '../../../contract/support/routes';
-import {
-  MAX_IMAGES,
-  MAX_MESSAGE,
-  MAX_SUBJECT,
-} from '../../../contract/support/rules';
+import { MAX_MESSAGE, MAX_SUBJECT } from '../../../contract/support/rules';
 import {
   categorySchema,
   ticketFieldsSchema,
@@ -18,10 +15,8 @@ import {
 import Body from '../../components/Body';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Chip from '../../components/Chip';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {
   changeDraft,
@@ -31,9 +26,9 @@ import {
 } from '../../libs/stores/drafts.store';
 import { refresh, updateCached } from '../../services/query.service';
 import { toastError } from '../../services/toast.service';
-import AttachSurvey from './AttachSurvey';
+import AttemptSheet from './AttemptSheet';
 import ChipField from './ChipField';
-import DraftImages, { addImagesTo } from './DraftImages';
+import FormAttachments from './FormAttachments';
 import ItemHeading from './ItemHeading';
 import { titleOfItem } from './ticket-looks';
 import { useSending } from './useSending';
@@ -73,6 +68,7 @@ const TicketForm: React.FC<TicketFormProps> = ({ prefill, onSent }) => {
   const draftKey: DraftKey = `new:${[prefill?.item.id, prefill?.item.step]}`;
   const draft = useDraft(draftKey);
   const item = prefill?.item ?? draft.item;
+  const [choosingSurvey, setChoosingSurvey] = useState(false);
   const suggested = prefill && suggest(prefill, t);
   const { control, handleSubmit, setFocus } = useForm<TicketFields>({
     resolver: zodResolver(ticketFieldsSchema),
@@ -169,23 +165,19 @@ const TicketForm: React.FC<TicketFormProps> = ({ prefill, onSent }) => {
           onChangeText={text => changeDraft(draftKey, { text })}
           describeError={describe('message', MAX_MESSAGE)}
         />
-        <DraftImages draftKey={draftKey} />
-        <Row wrap>
-          {draft.images.length < MAX_IMAGES && (
-            <Chip
-              icon="image-outline"
-              label={t('support.images.add')}
-              onPress={() => addImagesTo(draftKey, draft)}
-            />
-          )}
-          {!item && (
-            <AttachSurvey
-              onChoose={chosen => changeDraft(draftKey, { item: chosen })}
-            />
-          )}
-        </Row>
+        <FormAttachments
+          draftKey={draftKey}
+          hasItem={item !== undefined}
+          onAttachSurvey={() => setChoosingSurvey(true)}
+        />
         <WaitBanner />
       </Body>
+      {choosingSurvey && (
+        <AttemptSheet
+          onChoose={chosen => changeDraft(draftKey, { item: chosen })}
+          onClose={() => setChoosingSurvey(false)}
+        />
+      )}
     </Screen>
   );
 };

@@ -53,7 +53,7 @@ const TicketRow: React.FC<TicketRowProps> = ({
           <Label
             variant="control"
             weight={unread ? 'bold' : undefined}
-            numberOfLines={1}
+            numberOfLines={2}
             ownDirection
           >
             {ticket.subject}
