@@ -93,7 +93,7 @@ export const SAMPLE_TICKETS: SampleTicket[] = [
     hoursAgo: 9,
     from: 'ja',
     category: 'missing_coins',
-    subject: 'アンケートの報酬がない',
+    subject: 'コインが届かない',
     message: '昨日アンケートを最後まで回答しましたが、コインが届いていません。',
   },
   {
