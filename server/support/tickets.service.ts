@@ -154,7 +154,7 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
     close: async (tx, member, id) => {
       const edit = new TicketEdit(core, tx, await lockOwn(tx, member, id));
       // The member withdraws whatever was unanswered.
-      edit.ticket.unansweredMessages = 0;
+      edit.ticket.waitingSince = null;
       await edit.close(member.id);
       await edit.save();
     },

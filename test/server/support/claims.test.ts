@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { accountRoutes } from '../../../contract/accounts/routes';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
@@ -275,32 +274,4 @@ test("disputing a survey's entry reaches the attempt behind it, and its cap", as
   await expect(creditTicket(agent, ticket, 1)).rejects.toMatchObject({
     details: { max: 0 },
   });
-});
-
-test("an agent changes a member's country, which signs the member out", async () => {
-  const { member, agent, ticket } = await ticketStory(server);
-  await expect(
-    act(agent, agentRoutes.country, ticket, { country: 'ZZ' }),
-  ).rejects.toMatchObject({ code: 'unknown_country' });
-  const { events } = await act(agent, agentRoutes.country, ticket, {
-    country: 'ca',
-  });
-
-  expect(events).toMatchObject([
-    {
-      kind: 'country_changed',
-      countries: ['US', 'CA'],
-      actorName: 'KindRobin',
-    },
-  ]);
-  await expect(member.call(accountRoutes.me)).rejects.toMatchObject({
-    status: 401,
-  });
-  expect(
-    (
-      await (
-        await server.signIn({ email: member.email })
-      ).call(accountRoutes.me)
-    ).country,
-  ).toBe('CA');
 });

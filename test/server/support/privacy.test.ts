@@ -173,7 +173,10 @@ test('an image is stored upright and without metadata, for its member and agents
     40,
     undefined,
   ]);
-  expect(await on(agent, supportRoutes.image, image)).toEqual({ uri });
+  expect(await on(agent, supportRoutes.image, image)).toEqual({
+    uri,
+    aspectRatio: 0.5,
+  });
   await expect(
     on(await server.signIn({ role: 'moderator' }), supportRoutes.image, image),
   ).rejects.toMatchObject({ status: 404 });

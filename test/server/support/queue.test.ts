@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { accountRoutes } from '../../../contract/accounts/routes';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { testOnPostgres } from '../../support/database';
@@ -224,4 +225,32 @@ test('waiting for a partner stops the closing, and returns the ticket on its dat
     'followed_up',
   ]);
   expect(reminders(member)).toEqual([]);
+});
+
+test("an agent changes a member's country, which signs the member out", async () => {
+  const { member, agent, ticket } = await ticketStory(server);
+  await expect(
+    act(agent, agentRoutes.country, ticket, { country: 'ZZ' }),
+  ).rejects.toMatchObject({ code: 'unknown_country' });
+  const { events } = await act(agent, agentRoutes.country, ticket, {
+    country: 'ca',
+  });
+
+  expect(events).toMatchObject([
+    {
+      kind: 'country_changed',
+      countries: ['US', 'CA'],
+      actorName: 'KindRobin',
+    },
+  ]);
+  await expect(member.call(accountRoutes.me)).rejects.toMatchObject({
+    status: 401,
+  });
+  expect(
+    (
+      await (
+        await server.signIn({ email: member.email })
+      ).call(accountRoutes.me)
+    ).country,
+  ).toBe('CA');
 });

@@ -262,3 +262,16 @@ test('a muted or locked account can still write to support', async () => {
     bodiesOf(await writeIn(member, await openTicket(member), 'Still here')),
   ).toHaveLength(2);
 });
+
+test('a thread takes 100 messages without a reply, even if it is closed between them', async () => {
+  const { member, agent, ticket } = await ticketStory(server);
+  for (let sent = 1; sent < 100; sent++) {
+    await writeIn(member, ticket, 'Hello?');
+  }
+  await on(member, supportRoutes.close, ticket);
+  await expect(writeIn(member, ticket, 'More')).rejects.toMatchObject({
+    code: 'too_many_messages',
+  });
+  await replyTo(agent, ticket);
+  expect((await writeIn(member, ticket, 'More')).status).toBe('open');
+});
