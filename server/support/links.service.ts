@@ -21,7 +21,7 @@ import type { Payouts } from '../payouts';
 import { findAttemptEvidence } from '../surveys/attempts/evidence.service';
 
 /** Ties a ticket to something that the member did. */
-export interface Link {
+interface Link {
   item: LinkedItem;
   itemKey: string;
   rewardCoins: number | null;

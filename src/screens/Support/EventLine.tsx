@@ -11,7 +11,7 @@ interface EventLineProps {
   text: string;
 }
 
-export const EVENT_ICONS: Record<EventKind, IconName> = {
+const EVENT_ICONS: Record<EventKind, IconName> = {
   credited: 'check-circle',
   partner_confirmed: 'check-decagram',
   approved: 'check-circle',

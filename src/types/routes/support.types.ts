@@ -1,7 +1,5 @@
 import type { TicketAbout } from '../../../contract/support/schemas';
 
-export type { TicketAbout };
-
 export type SupportParams = {
   Tickets: undefined;
   NewTicket: { about: TicketAbout } | undefined;
