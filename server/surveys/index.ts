@@ -21,7 +21,7 @@ export interface Surveys extends Subject {
 }
 
 export const createSurveys = (core: Core): Surveys => {
-  const respondents = createRespondents(core.clock);
+  const respondents = createRespondents(core);
   const arrivals = createArrivals(core, respondents);
   const catalogue = createCatalogue(core, arrivals.announce);
   const memberFeeds = createMemberFeeds(core, arrivals.announceTo);

@@ -55,7 +55,7 @@ export const surveyHandlers = (
   handle(routes.pay, ({ caller }) => attempts.payOf(caller.id)),
 
   handle(routes.profile, async ({ caller }) => {
-    const { profile, hidden } = await respondents.load(db, caller);
+    const { profile, hidden } = await respondents.load(caller);
     return { items: profile, hiddenSurveys: hidden.size };
   }),
   handle(routes.answer, ({ tx, caller, params, body }) =>
@@ -69,7 +69,7 @@ export const surveyHandlers = (
   ),
   handle(
     routes.alerts,
-    async ({ caller }) => (await respondents.load(db, caller)).alerts,
+    async ({ caller }) => (await respondents.load(caller)).alerts,
   ),
   handle(routes.setAlerts, ({ tx, caller, body }) =>
     saveAlerts(tx, caller.id, body).then(() => body),

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { surveyRoutes } from '../../contract/surveys/routes';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { withServer } from '../support/server';
-import { listedIds, publish, survey } from '../support/surveys';
+import { answer, listedIds, publish, survey } from '../support/surveys';
 
 const server = withServer({ now: new Date('2030-03-04T12:00:00Z') });
 const openPhone = withPhones(server);
@@ -130,4 +130,18 @@ test('a survey is hidden from its sheet, and that can be undone', async () => {
   await seeNo(page, 'Bus routes');
   await tap(page, 'Undo');
   await see(page, 'Bus routes');
+});
+
+test('a stale answer is shown for the member to confirm', async () => {
+  await answer(member, 'cars', ['two']);
+  await answer(member, 'trips', 4);
+  await server.advance({ days: 200 });
+  member = await server.signIn({ email: member.email });
+  const page = await openList();
+  await tap(page, 'Road trips');
+  await expect
+    .poll(() => page.getByLabel('Trips a year').inputValue())
+    .toBe('4');
+  await tap(page, 'Start survey');
+  await page.frameLocator('iframe').getByText('Road trips').waitFor();
 });

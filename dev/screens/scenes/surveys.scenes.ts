@@ -177,22 +177,6 @@ export const surveyScenes: Scene[] = [
     await answerPanel(take, 'Most days', 'Satisfied');
     await shootOutcome(take, 'awaiting');
 
-    const { items } = await member.call(surveyRoutes.attempts);
-    const id = items[0]?.id ?? '';
-    for (const status of ['pending', 'confirmed', 'reversed'] as const) {
-      await member.call(devRoutes.callback, {
-        body: {
-          memberId: member.id,
-          kind: 'survey',
-          attemptId: id,
-          transactionId: id,
-          status,
-          coins: 620,
-        },
-      });
-      await shootOutcome(take, status);
-    }
-
     const endings: [study: number, outcome: string, ...answers: string[]][] = [
       [1, 'screened_out', 'Yes, somebody'],
       [7, 'quota_full', 'No, nobody', 'Hardly ever'],
@@ -208,6 +192,25 @@ export const surveyScenes: Scene[] = [
       await openStudy(take, study);
       await answerPanel(take, ...answers);
       await shootOutcome(take, outcome);
+    }
+
+    await tap('surveys.seeAll');
+    await tap('surveys.mine.title');
+    await tap('surveys.outcomes.awaiting.badge');
+    const { items } = await member.call(surveyRoutes.attempts);
+    const id = items.at(-1)?.id ?? '';
+    for (const status of ['pending', 'confirmed', 'reversed'] as const) {
+      await member.call(devRoutes.callback, {
+        body: {
+          memberId: member.id,
+          kind: 'survey',
+          attemptId: id,
+          transactionId: id,
+          status,
+          coins: 620,
+        },
+      });
+      await shootOutcome(take, status);
     }
   }),
   newcomerScene('surveys-states', async take => {

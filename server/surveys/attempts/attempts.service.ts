@@ -107,7 +107,11 @@ export const createAttempts = (
       }
       return resumed(before, now);
     });
-    return open(write, await respondents.load(write.tx, write.caller), attempt);
+    return open(
+      write,
+      await respondents.loadIn(write.tx, write.caller),
+      attempt,
+    );
   };
 
   const insert = async (
@@ -122,7 +126,7 @@ export const createAttempts = (
     start: async write => {
       const { tx, caller, client, params } = write;
       await lockMember(tx, caller.id);
-      const member = await respondents.load(tx, caller, client.deviceKind);
+      const member = await respondents.loadIn(tx, caller, client.deviceKind);
       const earlier =
         member.tried.has(params.id) &&
         (await findAttemptAtSurvey(tx, caller.id, params.id));

@@ -72,7 +72,7 @@ export const createArrivals = (
     market: Market,
   ): Promise<void> => {
     const { caller } = connection;
-    const member = await respondents.load(db, caller);
+    const member = await respondents.load(caller);
     const matches = matchesIn(market, member);
     const event = eventOf(matches);
     const now = clock.now();

@@ -82,7 +82,7 @@ export const createMatcher = (
     { caller, client }: Visit,
     { order, limit, after, maxOpen }: Omit<Search, 'now'>,
   ): Promise<Match[]> => {
-    const member = await respondents.load(db, caller, client.deviceKind);
+    const member = await respondents.load(caller, client.deviceKind);
     const extra = await memberFeeds.offeredTo(member, client);
     const now = clock.now().getTime();
     return catalogue
@@ -140,7 +140,7 @@ export const createMatcher = (
       };
     },
     describe: async ({ caller, client }, id) => {
-      const member = await respondents.load(db, caller, client.deviceKind);
+      const member = await respondents.load(caller, client.deviceKind);
       const match = await check(db, member, client, id);
       const { survey, figures } = match.listing;
       const limits = config.get(limitsSection);

@@ -13,16 +13,20 @@ export type StoredAnswers = Partial<Record<QuestionId, StoredAnswer>>;
 
 const STAMP =
   "concat_ws(' ', p.version, m.birth_date, m.survey_languages) AS stamp";
-const MEMBER =
-  'members m LEFT JOIN survey_profiles p ON p.member_id = m.id WHERE m.id = $1';
+const MEMBERS = 'members m LEFT JOIN survey_profiles p ON p.member_id = m.id';
 
-/** Text that changes whenever anything that `getRespondent` reads does. */
-export const getStamp = async (sql: Sql, memberId: string): Promise<string> =>
-  (
-    await sql.one<{ stamp: string }>(`SELECT ${STAMP} FROM ${MEMBER}`, [
-      memberId,
-    ])
-  ).stamp;
+/** For each member, text that changes whenever anything that `getRespondent` reads does. */
+export const findStamps = async (
+  sql: Sql,
+  memberIds: string[],
+): Promise<(string | undefined)[]> => {
+  const rows = await sql.rows<{ id: string; stamp: string }>(
+    `SELECT m.id, ${STAMP} FROM ${MEMBERS} WHERE m.id = ANY ($1)`,
+    [memberIds],
+  );
+  const stamps = new Map(rows.map(({ id, stamp }) => [id, stamp]));
+  return memberIds.map(id => stamps.get(id));
+};
 
 export interface RespondentRow {
   stamp: string;
@@ -42,7 +46,7 @@ export const getRespondent = (
     `SELECT ${STAMP}, m.birth_date, m.survey_languages, p.answers, p.alerts,
        (SELECT json_agg(ARRAY[survey_id, exclusion_group]) FROM survey_attempts WHERE member_id = $1) AS tried,
        (SELECT json_agg(survey_id) FROM hidden_surveys WHERE member_id = $1) AS hidden
-     FROM ${MEMBER}`,
+     FROM ${MEMBERS} WHERE m.id = $1`,
     [memberId],
   );
 

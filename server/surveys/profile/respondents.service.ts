@@ -8,12 +8,17 @@ import {
   type AlertSettings,
   type ProfileItem,
 } from '../../../contract/surveys/schemas';
+import { createBatcher } from '../../libs/batcher';
 import { dayIn } from '../../libs/calendar';
 import type { Caller } from '../../libs/caller';
-import type { Clock } from '../../libs/clock';
-import type { Sql } from '../../libs/database';
+import type { Core } from '../../libs/core';
+import type { Transaction } from '../../libs/database';
 import type { Seeker } from '../matching/listing';
-import { getRespondent, getStamp, type RespondentRow } from './profile.queries';
+import {
+  getRespondent,
+  findStamps,
+  type RespondentRow,
+} from './profile.queries';
 import { profileItemsOf } from './profile.service';
 
 /** A member as surveys see them. */
@@ -24,8 +29,12 @@ export interface Respondent extends Seeker {
 }
 
 export interface Respondents {
-  /** Always current. In a transaction, call it before changing the profile, or a rollback could leave a false copy. */
-  load(sql: Sql, caller: Caller, device?: DeviceKind): Promise<Respondent>;
+  load(caller: Caller, device?: DeviceKind): Promise<Respondent>;
+  loadIn(
+    tx: Transaction,
+    caller: Caller,
+    device?: DeviceKind,
+  ): Promise<Respondent>;
 }
 
 // Every time zone's midnight, and so every birthday, begins on a quarter of an hour.
@@ -33,6 +42,7 @@ const QUARTER_HOUR_MS = 15 * 60_000;
 // Sizes are in remembered survey ids.
 const CACHE_SIZE = 500_000;
 const PROFILE_SIZE = 50;
+const MAX_BATCH = 100;
 
 const factsOf = (profile: ProfileItem[], age: number): Facts => {
   const facts: Facts = { age };
@@ -70,8 +80,11 @@ const toRespondent = (
   };
 };
 
-/** Keeps a copy of each active member, and checks it against the database with one small read. */
-export const createRespondents = (clock: Clock): Respondents => {
+/** Keeps a copy of each active member. Every use checks it with one small read, which simultaneous requests share. */
+export const createRespondents = ({ db, clock }: Core): Respondents => {
+  const stampOf = createBatcher(MAX_BATCH, (ids: string[]) =>
+    findStamps(db, ids),
+  );
   const copies = new LRUCache<string, { key: string; member: Respondent }>({
     maxSize: CACHE_SIZE,
     sizeCalculation: ({ member }) =>
@@ -79,13 +92,13 @@ export const createRespondents = (clock: Clock): Respondents => {
   });
 
   return {
-    load: async (sql, caller, device) => {
+    load: async (caller, device) => {
       const now = clock.now();
-      const keyOf = (stamp: string): string =>
+      const keyOf = (stamp: string | undefined): string =>
         `${stamp} ${caller.country} ${caller.timeZone} ${Math.floor(now.getTime() / QUARTER_HOUR_MS)}`;
       let copy = copies.get(caller.id);
-      if (!copy || copy.key !== keyOf(await getStamp(sql, caller.id))) {
-        const row = await getRespondent(sql, caller.id);
+      if (!copy || copy.key !== keyOf(await stampOf(caller.id))) {
+        const row = await getRespondent(db, caller.id);
         copy = {
           key: keyOf(row.stamp),
           member: toRespondent(row, caller, now),
@@ -94,5 +107,9 @@ export const createRespondents = (clock: Clock): Respondents => {
       }
       return { ...copy.member, device };
     },
+    loadIn: async (tx, caller, device) => ({
+      ...toRespondent(await getRespondent(tx, caller.id), caller, clock.now()),
+      device,
+    }),
   };
 };

@@ -11,38 +11,45 @@ interface SurveyHeadingProps {
   survey: ShownSurvey;
   note: string;
   large?: boolean;
-  /** Stacked at the end. */
-  children?: React.ReactNode;
+  afterTitle?: React.ReactNode;
+  /** Drops below the note when there is no room beside it. */
+  afterNote?: React.ReactNode;
 }
 
 const SurveyHeading: React.FC<SurveyHeadingProps> = ({
   survey,
   note,
   large,
-  children,
+  afterTitle,
+  afterNote,
 }) => (
   <Row gap="m">
     <IconTile icon={TOPIC_ICONS[survey.topic]} color={survey.brandColor} />
     <Column fill>
-      <Label
-        role={large ? 'heading' : undefined}
-        variant={large ? 'heading' : 'control'}
-        numberOfLines={3}
-      >
-        {useSurveyText().title(survey)}
-      </Label>
-      <Label variant="note" tone="muted">
-        {note}
-      </Label>
+      <Row wrap style={styles.line}>
+        <Label
+          role={large ? 'heading' : undefined}
+          variant={large ? 'heading' : 'control'}
+          numberOfLines={3}
+          style={styles.title}
+        >
+          {useSurveyText().title(survey)}
+        </Label>
+        {afterTitle}
+      </Row>
+      <Row wrap spread style={styles.line}>
+        <Label variant="note" tone="muted">
+          {note}
+        </Label>
+        {afterNote}
+      </Row>
     </Column>
-    {children ? (
-      <Column align="end" style={styles.end}>
-        {children}
-      </Column>
-    ) : null}
   </Row>
 );
 
-const styles = StyleSheet.create({ end: { maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  line: { rowGap: 2 },
+  title: { flexBasis: 110, flexGrow: 1 },
+});
 
 export default SurveyHeading;

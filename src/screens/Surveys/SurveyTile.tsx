@@ -79,12 +79,16 @@ const SurveyTile: React.FC<SurveyTileProps> = ({ survey, launcher }) => {
   return (
     <View>
       <Card onPress={() => launcher.open(survey)}>
-        <SurveyHeading survey={survey} note={survey.partnerName}>
-          <Amount coins={coins} variant="title" />
-          <Label variant="note" tone="muted">
-            {unit.other(coins)}
-          </Label>
-        </SurveyHeading>
+        <SurveyHeading
+          survey={survey}
+          note={survey.partnerName}
+          afterTitle={<Amount coins={coins} variant="title" />}
+          afterNote={
+            <Label variant="note" tone="muted">
+              {unit.other(coins)}
+            </Label>
+          }
+        />
         <Row gap="xs" spread wrap style={styles.facts}>
           <Row wrap style={styles.shrinks}>
             {facts.map(([icon, shown, spoken = shown]) => (

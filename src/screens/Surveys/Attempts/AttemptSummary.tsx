@@ -48,6 +48,7 @@ const AttemptSummary: React.FC<AttemptSummaryProps> = ({
     outcome === 'abandoned' && !attempt.resumable
       ? undefined
       : STAGE_OF[outcome];
+  const mayStillPay = stage !== undefined && outcome !== 'confirmed';
   const isWaiting = outcome === 'awaiting' || outcome === 'pending';
   const minutes =
     outcome === 'started' ? attempt.minutes : attempt.secondsSpent / 60;
@@ -57,22 +58,24 @@ const AttemptSummary: React.FC<AttemptSummaryProps> = ({
       <SurveyHeading
         survey={attempt}
         note={`${text.length(minutes)} · ${format.leftToRight(attempt.reference)}`}
-      >
-        {paidCoins > 0 ? (
-          <Label variant="control" tone="good">
-            {unit.signed(paidCoins)}
-          </Label>
-        ) : (
-          stage !== undefined &&
-          outcome !== 'confirmed' && (
-            <Label variant="control">{unit.amount(attempt.coins)}</Label>
+        afterTitle={
+          paidCoins > 0 ? (
+            <Label variant="control" tone="good">
+              {unit.signed(paidCoins)}
+            </Label>
+          ) : (
+            mayStillPay && (
+              <Label variant="control">{unit.amount(attempt.coins)}</Label>
+            )
           )
-        )}
-        <Badge
-          look={OUTCOME_LOOKS[outcome].mood}
-          label={t(`surveys.outcomes.${outcome}.badge`)}
-        />
-      </SurveyHeading>
+        }
+        afterNote={
+          <Badge
+            look={OUTCOME_LOOKS[outcome].mood}
+            label={t(`surveys.outcomes.${outcome}.badge`)}
+          />
+        }
+      />
       {stage !== undefined && (withStages || isWaiting) && (
         <StageBar
           stages={STAGES.map(name => t(`surveys.stages.${name}`))}

@@ -120,7 +120,7 @@ const ProfileScreen: React.FC = () => {
         >
           <QuestionForm
             id={editing.question}
-            previous={editing.answer}
+
             submitLabel={t('common.save')}
             onSaved={close}
             aside={

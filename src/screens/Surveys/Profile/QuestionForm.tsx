@@ -19,6 +19,7 @@ import Column from '../../../components/Column';
 import Label from '../../../components/Label';
 import Row from '../../../components/Row';
 import { useAction } from '../../../libs/hooks/useAction';
+import { useApi } from '../../../libs/hooks/useApi';
 import { useMe } from '../../../libs/hooks/useMe';
 import { MATCH_READS } from '../match-reads';
 import AnswerInput from './AnswerInput';
@@ -28,7 +29,6 @@ interface QuestionFormProps {
   id: QuestionId;
   /** A line above the question. */
   lead?: string;
-  previous?: Answer | null;
   submitLabel: string;
   busy?: boolean;
   /** Another way out, beside declining. */
@@ -41,7 +41,6 @@ interface QuestionFormProps {
 const QuestionForm: React.FC<QuestionFormProps> = ({
   id,
   lead,
-  previous,
   submitLabel,
   busy,
   aside,
@@ -51,9 +50,15 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
   const text = useAnswerText();
   const country = useMe(me => me.country) ?? '';
   const question = questionIn(id, country) ?? QUESTIONS[id];
-  const [consent, setConsent] = useState(Boolean(previous));
+  // A stale answer is shown too, so that confirming it takes one tap.
+  const previous = useApi(surveyRoutes.profile, {}).data?.items.find(
+    item => item.question === id,
+  )?.answer;
+  const [hasAgreed, setAgreed] = useState(false);
+  const consent = hasAgreed || Boolean(previous);
   const { control, handleSubmit } = useForm<{ answer: Answer }>({
-    defaultValues: { answer: previous ?? '' },
+    values: { answer: previous ?? '' },
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(
       z.object({ answer: answerSchemaFor(question, country) }),
     ),
@@ -101,7 +106,7 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
         {needsConsent ? (
           <Button
             label={t('profile.form.agree')}
-            onPress={() => setConsent(true)}
+            onPress={() => setAgreed(true)}
           />
         ) : (
           <Button
