@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { takeOffer } from '../../dev/partners/offers/take-offer';
 import { feedOffer, publishOffers } from '../support/offers';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { balanceOf, withServer } from '../support/server';
@@ -83,4 +84,22 @@ test('the offerwall opens inside the app, and its task pays by callback', async 
     .click();
   await see(page, 'Completed');
   expect(await balanceOf(member)).toEqual({ confirmed: 150, pending: 0 });
+});
+
+test('a missing step can be claimed once the partner is late', async () => {
+  const member = await server.signIn();
+  await (await takeOffer(server, member, 'Castle Tiles')).report(0);
+  const openClaims = async () => {
+    const page = await openOffers(member);
+    await tap(page, 'My offers');
+    await tap(page, 'Next: Reach level 10');
+    await tap(page, 'Did a step but got no coins?');
+    return page;
+  };
+  await see(await openClaims(), 'Claims open:');
+
+  await server.advance({ hours: 25 });
+  const page = await openClaims();
+  await tap(page, 'Reach level 10');
+  await see(page, 'Castle Tiles · Reach level 10');
 });
