@@ -32,6 +32,8 @@ test('a member deletes their data, changes their mind, deletes it again and is e
   expect(await page.getByRole('button', { name: 'Back' }).count()).toBe(0);
   await tap(page, /\$\d/);
   await tap(page, /^Back$/);
+  await tap(page, 'Write to support');
+  await tap(page, /^Back$/);
   await tap(page, 'Keep my account');
   await seeTab(page, 'Home');
   await see(page, '3,240');

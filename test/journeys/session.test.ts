@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { accountRoutes } from '../../contract/accounts/routes';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { withServer } from '../support/server';
+import { bodiesOf, openTicket, readTicket } from '../support/tickets';
 import { seeTab, signInByEmail, signOut } from '../support/welcome';
 
 const server = withServer();
@@ -42,15 +43,27 @@ test('after one member signs out and another signs in and goes offline, nothing 
   const first = await server.signIn({ displayName: 'FirstOwner' });
   const second = await server.signIn({ displayName: 'SecondOwner' });
   await server.earn(first, 7431);
+  const ticket = await openTicket(first, { subject: 'Private matter' });
   const page = await openApp(first);
   await see(page, '7,431');
-  await expect.poll(() => storedOn(page)).toContain(first.email);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await tap(page, 'Support');
+  await tap(page, 'Private matter');
+  await page.route('**/messages', route => route.abort());
+  await page.getByRole('textbox').fill('Private unsent message');
+  await tap(page, /^Send$/);
+  await page.getByRole('textbox').fill('Private draft');
+  for (const kept of [first.email, 'Private unsent', 'Private draft']) {
+    await expect.poll(() => storedOn(page)).toContain(kept);
+  }
+  await page.reload();
 
   await signOut(page);
   await seeNo(page, 'You have been signed out');
   await expect
     .poll(() => first.call(accountRoutes.me).catch(error => error.code))
     .toBe('signed_out');
+  await page.unrouteAll();
   await signInByEmail(server, page, second.email);
   await expect.poll(() => storedOn(page)).toContain(second.email);
   await cutOff(page);
@@ -66,11 +79,17 @@ test('after one member signs out and another signs in and goes offline, nothing 
     first.email,
     first.token,
     'FirstOwner',
+    'Private',
     '7,431',
     ':7431',
   ]) {
     expect(everything).not.toContain(trace);
   }
+  expect(
+    bodiesOf(
+      await readTicket(await server.signIn({ email: first.email }), ticket),
+    ),
+  ).toEqual(['Can you help?']);
 });
 
 test('a refused token leads back to Welcome, with the reason', async () => {

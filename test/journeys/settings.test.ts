@@ -82,3 +82,23 @@ test.each([
     await page.getByText(/Support queue|Chat reports/).allTextContents(),
   ).toEqual(links);
 });
+
+test('every link on More opens its screen', async () => {
+  const page = await openApp(await server.signIn({ role: 'moderator' }));
+  const moreTab = page.getByRole('tab', { name: 'More' });
+  await moreTab.click();
+  for (const link of [
+    'Chat reports',
+    'My surveys',
+    'Survey profile',
+    'My offers',
+    'Withdrawals and gift cards',
+    'Community chat',
+    'Support',
+    'Settings',
+  ]) {
+    await tap(page, link);
+    await moreTab.waitFor({ state: 'hidden' });
+    await tap(page, /^Back$/);
+  }
+});
