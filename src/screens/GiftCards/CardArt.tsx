@@ -55,14 +55,16 @@ const CardArt: React.FC<CardArtProps> = ({ card, faceValue }) => {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 108,
+    flexGrow: 1,
+minHeight: 108,
     justifyContent: 'space-between',
     gap: space.s,
     padding: space.m,
     overflow: 'hidden',
   },
   full: {
-    minHeight: 188,
+    flexGrow: 0,
+minHeight: 188,
     padding: space.xl,
     paddingBottom: space.m,
     borderRadius: radius.xl,
