@@ -16,7 +16,7 @@ export const currencySchema = z
 /** Money and rates travel as decimal text, never as floats. */
 export const decimalSchema = z.string().regex(/^\d{1,15}(\.\d{1,20})?$/);
 
-export const rateSchema = z.object({
+const rateSchema = z.object({
   /** Units of the currency to one US dollar. */
   perUsd: decimalSchema,
   date: z.iso.date(),
@@ -99,7 +99,7 @@ export type Gift = z.output<typeof giftSchema>;
 /** The `method` of a request that buys a gift card. */
 export const GIFT_CARD_METHOD = 'giftcard';
 
-export const withdrawalStatusSchema = z.enum([
+const withdrawalStatusSchema = z.enum([
   'requested',
   'processing',
   'paid',
