@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { supportRoutes } from '../../contract/support/routes';
 import { appWording } from '../../dev/screens/wording';
 import {
   memberWith,
@@ -41,7 +42,20 @@ test('a reward goes from pending to confirmed to reversed, live, and can be disp
   await see(page, 'Confirmed by the partner');
   await server.partnerSays(member, 'reversed', 620, same);
   await see(page, 'Taken back by the partner');
-  await button(page, 'Dispute').waitFor();
+  await button(page, 'Dispute').click();
+  await page.getByLabel('Subject').waitFor();
+});
+
+test('help with a held request leads to the ticket that was opened for it', async () => {
+  const shared = { destination: 'household@example.com' };
+  await withdraw(await memberWith(server, 5000), 5000, shared);
+  const member = await memberWith(server, 5000);
+  await withdraw(member, 5000, shared);
+  const [ticket] = (await member.call(supportRoutes.list)).items;
+  const page = await openWallet(member);
+  await tap(page, 'In review');
+  await button(page, 'Get help').click();
+  await page.getByRole('heading', { name: String(ticket.number) }).waitFor();
 });
 
 test('the unit applies to the balance and the history', async () => {

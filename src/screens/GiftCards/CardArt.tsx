@@ -56,7 +56,7 @@ const CardArt: React.FC<CardArtProps> = ({ card, faceValue }) => {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-minHeight: 108,
+    minHeight: 108,
     justifyContent: 'space-between',
     gap: space.s,
     padding: space.m,
@@ -64,7 +64,7 @@ minHeight: 108,
   },
   full: {
     flexGrow: 0,
-minHeight: 188,
+    minHeight: 188,
     padding: space.xl,
     paddingBottom: space.m,
     borderRadius: radius.xl,

@@ -30,11 +30,9 @@ const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
         look="outline"
         label={t('wallet.getHelp')}
         onPress={() =>
-          request.held
-            ? navigation.navigate('Tickets')
-            : navigation.navigate('NewTicket', {
-                about: { kind: 'withdrawal', id },
-              })
+          navigation.navigate('NewTicket', {
+            about: { kind: 'withdrawal', id },
+          })
         }
       />
       {request.status === 'requested' && <CancelRequest id={id} />}
