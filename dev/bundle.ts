@@ -1,10 +1,13 @@
 import { mkdirSync, rmSync } from 'node:fs';
-import { checkBytecode } from './bundle/bytecode';
+import { bundle, checkBytecode } from './bundle/bytecode';
 import { OUTPUT, PLATFORMS } from './bundle/cli';
 import { checkNativeLibraries } from './bundle/native-libraries';
 
 rmSync(OUTPUT, { recursive: true, force: true });
 mkdirSync(OUTPUT, { recursive: true });
+
+// A stand-in that imports something of Node's would break every debug build.
+bundle('android', 'dev/phone/index.js', 'debug');
 
 const problems = [
   ...checkNativeLibraries(),

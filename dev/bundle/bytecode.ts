@@ -16,18 +16,28 @@ const HERMESC = inPackage(
   `hermesc/${HERMESC_FOLDERS[process.platform] ?? 'linux64-bin'}/hermesc`,
 );
 
-/** Compiles the app as a release build does, and returns a line for each thing wrong with it. */
-export const checkBytecode = (platform: Platform): string[] => {
-  const output = path.join(OUTPUT, platform);
+/** Returns the path of its output, without an ending. Throws if Metro fails. */
+export const bundle = (
+  platform: Platform,
+  entryFile: string,
+  name: string,
+): string => {
+  const output = path.join(OUTPUT, name);
   reactNative('bundle', {
     platform,
     dev: 'false',
     minify: 'false',
-    'entry-file': 'index.js',
+    'entry-file': entryFile,
     'bundle-output': `${output}.js`,
     'sourcemap-output': `${output}.js.map`,
     'assets-dest': `${output}-assets`,
   });
+  return output;
+};
+
+/** Compiles the app as a release build does, and returns a line for each thing wrong with it. */
+export const checkBytecode = (platform: Platform): string[] => {
+  const output = bundle(platform, 'index.js', platform);
   execFileSync(HERMESC, [
     ...['-w', '-O', '-emit-binary', '-output-source-map'],
     ...['-out', `${output}.hbc`, `${output}.js`],

@@ -7,7 +7,7 @@ import { call } from './server';
 const MOST_SHOWN = 50;
 
 const Mail: React.FC<ReceivedMail> = ({ to, subject, text }) => {
-  const code = /\b\d{6}\b/.exec(`${subject} ${text}`)?.[0];
+  const code = /^\d{6}$/m.exec(text)?.[0];
   const copy = useMutation({
     mutationFn: (digits: string) => navigator.clipboard.writeText(digits),
   });
