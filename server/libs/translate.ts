@@ -1,26 +1,20 @@
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInstance, type TFunction } from 'i18next';
 import type { Language } from '../../contract/languages';
 
-const folder = path.join(__dirname, '../locales');
 const i18n = createInstance();
 // Mail is plain text, so there is no markup to escape.
-i18n.init({
-  resources: {},
-  fallbackLng: 'en',
-  interpolation: { escapeValue: false },
-});
+i18n.init({ resources: {}, interpolation: { escapeValue: false } });
 
-for (const language of readdirSync(folder)) {
-  for (const file of readdirSync(path.join(folder, language))) {
-    i18n.addResourceBundle(language, 'translation', {
-      [path.parse(file).name]: JSON.parse(
-        readFileSync(path.join(folder, language, file), 'utf8'),
-      ),
-    });
+export const translatorFor = (language: Language): TFunction => {
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    const file = path.join(__dirname, `../locales/${language}.json`);
+    i18n.addResourceBundle(
+      language,
+      'translation',
+      JSON.parse(readFileSync(file, 'utf8')),
+    );
   }
-}
-
-export const translatorFor = (language: Language): TFunction =>
-  i18n.getFixedT(language);
+  return i18n.getFixedT(language);
+};

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { appWording } from '../../dev/screens/wording';
-import english from '../../src/libs/i18n/locales/en';
+import english from '../../src/libs/i18n/locales/en.json';
 import { see, tap, withPhones } from '../support/phone';
 import { withServer } from '../support/server';
 

@@ -7,8 +7,8 @@ import type { Language } from '../../../contract/languages';
 const catalogues: Partial<
   Record<Language, () => Promise<{ default: object }>>
 > = {
-  en: () => import('./locales/en'),
-  ar: () => import('./locales/ar'),
+  en: () => import('./locales/en.json'),
+  ar: () => import('./locales/ar.json'),
 };
 
 i18next.use(initReactI18next).init({
