@@ -19,6 +19,7 @@ import BalanceSummary from './BalanceSummary';
 import EarningsCard from './EarningsCard';
 import EntryRow from './EntryRow';
 import HistoryFilters from './HistoryFilters';
+import { useWalletCache } from './useWalletCache';
 import VipCard from './VipCard';
 
 const WalletScreen: React.FC<TabProps<'Wallet'>> = ({ navigation }) => {
@@ -31,14 +32,10 @@ const WalletScreen: React.FC<TabProps<'Wallet'>> = ({ navigation }) => {
     { keepOffline: !isFiltered },
   );
 
+  const reloadCache = useWalletCache();
   const reload = (): Promise<unknown> => {
-    refresh(
-      accountRoutes.me,
-      ledgerRoutes.earnings,
-      payoutRoutes.list,
-      payoutRoutes.localRate,
-    );
-    return history.refetch();
+    refresh(accountRoutes.me, payoutRoutes.list);
+    return Promise.all([reloadCache(), isFiltered && history.refetch()]);
   };
 
   return (
