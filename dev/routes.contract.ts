@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { emailSchema, roleSchema } from '../contract/accounts/schemas';
+import {
+  emailSchema,
+  roleSchema,
+  timeZoneSchema,
+} from '../contract/accounts/schemas';
 import {
   countrySchema,
   idSchema,
@@ -48,7 +52,7 @@ export const devRoutes = {
       displayName: typedText(24).optional(),
       country: countrySchema.default('US'),
       language: languageSchema.default('en'),
-      timeZone: typedText(64).default('UTC'),
+      timeZone: timeZoneSchema.default('UTC'),
       birthDate: z.iso.date().default('1992-04-12'),
     }),
     response: z.object({ id: idSchema, token: z.string() }),

@@ -18,9 +18,15 @@ const renderTabBar = (props: BottomTabBarProps): React.ReactNode => (
   <TabBar {...props} />
 );
 
-const TabNavigator: React.FC = () => {
+// A component of its own, so that its refetches do not render the tabs again.
+const WalletCache: React.FC = () => {
   useWalletCache();
-  return (
+  return null;
+};
+
+const TabNavigator: React.FC = () => (
+  <>
+    <WalletCache />
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
@@ -35,7 +41,7 @@ const TabNavigator: React.FC = () => {
         options={{ tabBarBadge: useUnreadTickets() }}
       />
     </Tabs.Navigator>
-  );
-};
+  </>
+);
 
 export default TabNavigator;

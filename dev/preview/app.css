@@ -30,3 +30,7 @@ body > div[style*='safe-area-inset'] {
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+[aria-modal],
+[aria-modal] [aria-label]:empty {
+  outline: none;
+}

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { LANGUAGES } from '../../contract/languages';
 import { speak } from '../../src/libs/i18n';
-import arabic from '../../src/libs/i18n/locales/ar/common.json';
+import arabic from '../../src/libs/i18n/locales/ar.json';
 
 test.each([
   [0, 'zero'],
@@ -15,7 +15,7 @@ test.each([
 
   expect(t('common.coins', { count, returnDetails: true })).toMatchObject({
     exactUsedKey: `common.coins_${form}`,
-    res: arabic[`coins_${form}`].replace(/{{.*}}/, count),
+    res: arabic.common[`coins_${form}`].replace(/{{.*}}/, count),
   });
 });
 
