@@ -1,3 +1,5 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { JSONParser } from '@streamparser/json';
 import axios from 'axios';
 
 export interface FetchOptions {
@@ -7,6 +9,33 @@ export interface FetchOptions {
   maxBytes?: number;
 }
 
+const BYTES_PER_BREATH = 64 * 1024;
+
+/** One `JSON.parse` of a large feed would hold up every request. */
+const parseInSlices = async (body: Buffer): Promise<unknown> => {
+  const parser = new JSONParser({ paths: ['$'] });
+  // The parser's own decoding would refuse a whole feed for one stray byte.
+  const decoder = new TextDecoder();
+  let whole: unknown;
+  parser.onValue = ({ value }) => (whole = value);
+  for (
+    let at = 0;
+    at < body.length && !parser.isEnded;
+    at += BYTES_PER_BREATH
+  ) {
+    parser.write(
+      decoder.decode(body.subarray(at, at + BYTES_PER_BREATH), {
+        stream: true,
+      }),
+    );
+    await breathe();
+  }
+  if (!parser.isEnded) {
+    parser.end();
+  }
+  return whole;
+};
+
 /** Rejects on a status outside 2xx, and past the time or size limit. The error never holds the URL or headers. */
 export const fetchJson = async (
   url: string,
@@ -14,15 +43,14 @@ export const fetchJson = async (
 ): Promise<unknown> => {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const response = await axios.get<unknown>(url, {
+    const response = await axios.get<Buffer>(url, {
       ...request,
       signal,
       maxContentLength: maxBytes,
-      responseType: 'json',
-      transitional: { silentJSONParsing: false },
+      responseType: 'arraybuffer',
       proxy: false,
     });
-    return response.data;
+    return await parseInSlices(response.data);
   } catch (error) {
     throw new Error(
       signal.aborted

@@ -27,6 +27,8 @@ export interface Handler {
   route: Route;
   run(request: unknown): unknown;
   rateLimits?(request: unknown): RateLimit[];
+  /** Runs before a write's transaction opens, for slow work that must hold no connection or lock. */
+  prepare?(request: unknown): Promise<unknown>;
 }
 
 export const handle = <R extends Route>(

@@ -74,6 +74,7 @@ export const serveRoute = (
     }
 
     const key = shortHeader(request, IDEMPOTENCY_HEADER);
+    await handler.prepare?.(checked);
     const reply = await core.db.transaction(async tx => {
       const work = (): unknown => handler.run({ ...checked, tx });
       const content = [route.method, route.path, input];

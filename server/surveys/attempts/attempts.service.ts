@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { subDays } from 'date-fns';
 import { finishPath, type Attempt } from '../../../contract/surveys/attempts';
-import { traitsOf } from '../../../contract/surveys/matching';
+import { traitsOf, type Facts } from '../../../contract/surveys/matching';
 import {
   PAY_PERIOD_DAYS,
   type OpenedAttempt,
@@ -16,7 +16,7 @@ import { entryLink } from '../../partners/entry-link';
 import { findPartner } from '../../partners/partners.config';
 import { toCard } from '../matching/listing';
 import type { Matcher, Visit } from '../matching/matching.service';
-import type { Respondent, Respondents } from '../profile/respondents.service';
+import type { Respondents } from '../profile/respondents.service';
 import { toPartnerAnswers } from '../supply/question-map';
 import {
   findAttemptAtSurvey,
@@ -77,8 +77,8 @@ export const createAttempts = (
 
   /** The link is made afresh each time, so that a deleted answer is never sent again. */
   const open = async (
-    { tx, client }: Write,
-    member: Respondent,
+    { tx, caller, client }: Write,
+    facts: Facts,
     { id, partnerId, url, questions }: AttemptRow,
   ): Promise<OpenedAttempt> => {
     const partner = findPartner(config, partnerId);
@@ -86,15 +86,15 @@ export const createAttempts = (
       throw new Refusal('attempt_over');
     }
     const entrant = {
-      memberId: member.id,
+      memberId: caller.id,
       attemptId: id,
-      country: member.country,
-      deviceId: await deviceIdOf(tx, member.id, client),
+      country: caller.country,
+      deviceId: await deviceIdOf(tx, caller.id, client),
     };
     return {
       id,
       url: entryLink(core, partner, url, entrant, {
-        ...toPartnerAnswers(partner.surveys, questions, member.facts),
+        ...toPartnerAnswers(partner.surveys, questions, facts),
         return: settings.PUBLIC_URL + finishPath(id),
       }),
     };
@@ -107,11 +107,10 @@ export const createAttempts = (
       }
       return resumed(before, now);
     });
-    return open(
-      write,
-      await respondents.loadIn(write.tx, write.caller),
-      attempt,
-    );
+    const member =
+      attempt.questions.length > 0 &&
+      (await respondents.loadIn(write.tx, write.caller));
+    return open(write, member ? member.facts : {}, attempt);
   };
 
   const insert = async (
@@ -134,7 +133,7 @@ export const createAttempts = (
         return resume({ ...write, params: earlier });
       }
 
-      const match = await matcher.check(tx, member, client, params.id);
+      const match = matcher.check(member, client, params.id);
       if (match.open.length > 0) {
         throw new Refusal('questions_open', {
           questions: match.open.join(', '),
@@ -151,7 +150,7 @@ export const createAttempts = (
         url: survey.url,
         questions: traitsOf(survey.qualifications.concat(...survey.fullQuotas)),
       });
-      return open(write, member, attempt);
+      return open(write, member.facts, attempt);
     },
     leave: write => change(write, abandoned).then(present),
     finish: write =>

@@ -31,7 +31,7 @@ export interface Tracker {
   abandonForgotten(): Promise<void>;
 }
 
-const TALLY_AFTER_SECONDS = 3;
+const TALLY_AFTER_MS = 3000;
 
 export const createTracker = ({
   db,
@@ -40,12 +40,13 @@ export const createTracker = ({
   clock,
   config,
 }: Core): Tracker => {
-  let tallyDueAt = 0;
+  // One wake-up serves every change made while it waited.
+  let tallyTimer: NodeJS.Timeout | undefined;
   const tallySoon = (): void => {
-    if (performance.now() >= tallyDueAt) {
-      tallyDueAt = performance.now() + TALLY_AFTER_SECONDS * 1000;
-      jobs.wake(TALLY_JOB, TALLY_AFTER_SECONDS);
-    }
+    tallyTimer ??= setTimeout(() => {
+      tallyTimer = undefined;
+      jobs.wake(TALLY_JOB);
+    }, TALLY_AFTER_MS).unref();
   };
 
   // A partner that is no longer configured will never call, so there is nothing to wait for.

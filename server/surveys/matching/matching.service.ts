@@ -17,7 +17,6 @@ import type {
 import { countScreenOutsToday } from '../../ledger/screen-outs.service';
 import type { Caller } from '../../libs/caller';
 import type { Core } from '../../libs/core';
-import type { Sql } from '../../libs/database';
 import type { Client } from '../../libs/handler';
 import { limitsSection } from '../../libs/limits';
 import { toPage } from '../../libs/paging';
@@ -45,11 +44,12 @@ export interface Matcher {
   describe(visit: Visit, id: string): Promise<SurveyDetails>;
   /** Refuses, with the reason, a survey that the member cannot take. */
   check(
-    sql: Sql,
     member: Respondent,
     client: Client,
     id: string,
-  ): Promise<Match & { partner: Partner }>;
+  ): Match & { partner: Partner };
+  /** Comes before `check`, and may wait for a partner. */
+  lookUp(visit: Visit, id: string): Promise<void>;
 }
 
 // The count and the plan look this far down the ranking.
@@ -90,9 +90,14 @@ export const createMatcher = (
       .search(member, { order, limit, after, maxOpen, extra, now });
   };
 
-  const check: Matcher['check'] = async (sql, member, client, id) => {
-    const listing =
-      catalogue.find(id) ?? (await memberFeeds.find(sql, id, member, client));
+  const lookUp: Matcher['lookUp'] = async ({ caller, client }, id) => {
+    if (!catalogue.find(id)) {
+      await memberFeeds.renew(id, await respondents.load(caller), client);
+    }
+  };
+
+  const check: Matcher['check'] = (member, client, id) => {
+    const listing = catalogue.find(id) ?? memberFeeds.find(id, member, client);
     const partner = listing && findPartner(config, listing.survey.partnerId);
     if (!partner || isClosed(listing, clock.now().getTime())) {
       throw new Refusal('survey_closed');
@@ -109,6 +114,7 @@ export const createMatcher = (
 
   return {
     check,
+    lookUp,
     list: async (visit, order, cursor) => {
       const { items, nextCursor } = toPage(
         await search(visit, {
@@ -141,7 +147,8 @@ export const createMatcher = (
     },
     describe: async ({ caller, client }, id) => {
       const member = await respondents.load(caller, client.deviceKind);
-      const match = await check(db, member, client, id);
+      await lookUp({ caller, client }, id);
+      const match = check(member, client, id);
       const { survey, figures } = match.listing;
       const limits = config.get(limitsSection);
       const screenOuts = await countScreenOutsToday(db, [caller], clock.now());

@@ -27,7 +27,7 @@ export const createCatalogue = (
   const markets = new Map<string, Market>();
   // Both outlast a failed read, whose changes the next one then indexes.
   const unindexed = new Map<string, Listing[]>();
-  const arrivals: Listing[] = [];
+  const arrivedIds: string[] = [];
   let seen = 0;
   let restUntil = 0;
   let running: Promise<unknown> = Promise.resolve();
@@ -55,7 +55,7 @@ export const createCatalogue = (
       unindexed.get(country)?.push(listing),
     );
     if (!before) {
-      arrivals.push(listing);
+      arrivedIds.push(id);
     }
   };
 
@@ -75,7 +75,9 @@ export const createCatalogue = (
     unindexed.clear();
     restUntil =
       performance.now() + (performance.now() - began) * REST_PER_BUILD;
-    await onArrivals(arrivals.splice(0).filter(isCurrent));
+    await onArrivals(
+      arrivedIds.splice(0).flatMap(id => listings.get(id) ?? []),
+    );
   };
 
   // One run at a time, and one more for everything that changed meanwhile.

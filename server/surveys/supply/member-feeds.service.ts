@@ -2,7 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 import type { Core } from '../../libs/core';
-import type { Sql } from '../../libs/database';
 import type { Client } from '../../libs/handler';
 import { readFeed } from '../../partners/feed.service';
 import { aliasOf } from '../../partners/member-alias';
@@ -16,13 +15,10 @@ import { findFigures } from './surveys.queries';
 export interface MemberFeeds {
   /** What they offer now. An answer that is not in within moments goes to `onLate` instead. */
   offeredTo(member: Respondent, client: Client): Promise<Listing[]>;
-  /** Waits for the partner if need be, since an old link may no longer work. */
-  find(
-    sql: Sql,
-    id: string,
-    member: Respondent,
-    client: Client,
-  ): Promise<Listing | undefined>;
+  /** Waits until the partner behind a survey has given a fresh answer, since an old link may no longer work. */
+  renew(id: string, member: Respondent, client: Client): Promise<unknown>;
+  /** From the partners' latest answers, without asking them. */
+  find(id: string, member: Respondent, client: Client): Listing | undefined;
   forget(): void;
 }
 
@@ -39,6 +35,15 @@ const GRACE_MS = 150;
 const TIMEOUT_MS = 4000;
 const MAX_BYTES = 512 * 1024;
 const MAX_OFFERS = 2500;
+
+const keyOf = (panel: Panel, member: Respondent, client: Client): string =>
+  [
+    panel.id,
+    member.id,
+    member.country,
+    member.languages,
+    client.deviceKind,
+  ].join();
 
 export const createMemberFeeds = (
   core: Core,
@@ -57,7 +62,6 @@ export const createMemberFeeds = (
   };
 
   const ask = async (
-    sql: Sql,
     panel: Panel,
     { id, country, languages }: Respondent,
     client: Client,
@@ -87,38 +91,22 @@ export const createMemberFeeds = (
       log.warn({ partner: panel.id, first: skipped[0] }, 'Feed items skipped');
     }
     const figures = await findFigures(
-      sql,
+      db,
       items.map(item => item.id),
     );
     return items.map(item => toListing(item, figures.get(item.id)));
   };
 
-  const offerOf = (
-    sql: Sql,
-    panel: Panel,
-    member: Respondent,
-    client: Client,
-  ): Offer => {
-    const key = [
-      panel.id,
-      member.id,
-      member.country,
-      member.languages,
-      client.deviceKind,
-    ].join();
+  const offerOf = (panel: Panel, member: Respondent, client: Client): Offer => {
+    const key = keyOf(panel, member, client);
     const now = clock.now().getTime();
     const kept = offers.get(key);
-    // A transaction must not wait for work that needs a second connection.
-    if (
-      kept &&
-      Math.abs(now - kept.askedAt) < KEEP_MS &&
-      (kept.arrived || sql === db)
-    ) {
+    if (kept && Math.abs(now - kept.askedAt) < KEEP_MS) {
       return kept;
     }
     const offer: Offer = {
       askedAt: now,
-      listings: ask(sql, panel, member, client)
+      listings: ask(panel, member, client)
         .catch((err: unknown) => {
           log.warn({ err, partner: panel.id }, 'A member feed failed');
           return [];
@@ -146,27 +134,30 @@ export const createMemberFeeds = (
     return offer.arrived ?? [];
   };
 
+  const panelsBehind = (id: string): Panel[] =>
+    panelsWith(config, 'member').filter(panel =>
+      id.startsWith(idPrefixOf(panel)),
+    );
+
   return {
     offeredTo: async (member, client) =>
       (
         await Promise.all(
           panelsWith(config, 'member').map(panel =>
-            promptly(panel, offerOf(db, panel, member, client)),
+            promptly(panel, offerOf(panel, member, client)),
           ),
         )
       ).flat(),
-    find: async (sql, id, member, client) => {
-      for (const panel of panelsWith(config, 'member')) {
-        const listings = id.startsWith(idPrefixOf(panel))
-          ? await offerOf(sql, panel, member, client).listings
-          : [];
-        const found = listings.find(listing => listing.id === id);
-        if (found) {
-          return found;
-        }
-      }
-      return undefined;
-    },
+    renew: (id, member, client) =>
+      Promise.all(
+        panelsBehind(id).map(panel => offerOf(panel, member, client).listings),
+      ),
+    find: (id, member, client) =>
+      panelsBehind(id)
+        .flatMap(
+          panel => offers.get(keyOf(panel, member, client))?.arrived ?? [],
+        )
+        .find(listing => listing.id === id),
     forget: () => offers.clear(),
   };
 };

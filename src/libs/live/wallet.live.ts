@@ -11,9 +11,8 @@ import { rootNavigation } from '../../services/navigation.service';
 import { refresh, updateCached } from '../../services/query.service';
 import type { Reactions } from './live.types';
 
-const isWatchingRequest = (): boolean =>
-  rootNavigation.isReady() &&
-  rootNavigation.getCurrentRoute()?.name === 'RequestStatus';
+const isWatching = (screen: 'RequestStatus' | 'Attempt'): boolean =>
+  rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === screen;
 
 export const walletReactions: Reactions = {
   balance: {
@@ -26,7 +25,10 @@ export const walletReactions: Reactions = {
       refresh(ledgerRoutes.history, ledgerRoutes.entry, ledgerRoutes.earnings);
     },
     notice: ({ entry: { id, source, status, coins } }) =>
-      isPartnerReward(source) && status === 'confirmed' && coins > 0
+      isPartnerReward(source) &&
+      status === 'confirmed' &&
+      coins > 0 &&
+      !(source === 'survey' && isWatching('Attempt'))
         ? {
             title: t(`wallet.notice.${source}`),
             body: t('wallet.notice.body', {
@@ -39,7 +41,10 @@ export const walletReactions: Reactions = {
   withdrawal: {
     update: () => refresh(payoutRoutes.list, payoutRoutes.request),
     notice: ({ id, method, status }) => {
-      if ((status !== 'paid' && status !== 'failed') || isWatchingRequest()) {
+      if (
+        (status !== 'paid' && status !== 'failed') ||
+        isWatching('RequestStatus')
+      ) {
         return undefined;
       }
       const news =

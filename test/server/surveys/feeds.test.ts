@@ -254,6 +254,38 @@ describe('with partners of our own', () => {
     expect(await listedIds(member)).toEqual(['acme:a', 'personal:late']);
   });
 
+  test('a Start that waits for a member feed does not hold up the member’s callbacks', async () => {
+    const [asked, answered] = [gate(), gate()];
+    const partners = server.core.config
+      .get(partnersSection)
+      .filter(({ surveys }) => !surveys);
+    await serve({ personal: () => asked.release() ?? answered.opened });
+    await server.configure(partnersSection, [
+      ...partners,
+      ...server.core.config.get(partnersSection),
+    ]);
+    const member = await server.signIn();
+
+    const starting = start(member, 'personal:9');
+    await asked.opened;
+    expect(await server.earn(member, 100)).toEqual({ verdict: 'applied' });
+    answered.release([item(9)]);
+    expect((await starting).url).toContain('https://panel.example/take');
+  });
+
+  test('a feed of many slices keeps its text whole', async () => {
+    const title = '動画配信の利用📺'.repeat(20);
+    await serve({
+      acme: () => Array.from({ length: 700 }, (_, id) => item(id, { title })),
+    });
+    await server.app.surveys.sync();
+    expect(
+      await server.core.db.rows(
+        "SELECT content ->> 'title' AS title, count(*) FROM surveys GROUP BY 1",
+      ),
+    ).toEqual([{ title, count: 700 }]);
+  });
+
   test('a dead member feed leaves the rest of the list', async () => {
     await serve({ acme: () => [item('a')], personal: () => null });
     await server.app.surveys.sync();
