@@ -48,10 +48,11 @@ export const createApp = (core: Core, extras: Subject[] = []): App => {
   });
 
   const otherSubjects: Subject[] = [
+    ...extras,
     createSupport(core, { sessions, ledger, payouts }),
     createCallbacks(core, settleRewards),
     surveys,
-    ...extras,
+
     offers,
     payouts,
     createBonuses(core, ledger),

@@ -18,6 +18,7 @@ interface ReceivedCall {
 export type TakeCall = (call: ReceivedCall) => Promise<Verdict>;
 
 const MAX_BATCH = 100;
+const BATCHES_AT_ONCE = 2;
 
 /** Credits the calls that may be credited, and adds what became of each. */
 export const judgeCalls = async <Call extends { screened: ScreenedCall }>(
@@ -57,10 +58,13 @@ export const createCallTaker = (
   { db, clock }: Core,
   settle: SettleRewards,
 ): TakeCall =>
-  createBatcher(MAX_BATCH, (batch: ReceivedCall[]) =>
-    db.transaction(async tx => {
-      const judged = await judgeCalls(tx, settle, batch);
-      await insertCalls(tx, judged, clock.now());
-      return judged.map(({ verdict }) => verdict);
-    }),
+  createBatcher(
+    MAX_BATCH,
+    (batch: ReceivedCall[]) =>
+      db.transaction(async tx => {
+        const judged = await judgeCalls(tx, settle, batch);
+        tx.pipeline(insertCalls(tx, judged, clock.now()));
+        return judged.map(({ verdict }) => verdict);
+      }),
+    BATCHES_AT_ONCE,
   );

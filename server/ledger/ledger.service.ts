@@ -33,11 +33,8 @@ export const createLedger = ({ clock, hub }: Core): Ledger => {
     const firstEntries = new Map(
       entries.toReversed().map(entry => [entry.memberId, entry]),
     );
-    await saveEntries(
-      tx,
-      entries,
-      [...firstEntries.keys()].map(memberId => book.wallet(memberId)),
-    );
+    const wallets = [...firstEntries.keys()].map(id => book.wallet(id));
+    tx.pipeline(saveEntries(tx, entries, wallets));
     for (const [memberId, { id, source, coins, status }] of firstEntries) {
       hub.publish(tx, `member:${memberId}`, {
         type: 'balance',

@@ -2,14 +2,16 @@ import type { Sql, Transaction } from '../libs/database';
 import type { PartnerTransaction } from './partner-transaction';
 
 /** Advisory locks also cover transactions that have no row yet. They come before any wallet's. */
-export const lockPartnerTransactions = async (
+export const lockPartnerTransactions = (
   tx: Transaction,
   refIds: string[],
 ): Promise<PartnerTransaction[]> => {
-  await tx.run(
-    `SELECT count(pg_advisory_xact_lock(key))
+  tx.pipeline(
+    tx.run(
+      `SELECT count(pg_advisory_xact_lock(key))
      FROM (SELECT hashtextextended(ref_id, 0) AS key FROM unnest($1::text[]) ref_id ORDER BY 1) keys`,
-    [refIds],
+      [refIds],
+    ),
   );
   return tx.rows(
     `SELECT ref_id, member_id, kind, reward_key, status, coins, spent_call_ids

@@ -180,9 +180,11 @@ export const createRewards = (
     const outcomes = await ledger.withBook(tx, memberIds, book =>
       applyAll(tx, book, matched),
     );
-    await savePartnerTransactions(
-      tx,
-      transactions.filter(({ status }) => status),
+    tx.pipeline(
+      savePartnerTransactions(
+        tx,
+        transactions.filter(({ status }) => status),
+      ),
     );
 
     for (const [kind, subject] of Object.entries(subjects)) {

@@ -4,6 +4,8 @@ interface Waiting<Item, Result> {
   reject(error: unknown): void;
 }
 
+const WELL_FILLED = 12;
+
 /**
  * Group commit: items that arrive while one batch is being written share the
  * next. A lone item waits for nothing. `work` returns a result for each item.
@@ -11,9 +13,10 @@ interface Waiting<Item, Result> {
 export const createBatcher = <Item, Result>(
   maxSize: number,
   work: (items: Item[]) => Promise<Result[]>,
+  maxAtOnce: number = 1,
 ): ((item: Item) => Promise<Result>) => {
   const queue: Waiting<Item, Result>[] = [];
-  let draining = false;
+  let running = 0;
 
   const settle = async (batch: Waiting<Item, Result>[]): Promise<void> => {
     try {
@@ -28,17 +31,21 @@ export const createBatcher = <Item, Result>(
   };
 
   const drain = async (): Promise<void> => {
-    draining = true;
+    running += 1;
     while (queue.length > 0) {
       await settle(queue.splice(0, maxSize));
     }
-    draining = false;
+    running -= 1;
   };
 
   return item =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (!draining) {
+      // Another batch beside the first is worth its overhead only when it is well filled.
+      if (
+        running === 0 ||
+        (running < maxAtOnce && queue.length >= WELL_FILLED)
+      ) {
         drain();
       }
     });

@@ -18,6 +18,8 @@ export interface Sql {
 
 export interface Transaction extends Sql {
   afterCommit(action: () => void): void;
+  /** Saves the wait for a single statement whose result is not needed. If it fails, so does the commit. */
+  pipeline(statement: Promise<unknown>): void;
 }
 
 export interface Database extends Sql {
@@ -41,8 +43,11 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 
+const camelCased: Record<string, string> = Object.create(null);
 const camelCase = (name: string): string =>
-  name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
+  (camelCased[name] ??= name.replace(/_([a-z])/g, (_, letter: string) =>
+    letter.toUpperCase(),
+  ));
 
 const toObjects = <Row>(result: pg.QueryArrayResult<unknown[]>): Row[] => {
   const keys = result.fields.map(field => camelCase(field.name));
@@ -96,6 +101,9 @@ export const openDatabase = (
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: 10_000,
+    // A new connection has every statement to prepare again.
+    idleTimeoutMillis: 600_000,
+    pipeline: true,
     types,
   });
   // Without a listener on both, a dropped connection would end the process.
@@ -120,21 +128,25 @@ export const openDatabase = (
     pool,
     transaction: async work => {
       const actions: (() => void)[] = [];
+      const failures: unknown[] = [];
+      const pipeline = (statement: Promise<unknown>): unknown =>
+        statement.catch(error => failures.push(error));
       const result = await withClient(async execute => {
-        await execute('BEGIN');
+        pipeline(execute('BEGIN'));
         try {
           const value = await work({
             ...sqlOver(execute),
             afterCommit: action => actions.push(action),
+            pipeline,
           });
-          // PostgreSQL answers COMMIT with ROLLBACK if `work` swallowed an error.
+          // PostgreSQL answers COMMIT with ROLLBACK if any statement has failed.
           if ((await execute('COMMIT')).command !== 'COMMIT') {
             throw new Error('The transaction was rolled back');
           }
           return value;
         } catch (error) {
           await execute('ROLLBACK').catch(noteLoss);
-          throw error;
+          throw failures[0] ?? error;
         }
       });
       actions.forEach(action => action());

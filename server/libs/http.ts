@@ -1,4 +1,8 @@
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, {
+  Router,
+  type ErrorRequestHandler,
+  type Express,
+} from 'express';
 import helmet from 'helmet';
 import { SERVER_TIME_HEADER } from '../../contract/headers';
 import { isAmong } from './addresses';
@@ -28,6 +32,9 @@ const asRefusal = (error: unknown): Refusal | undefined => {
     : undefined;
 };
 
+const firstSegment = (path: string): string | undefined =>
+  path.split('/', 2)[1];
+
 export const createHttpApp = (
   core: Core,
   authenticator: Authenticator,
@@ -52,9 +59,18 @@ export const createHttpApp = (
       () => response.status(503).json({ status: 'no_database' }),
     ),
   );
+  // Express tries routes one by one, so a request meets only those of its first segment.
+  const routers = new Map<string | undefined, Router>();
   for (const handler of subjects.flatMap(subject => subject.handlers ?? [])) {
-    serveRoute(app, core, authenticator, handler);
+    const segment = firstSegment(handler.route.path);
+    const router = routers.get(segment) ?? Router();
+    routers.set(segment, router);
+    serveRoute(router, core, authenticator, handler);
   }
+  app.use((request, response, next) => {
+    const router = routers.get(firstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  });
   for (const router of subjects.flatMap(subject => subject.router ?? [])) {
     app.use(router);
   }

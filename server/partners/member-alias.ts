@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv } from 'node:crypto';
+import { createCipheriv, createDecipheriv, type Decipher } from 'node:crypto';
 import type { Vault } from '../libs/vault';
 
 // An id is exactly one AES block, so ECB is a keyed permutation and needs no table.
@@ -14,6 +14,17 @@ export const aliasOf = (
     .setAutoPadding(false)
     .update(memberId.replaceAll('-', ''), 'hex', 'hex');
 
+// Making one costs more than using it, and between whole blocks it holds no state.
+const deciphers = new WeakMap<Buffer, Decipher>();
+
+const decipherFor = (key: Buffer): Decipher => {
+  const decipher =
+    deciphers.get(key) ??
+    createDecipheriv(CIPHER, key, null).setAutoPadding(false);
+  deciphers.set(key, decipher);
+  return decipher;
+};
+
 /** A made-up alias gives an id that no member has. */
 export const memberIdOf = (
   vault: Vault,
@@ -21,8 +32,7 @@ export const memberIdOf = (
   alias: string | undefined,
 ): string | null =>
   alias && /^[0-9a-f]{32}$/i.test(alias)
-    ? createDecipheriv(CIPHER, vault.keyFor(`alias:${partnerId}`), null)
-        .setAutoPadding(false)
+    ? decipherFor(vault.keyFor(`alias:${partnerId}`))
         .update(alias, 'hex', 'hex')
         .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-')
     : null;
