@@ -18,15 +18,9 @@ const renderTabBar = (props: BottomTabBarProps): React.ReactNode => (
   <TabBar {...props} />
 );
 
-// A component of its own, so that its refetches do not render the tabs again.
-const WalletCache: React.FC = () => {
+const TabNavigator: React.FC = () => {
   useWalletCache();
-  return null;
-};
-
-const TabNavigator: React.FC = () => (
-  <>
-    <WalletCache />
+  return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
@@ -41,7 +35,7 @@ const TabNavigator: React.FC = () => (
         options={{ tabBarBadge: useUnreadTickets() }}
       />
     </Tabs.Navigator>
-  </>
-);
+  );
+};
 
 export default TabNavigator;

@@ -40,6 +40,7 @@ const ChoiceTiles = <Value,>({
               isChosen
                 ? { borderColor: colors.brand, backgroundColor: colors.tint }
                 : { borderColor: colors.hairline },
+              icon && styles.fromTop,
               disabled && styles.disabled,
             ]}
           >
@@ -80,6 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
     borderWidth: 2,
   },
+  fromTop: { justifyContent: 'flex-start', paddingVertical: space.m },
   text: { maxWidth: '100%' },
   disabled: { opacity: 0.4 },
 });

@@ -28,7 +28,7 @@ const OfflineBar: React.FC = () => {
       <Label variant="note" weight="medium" tone="onButton">
         {updatedAt
           ? t('common.offlineSince', {
-              moment: format.moment(new Date(updatedAt)),
+              moment: format.momentInSentence(new Date(updatedAt)),
             })
           : t('common.offline')}
       </Label>

@@ -21,6 +21,8 @@ export interface Format {
   day(instant: Instant): string;
   /** The time, with its day unless that is today. */
   moment(instant: Instant): string;
+  /** The same, without a capital on "tomorrow" or "yesterday". */
+  momentInSentence(instant: Instant): string;
   /** 34 min, 2 h 06 or 1 d 6 h. */
   duration(minutes: number): string;
   /** 04:12 in the last hour, and a duration before that. */
@@ -84,6 +86,9 @@ const createFormat = (language: Language): Format => {
       : (ago > 0 && ago < 7 ? weekday : date)(instant);
   };
 
+  const withTime = (dayName: string, instant: Instant): string =>
+    daysAgo(instant) === 0 ? time(instant) : `${dayName} ${time(instant)}`;
+
   const duration: Format['duration'] = exactMinutes => {
     const total = Math.round(exactMinutes);
     const [days, hours, minutes] = [
@@ -114,10 +119,14 @@ const createFormat = (language: Language): Format => {
     date,
     day,
     duration,
-    moment: instant =>
-      daysAgo(instant) === 0
-        ? time(instant)
-        : `${day(instant)} ${time(instant)}`,
+    moment: instant => withTime(day(instant), instant),
+    momentInSentence: instant =>
+      withTime(
+        Math.abs(daysAgo(instant)) === 1
+          ? day(instant).toLocaleLowerCase(language)
+          : day(instant),
+        instant,
+      ),
     countdown: seconds =>
       seconds < 3600
         ? `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`
