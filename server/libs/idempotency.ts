@@ -15,38 +15,45 @@ interface KeyedRequest {
   content: unknown;
 }
 
-/** Runs `work` the first time a key is seen; a repeat gets the first result. */
+/** Stores a reply under the request's key, in the transaction that made it. */
+export type KeepReply = (tx: Transaction, reply: unknown) => void;
+
+/**
+ * Gives a repeat the first result. Repeats are rare, so none is looked for
+ * beforehand: it runs, fails on the key if not sooner, and is rolled back.
+ */
 export const runOnce = async (
-  { vault, clock }: Core,
-  tx: Transaction,
+  { db, vault, clock }: Core,
   { memberId, key, content }: KeyedRequest,
-  work: () => unknown,
+  work: (keepReply: KeepReply) => Promise<unknown>,
 ): Promise<unknown> => {
   const fingerprint = vault.digest(JSON.stringify(content));
-  // A simultaneous repeat waits here until the first has committed.
-  const isFirst = await tx.run(
-    `INSERT INTO idempotency_keys (member_id, key, fingerprint, created_at)
-     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING`,
-    [memberId, key, fingerprint, clock.now()],
-  );
-
-  if (!isFirst) {
-    const first = await tx.one<{ fingerprint: string; sealedReply: Buffer }>(
+  try {
+    return await work((tx, reply) =>
+      tx.pipeline(
+        tx.run(
+          `INSERT INTO idempotency_keys (member_id, key, fingerprint, sealed_reply, created_at)
+           VALUES ($1, $2, $3, $4, $5)`,
+          [
+            memberId,
+            key,
+            fingerprint,
+            vault.seal(JSON.stringify(reply)),
+            clock.now(),
+          ],
+        ),
+      ),
+    );
+  } catch (error) {
+    const first = await db.row<{ fingerprint: string; sealedReply: Buffer }>(
       'SELECT fingerprint, sealed_reply FROM idempotency_keys WHERE member_id = $1 AND key = $2',
       [memberId, key],
     );
-    if (first.fingerprint !== fingerprint) {
-      throw new Refusal('key_reused');
+    if (first?.fingerprint !== fingerprint) {
+      throw first ? new Refusal('key_reused') : error;
     }
     return JSON.parse(vault.open(first.sealedReply));
   }
-
-  const reply = await work();
-  await tx.run(
-    'UPDATE idempotency_keys SET sealed_reply = $3 WHERE member_id = $1 AND key = $2',
-    [memberId, key, vault.seal(JSON.stringify(reply))],
-  );
-  return reply;
 };
 
 export const createKeyKeeper = ({ db, clock }: Core): Subject => ({

@@ -13,7 +13,7 @@ import { DEFAULT_MAX_BODY_BYTES, type Route } from '../../contract/route';
 import { bearerToken, type Authenticator, type Caller } from './caller';
 import type { Core } from './core';
 import type { Client, Handler } from './handler';
-import { runOnce } from './idempotency';
+import { runOnce, type KeepReply } from './idempotency';
 import { Refusal, parseOrRefuse } from './refusal';
 
 const shortHeaderSchema = typedText(200).optional();
@@ -64,25 +64,30 @@ export const serveRoute = (
       body: route.body && parseOrRefuse(route.body, request.body ?? {}, 'body'),
     };
     const checked = { ...input, caller, client: clientOf(request) };
-    for (const limit of handler.rateLimits?.(checked) ?? []) {
-      await core.throttle(limit);
-    }
+    const isWrite = caller && route.method !== 'GET';
 
-    if (!caller || route.method === 'GET') {
-      response.json(await handler.run(checked));
-      return;
-    }
+    const work = async (keepReply?: KeepReply): Promise<unknown> => {
+      for (const limit of handler.rateLimits?.(checked) ?? []) {
+        await core.throttle(limit);
+      }
+      await handler.prepare?.(checked);
+      if (!isWrite) {
+        return handler.run(checked);
+      }
+      return core.db.transaction(async tx => {
+        const reply = await handler.run({ ...checked, tx });
+        keepReply?.(tx, reply);
+        return reply;
+      });
+    };
 
-    const key = shortHeader(request, IDEMPOTENCY_HEADER);
-    await handler.prepare?.(checked);
-    const reply = await core.db.transaction(async tx => {
-      const work = (): unknown => handler.run({ ...checked, tx });
-      const content = [route.method, route.path, input];
-      return key
-        ? runOnce(core, tx, { memberId: caller.id, key, content }, work)
-        : work();
-    });
-    response.json(reply);
+    const key = isWrite && shortHeader(request, IDEMPOTENCY_HEADER);
+    const content = [route.method, route.path, input];
+    response.json(
+      await (key
+        ? runOnce(core, { memberId: caller.id, key, content }, work)
+        : work()),
+    );
   };
 
   router[route.method.toLowerCase() as Lowercase<Route['method']>](

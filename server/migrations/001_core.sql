@@ -51,7 +51,7 @@ CREATE TABLE idempotency_keys (
   member_id uuid NOT NULL,
   key text NOT NULL,
   fingerprint text NOT NULL,
-  sealed_reply bytea,
+  sealed_reply bytea NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (member_id, key)
 );

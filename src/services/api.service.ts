@@ -65,13 +65,21 @@ export const probeApi = (): Promise<unknown> =>
     .catch(() => useConnectionStore.setState({ apiAnswers: false }));
 
 // A write keeps its key until the server has answered, so no retry or double tap acts twice.
-const unansweredWrites = new Map<string, { body: string; key: string }>();
+const unansweredWrites = new Map<
+  string,
+  { body: string; key: string; at: number }
+>();
+// After this long the same write is a new wish, such as the next day's claim.
+const RETRY_WINDOW_MS = 10 * 60_000;
 useSessionStore.subscribe(({ token }) => token || unansweredWrites.clear());
 
 const keyFor = (target: string, body: string): string => {
   const earlier = unansweredWrites.get(target);
-  const key = earlier && earlier.body === body ? earlier.key : nanoid();
-  unansweredWrites.set(target, { body, key });
+  const at = Date.now();
+  const isRetry =
+    earlier && earlier.body === body && at - earlier.at < RETRY_WINDOW_MS;
+  const key = isRetry ? earlier.key : nanoid();
+  unansweredWrites.set(target, { body, key, at });
   return key;
 };
 
