@@ -141,12 +141,14 @@ test('a survey that closed under the member’s thumb says so, and offers the ne
   await panel(page).getByText('Bus routes').waitFor();
 });
 
-test('an overdue survey is marked in My surveys, and offers a claim', async () => {
+test('an overdue survey is marked in My surveys, and leads to a claim about it', async () => {
   await comeBack(await start(member, 'Tea time'));
   await server.advance({ hours: 25 });
   const page = await openPhone(member);
   await tap(page, /^Earn$/i);
   await tap(page, 'My surveys');
   await see(page, 'Overdue');
-  await see(page, 'Claim coins');
+  await tap(page, 'Claim coins');
+  await page.getByRole('textbox').first().waitFor();
+  await see(page, 'Tea time');
 });

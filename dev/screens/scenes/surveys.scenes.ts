@@ -227,5 +227,10 @@ export const surveyScenes: Scene[] = [
       empty: NOTHING,
       open: () => openMySurveys(take),
     });
+    await shootReadStates(take, {
+      screen: 'surveys-sheet',
+      reads: /\/surveys\/[^/]+$/,
+      open: () => take.tap('surveys.card.details'),
+    });
   }),
 ];

@@ -2,7 +2,7 @@ import type { Answer, QuestionId } from '../../../contract/surveys/questions';
 import type { AlertSettings } from '../../../contract/surveys/schemas';
 import type { Sql, Transaction } from '../../libs/database';
 
-export interface StoredAnswer {
+interface StoredAnswer {
   /** Null when the member declined. */
   answer: Answer | null;
   at: string;
