@@ -8,6 +8,7 @@ import {
   lockWallets,
   saveEntries,
 } from './ledger.queries';
+import { shrinkPending } from './reward-cap';
 
 /** The one module that moves coins. */
 export interface Ledger {
@@ -64,19 +65,8 @@ export const createLedger = ({ clock, hub }: Core): Ledger => {
       withBook(tx, [posting.memberId], async book => {
         const posted = book.add(posting);
         if (posting.source === 'support' && posting.rewardKey) {
-          // The partner will pay only the difference, so the same coins are no longer pending.
-          for (const entry of await findEntriesOfRewards(tx, [
-            posting.rewardKey,
-          ])) {
-            if (entry.status === 'pending') {
-              book.move(
-                entry,
-                'pending',
-                'paid_by_support',
-                Math.max(0, entry.coins - posting.coins),
-              );
-            }
-          }
+          const entries = await findEntriesOfRewards(tx, [posting.rewardKey]);
+          shrinkPending(book, entries, posting.coins, 'paid_by_support');
         }
         return posted;
       }),

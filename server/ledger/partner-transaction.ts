@@ -6,7 +6,7 @@ import type {
   Source,
 } from '../../contract/ledger/schemas';
 import type { Book, Entry } from './book';
-import { unpaidPartOf } from './reward-cap';
+import { shrinkPending, unpaidPartOf } from './reward-cap';
 
 /** The state of one (partner, transaction, step). */
 export interface PartnerTransaction {
@@ -16,7 +16,7 @@ export interface PartnerTransaction {
   /** The attempt or offer step it pays for; its own `refId` when we know of none. */
   rewardKey: string;
   status: EntryStatus | null;
-  /** The amount that the partner last stated. */
+  /** The reward as the partner stated it. What a reversal names is never kept. */
   coins: number;
   /** Reversals and reinstatements already heard, whose repeats must not undo each other. */
   spentCallIds: string[];
@@ -85,6 +85,14 @@ const moveCoins = (
   } else if (status === 'confirmed') {
     const pay = unpaidPartOf(coins, entries);
     const earlier = own(kind);
+    const isSecondCompletion =
+      !earlier &&
+      entries.some(
+        entry => entry.source === kind && entry.status === 'confirmed',
+      );
+    if (isSecondCompletion && pay === 0) {
+      return;
+    }
     // A reinstatement gives back the cashback that was taken, whatever the tier is now.
     const cashback =
       earlier?.confirmedAt && earlier.coins === pay
@@ -92,6 +100,9 @@ const moveCoins = (
         : cashbackOn(pay, book.wallet(memberId).lifetimeCoins);
     put(kind, 'confirmed', pay);
     put('cashback', 'confirmed', cashback);
+    shrinkPending(book, entries, pay, word.status);
+  } else if (word.status === 'reinstated') {
+    put('screenout', 'confirmed', own('screenout')?.coins ?? 0);
   } else {
     entries
       .filter(entry => entry.refId === refId && entry.status !== 'reversed')
@@ -119,20 +130,31 @@ export const applyWord = (
     return false;
   }
   const before = transaction.status;
-  transaction.status = nextStatus(before, word.status);
-  const takesBackScreenOut =
-    word.status === 'reversed' &&
-    surroundings.entries.some(
-      entry =>
-        entry.refId === transaction.refId && entry.status === 'confirmed',
-    );
-  const changed = transaction.status !== before || takesBackScreenOut;
+  // A screen-out's pay can be reversed and reinstated while its transaction stays ended.
+  const paid = surroundings.entries.filter(
+    entry => entry.refId === transaction.refId && entry.confirmedAt,
+  );
+  const screenOut = paid.every(entry => entry.source === 'screenout')
+    ? paid[0]
+    : undefined;
+  const turnsScreenOut =
+    word.status ===
+    (screenOut &&
+      (screenOut.status === 'confirmed' ? 'reversed' : 'reinstated'));
+  if (!turnsScreenOut) {
+    transaction.status = nextStatus(before, word.status);
+  }
+  const changed = transaction.status !== before || turnsScreenOut;
 
   const credits = word.status === 'pending' || word.status === 'confirmed';
   if (word.status === 'reinstated' ? changed : !credits) {
     transaction.spentCallIds.push(word.callId);
   }
-  if (changed && (credits || transaction.coins === 0)) {
+  const fillsGap =
+    transaction.coins === 0 &&
+    before !== 'confirmed' &&
+    (credits || word.status === 'reinstated');
+  if ((changed && credits) || fillsGap) {
     transaction.coins = word.coins;
   }
   if (changed && transaction.memberId) {

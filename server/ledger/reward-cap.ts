@@ -1,5 +1,8 @@
-import { isPartnerReward } from '../../contract/ledger/schemas';
-import type { Entry } from './book';
+import {
+  isPartnerReward,
+  type ChangeReason,
+} from '../../contract/ledger/schemas';
+import type { Book, Entry } from './book';
 
 /** What is left of a reward, given its entries: partner and support pay it once between them. */
 export const unpaidPartOf = (reward: number, entries: Entry[]): number => {
@@ -12,3 +15,16 @@ export const unpaidPartOf = (reward: number, entries: Entry[]): number => {
     .reduce((sum, entry) => sum + entry.coins, 0);
   return Math.max(0, reward - paid);
 };
+
+/** A pending entry will pay only the difference, so coins just paid for its reward are no longer pending. */
+export const shrinkPending = (
+  book: Book,
+  entries: Entry[],
+  paid: number,
+  reason: ChangeReason,
+): void =>
+  entries
+    .filter(entry => entry.status === 'pending')
+    .forEach(entry =>
+      book.move(entry, 'pending', reason, Math.max(0, entry.coins - paid)),
+    );
