@@ -52,7 +52,12 @@ const FigureRow: React.FC<FigureRowProps> = ({ figures }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  figure: { flex: 1, paddingHorizontal: 2 },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '27%',
+    paddingHorizontal: space.xs,
+  },
   ruled: { borderStartWidth: 1 },
 });
 

@@ -14,6 +14,8 @@ export interface Format {
   /** 0.86 as 86%. */
   percent(fraction: number): string;
   money(amount: number | string, currency: string): string;
+  /** An exchange rate, with the decimals that it is applied with. */
+  rate(amount: string, currency: string): string;
   usd(coins: number): string;
   time(instant: Instant): string;
   date(instant: Instant): string;
@@ -114,6 +116,12 @@ const createFormat = (language: Language): Format => {
     decimal: numbers({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     percent: numbers({ style: 'percent' }),
     money,
+    rate: (amount, currency) =>
+      leftToRight(
+        numbers({ style: 'currency', currency, maximumFractionDigits: 4 })(
+          Number(amount),
+        ),
+      ),
     usd: coins => money(coins / COINS_PER_USD, 'USD'),
     time,
     date,

@@ -35,7 +35,7 @@ export const useQuoteFacts = ({
     },
     {
       label: t('payouts.rate'),
-      value: `${inCoins(COINS_PER_USD)} = ${format.money(perUsd, currency)}`,
+      value: `${inCoins(COINS_PER_USD)} = ${format.rate(perUsd, currency)}`,
     },
   ];
 };
