@@ -22,7 +22,7 @@ import {
   type CardConfig,
 } from './payouts.config';
 import { checkAmount, type Buyer, type PricedOrder } from './requests.service';
-import { findEmptyShelves, insertCodes } from './stock.queries';
+import { findEmptyShelves, insertCodes, type Shelf } from './stock.queries';
 
 type PricedCard = CardConfig & { perUsd: string };
 
@@ -36,16 +36,20 @@ const cardsOnSale = async (
     (card): card is PricedCard => card.perUsd !== null,
   );
 
+/** Every denomination of the cards that are sold from stock. */
+export const shelvesOf = (cards: CardConfig[]): Shelf[] =>
+  cards.flatMap(({ id, currency, provider, denominations }) =>
+    provider
+      ? []
+      : denominations.map(value => ({ cardId: id, currency, value })),
+  );
+
 export const giftCardsFor = async (
   core: Core,
   country: string,
 ): Promise<GiftCard[]> => {
   const cards = await cardsOnSale(core, core.db, country);
-  const shelves = cards.flatMap(({ id, currency, provider, denominations }) =>
-    provider
-      ? []
-      : denominations.map(value => ({ cardId: id, currency, value })),
-  );
+  const shelves = shelvesOf(cards);
   const empty =
     shelves.length > 0 ? await findEmptyShelves(core.db, shelves) : [];
   return cards

@@ -3,6 +3,7 @@ import type { MaskedWithdrawal } from '../../contract/payouts/schemas';
 import type { Ledger } from '../ledger/ledger.service';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
+import { addGauge } from '../libs/metrics';
 import { parseOrRefuse } from '../libs/refusal';
 import type { Subject } from '../libs/subject';
 import {
@@ -30,6 +31,7 @@ import {
   anonymiseRequests,
   findRequest,
   hasOpenRequest,
+  secondsOldestIsOpen,
 } from './withdrawals.queries';
 
 export interface Payouts extends Subject, Holds {
@@ -55,6 +57,12 @@ export const createPayouts = (core: Core, ledger: Ledger): Payouts => {
   const timeline = createTimeline(core, ledger);
   const requests = createRequests(core, ledger, timeline);
   const settle = createSettlement(core, timeline);
+  addGauge(
+    core,
+    'sayworth_payouts_oldest_seconds',
+    'Age of the oldest open request',
+    () => secondsOldestIsOpen(db, clock.now()),
+  );
 
   return {
     ...requests.holds,

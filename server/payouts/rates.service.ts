@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import countryToCurrency from 'country-to-currency';
 import { addDays, fromUnixTime } from 'date-fns';
 import { z } from 'zod';
 import { isFresh } from '../../contract/payouts/rules';
@@ -14,12 +13,11 @@ import type { Sql } from '../libs/database';
 import { fetchJson } from '../libs/fetch-json';
 import { HOURLY, type Job } from '../libs/jobs';
 import { Refusal, parseOrRefuse } from '../libs/refusal';
+import { CURRENCIES, currencyOf } from './currencies';
 import { positiveDecimalSchema } from './payouts.config';
 import { findRates, saveRates } from './rates.queries';
 
 const RATE_DIGITS = 10;
-const currencyOfCountry: Record<string, string> = countryToCurrency;
-const CURRENCIES = new Set(Object.values(currencyOfCountry));
 
 const rateTableSchema = z.object({
   base: currencySchema.default('USD'),
@@ -56,7 +54,7 @@ export const localRateOf = async (
   { db, clock }: Core,
   country: string,
 ): Promise<LocalRate> => {
-  const currency = currencyOfCountry[country] ?? 'USD';
+  const currency = currencyOf(country);
   const rates = await freshRates(db, [currency], clock.now());
   return { currency, rate: rates.get(currency) ?? null };
 };

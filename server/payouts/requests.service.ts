@@ -11,7 +11,6 @@ import type { Transaction } from '../libs/database';
 import type { Client } from '../libs/handler';
 import { Refusal, orNotFound } from '../libs/refusal';
 import { createSignal, type Signal } from '../libs/signal';
-import { reserveCode } from './stock.queries';
 import type { Timeline } from './timeline.service';
 import {
   insertRequest,
@@ -90,7 +89,7 @@ export const createRequests = (
           reason: 'approved',
           nextTryAt,
         });
-        await timeline.deliverFromStock(tx, approved);
+        await timeline.serveFromStock(tx, approved);
       } else {
         await timeline.move(tx, request, {
           status: 'failed',
@@ -113,7 +112,7 @@ export const createRequests = (
       destinationDigest: destination && vault.digest(destination.toLowerCase()),
       deviceId: await deviceIdOf(tx, caller.id, client),
     };
-    await lockTraces(tx, traces);
+    tx.pipeline(lockTraces(tx, traces));
     const request = await insertRequest(
       tx,
       {
@@ -128,14 +127,6 @@ export const createRequests = (
     );
     if (!request) {
       throw new Refusal('request_open');
-    }
-    const { id, card, currency, fiatAmount: value } = request;
-    if (
-      card &&
-      !request.providerId &&
-      !(await reserveCode(tx, id, { cardId: card.id, currency, value }))
-    ) {
-      throw new Refusal('out_of_stock');
     }
     return request;
   };
@@ -169,7 +160,7 @@ export const createRequests = (
         reason: request.holdReason,
       });
     }
-    return timeline.deliverFromStock(tx, request);
+    return timeline.serveFromStock(tx, request);
   };
 
   const cancel: Requests['cancel'] = async (tx, memberId, id) => {

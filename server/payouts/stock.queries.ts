@@ -43,18 +43,21 @@ export const findEmptyShelves = (
     [JSON.stringify(shelves)],
   );
 
-/** Resolves to whether there was a code to set aside. */
-export const reserveCode = async (
+/** Takes the next code off the shelf. It stays sealed in the stock for as long as its request is held. */
+export const takeCode = (
   tx: Transaction,
-  requestId: string,
+  request: { id: string; held: boolean },
   shelf: Shelf,
-): Promise<boolean> =>
-  (await tx.run(
-    `UPDATE gift_codes SET withdrawal_id = $1 WHERE id = (
-       SELECT id FROM gift_codes WHERE withdrawal_id IS NULL AND card_id = $2 AND currency = $3 AND value = $4
-       ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)`,
-    [requestId, shelf.cardId, shelf.currency, shelf.value],
-  )) > 0;
+): Promise<{ sealedGift: Buffer } | undefined> =>
+  tx.row(
+    `WITH next AS MATERIALIZED (
+       SELECT id, sealed_gift FROM gift_codes
+       WHERE withdrawal_id IS NULL AND card_id = $3 AND currency = $4 AND value = $5
+       ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)
+     UPDATE gift_codes c SET withdrawal_id = $1, sealed_gift = CASE WHEN $2 THEN c.sealed_gift END
+     FROM next WHERE c.id = next.id RETURNING next.sealed_gift`,
+    [request.id, request.held, shelf.cardId, shelf.currency, shelf.value],
+  );
 
 /** A code that a member has seen never goes back. */
 export const releaseCode = (
@@ -63,15 +66,5 @@ export const releaseCode = (
 ): Promise<number> =>
   tx.run(
     'UPDATE gift_codes SET withdrawal_id = NULL WHERE withdrawal_id = $1 AND sealed_gift IS NOT NULL',
-    [requestId],
-  );
-
-export const takeReservedCode = (
-  tx: Transaction,
-  requestId: string,
-): Promise<{ sealedGift: Buffer }> =>
-  tx.one(
-    `WITH emptied AS (UPDATE gift_codes SET sealed_gift = NULL WHERE withdrawal_id = $1)
-     SELECT sealed_gift FROM gift_codes WHERE withdrawal_id = $1`,
     [requestId],
   );

@@ -3,12 +3,12 @@ import type { TimelineEvent } from '../../contract/payouts/schemas';
 import type { Ledger } from '../ledger/ledger.service';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
+import { Refusal } from '../libs/refusal';
 import { findProvider } from './payouts.config';
-import { releaseCode, takeReservedCode } from './stock.queries';
+import { releaseCode, takeCode } from './stock.queries';
 import {
-  saveStep,
+  saveProgress,
   type Order,
-  type StepDetails,
   type StoredRequest,
 } from './withdrawals.queries';
 
@@ -16,7 +16,9 @@ export const SEND_JOB = 'send-payouts';
 
 type Step = Pick<TimelineEvent, 'status'> &
   Partial<Pick<TimelineEvent, 'reason'>> &
-  StepDetails;
+  Partial<Pick<StoredRequest, 'providerRef' | 'sealedGift'>> & {
+    nextTryAt?: Date;
+  };
 
 /** Moves requests from status to status. The caller holds the locks and has checked that the move is allowed. */
 export interface Timeline {
@@ -29,8 +31,8 @@ export interface Timeline {
   ): Promise<StoredRequest>;
   /** When an order that nothing holds goes to its provider, if it has one. */
   planSending(tx: Transaction, order: Order): Date | undefined;
-  /** Pays a gift card from its reserved code, and leaves any other request as it is. */
-  deliverFromStock(
+  /** Pays a gift card from stock, or sets a code aside while it is held. Leaves any other request as it is. */
+  serveFromStock(
     tx: Transaction,
     request: StoredRequest,
   ): Promise<StoredRequest>;
@@ -51,19 +53,31 @@ export const createTimeline = (
       status,
     });
 
-  const move: Timeline['move'] = async (
-    tx,
-    request,
-    { status, reason = null, ...details },
-  ) => {
-    const { id, memberId, coins, title, card } = request;
-    const moved = await saveStep(
-      tx,
-      id,
-      { status, reason, at: clock.now().toISOString() },
-      details,
-    );
-    if (status === 'failed' || status === 'cancelled') {
+  /** Any step ends a hold. */
+  const afterStep = (
+    request: StoredRequest,
+    { status, reason = null, providerRef, sealedGift = null }: Step,
+  ): StoredRequest => {
+    const at = clock.now().toISOString();
+    return {
+      ...request,
+      status,
+      sealedGift,
+      held: false,
+      providerRef: providerRef || request.providerRef,
+      events: [...request.events, { status, reason, at }],
+      updatedAt: at,
+    };
+  };
+
+  const move: Timeline['move'] = async (tx, request, step) => {
+    const { id, memberId, coins, title } = request;
+    const moved = afterStep(request, step);
+    tx.pipeline(saveProgress(tx, moved, step.nextTryAt));
+    if (request.card && request.held) {
+      tx.pipeline(releaseCode(tx, id));
+    }
+    if (moved.status === 'failed' || moved.status === 'cancelled') {
       await ledger.post(tx, {
         memberId,
         source: 'reversal',
@@ -71,9 +85,6 @@ export const createTimeline = (
         coins,
         title,
       });
-      if (card) {
-        await releaseCode(tx, id);
-      }
     }
     announce(tx, moved);
     return moved;
@@ -93,15 +104,21 @@ export const createTimeline = (
       tx.afterCommit(() => jobs.wake(SEND_JOB, wait));
       return addSeconds(clock.now(), wait);
     },
-    deliverFromStock: async (tx, request) => {
-      if (!request.card || request.providerId || request.held) {
+    serveFromStock: async (tx, request) => {
+      const { card, currency, fiatAmount: value } = request;
+      if (!card || request.providerId) {
         return request;
       }
-      await move(tx, request, { status: 'processing' });
-      return move(tx, request, {
-        status: 'paid',
-        ...(await takeReservedCode(tx, request.id)),
-      });
+      const shelf = { cardId: card.id, currency, value };
+      const code = await takeCode(tx, request, shelf);
+      if (!code) {
+        throw new Refusal('out_of_stock');
+      }
+      if (request.held) {
+        return request;
+      }
+      const processing = afterStep(request, { status: 'processing' });
+      return move(tx, processing, { status: 'paid', ...code });
     },
   };
 };

@@ -140,31 +140,25 @@ export const listRequests = (
     [memberId, seqBefore(cursor)],
   );
 
-export interface StepDetails {
-  nextTryAt?: Date;
-  providerRef?: string | null;
-  sealedGift?: Buffer;
-}
-
-/** Adds an event to the timeline and takes its status. Any step ends a hold. */
-export const saveStep = (
+/** For a locked request. It is no longer due at its provider, unless `nextTryAt` says when. */
+export const saveProgress = (
   tx: Transaction,
-  id: string,
-  event: TimelineEvent,
-  { nextTryAt, providerRef, sealedGift }: StepDetails,
-): Promise<StoredRequest> =>
-  tx.one(
-    `UPDATE withdrawals SET status = $2, updated_at = $3, events = events || $4::jsonb, held = false,
-       next_try_at = $5, provider_ref = coalesce($6, provider_ref), sealed_gift = $7
-     WHERE id = $1 RETURNING ${REQUEST_COLUMNS}`,
+  request: StoredRequest,
+  nextTryAt: Date | undefined,
+): Promise<number> =>
+  tx.run(
+    `UPDATE withdrawals SET status = $2, updated_at = $3, events = $4, held = $5,
+       provider_ref = $6, sealed_gift = $7, next_try_at = $8
+     WHERE id = $1`,
     [
-      id,
-      event.status,
-      event.at,
-      JSON.stringify(event),
+      request.id,
+      request.status,
+      request.updatedAt,
+      JSON.stringify(request.events),
+      request.held,
+      request.providerRef,
+      request.sealedGift,
       nextTryAt,
-      providerRef,
-      sealedGift,
     ],
   );
 
@@ -178,6 +172,18 @@ export const hasOpenRequest = async (
       [memberId],
     ),
   );
+
+export const secondsOldestIsOpen = async (
+  sql: Sql,
+  now: Date,
+): Promise<number> =>
+  (
+    await sql.one<{ seconds: number }>(
+      `SELECT coalesce(extract(epoch FROM $1 - min(created_at)), 0)::bigint AS seconds
+       FROM withdrawals WHERE status IN ('requested', 'processing')`,
+      [now],
+    )
+  ).seconds;
 
 /** The sums stay, since a provider can return a payment long afterwards. */
 export const anonymiseRequests = (
