@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { accountRoutes } from '../../contract/accounts/routes';
 import { slide } from '../../dev/screens/slide';
 import { appWording } from '../../dev/screens/wording';
 import {
@@ -6,6 +7,7 @@ import {
   providerSays,
   requestsOf,
   withPayouts,
+  withdraw,
 } from '../support/payouts';
 import { see, tap, withPhones } from '../support/phone';
 import {
@@ -102,6 +104,36 @@ test('a request whose answer was lost is made once', async () => {
   await tap(page, 'Try again');
   await see(page, 'We have your request');
   expect(await requestsOf(member)).toHaveLength(1);
+});
+
+test('going back before a slow answer leaves the wallet in place', async () => {
+  const { page } = await atWithdraw();
+  await fillWithdrawal(page, '6000');
+  const waiting = [];
+  await page.route('**/withdrawals', route =>
+    route.request().method() === 'POST'
+      ? waiting.push(route)
+      : route.fallback(),
+  );
+  await slide(page, SLIDER);
+  await expect.poll(() => waiting).toHaveLength(1);
+  await button(page, 'Back').click();
+  await see(page, 'Last 30 days');
+
+  await waiting[0].fallback();
+  await see(page, 'We have your request');
+  await see(page, 'Your request for $6.00');
+  await seeBalance(page, '2,000 coins');
+});
+
+test('a locked account follows its request, and is not offered to cancel it', async () => {
+  const member = await memberWith(server, 8000);
+  await withdraw(member, 6000);
+  await member.call(accountRoutes.requestDeletion);
+  const page = await openPhone(await server.signIn({ email: member.email }));
+  await tap(page, 'Your request for $6.00');
+  await see(page, 'We have your request');
+  expect(await page.getByText(/cancel (it|request)/i).count()).toBe(0);
 });
 
 test('cancelling gives the coins back', async () => {

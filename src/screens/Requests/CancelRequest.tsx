@@ -4,7 +4,7 @@ import { payoutRoutes } from '../../../contract/payouts/routes';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import { useAction } from '../../libs/hooks/useAction';
-import { OUTDATED_BY_REQUESTS } from './useCashOut';
+import { OUTDATED_BY_REQUESTS, cacheRequest } from './useCashOut';
 
 interface CancelRequestProps {
   id: string;
@@ -15,6 +15,7 @@ const CancelRequest: React.FC<CancelRequestProps> = ({ id }) => {
   const [asking, setAsking] = useState(false);
   const cancel = useAction(payoutRoutes.cancel, {
     refreshes: OUTDATED_BY_REQUESTS,
+    onDone: cacheRequest,
   });
   const button = {
     look: 'danger',

@@ -13,6 +13,7 @@ import { useQuoteFacts } from './useQuoteFacts';
 
 interface RequestDetailsProps {
   request: Withdrawal;
+  cancellable: boolean;
 }
 
 const NEWS = {
@@ -32,7 +33,10 @@ const newsOf = ({ status, held, gift }: Withdrawal): keyof typeof NEWS => {
   return held ? 'held' : status;
 };
 
-const RequestDetails: React.FC<RequestDetailsProps> = ({ request }) => {
+const RequestDetails: React.FC<RequestDetailsProps> = ({
+  request,
+  cancellable,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const facts = useQuoteFacts(request);
@@ -54,7 +58,11 @@ const RequestDetails: React.FC<RequestDetailsProps> = ({ request }) => {
       <Banner
         {...NEWS[news]}
         title={t(`payouts.news.${news}.title`)}
-        detail={t(`payouts.news.${news}.detail`)}
+        detail={
+          news === 'requested' && !cancellable
+            ? undefined
+            : t(`payouts.news.${news}.detail`)
+        }
       />
       <SectionTitle title={t('wallet.timeline')} />
       <EventTrail

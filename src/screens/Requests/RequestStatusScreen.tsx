@@ -7,6 +7,7 @@ import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import { useApi } from '../../libs/hooks/useApi';
+import { useMe } from '../../libs/hooks/useMe';
 import type { ScreenProps } from '../../types/navigation.types';
 import CancelRequest from './CancelRequest';
 import RequestDetails from './RequestDetails';
@@ -21,6 +22,8 @@ const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
   // Not kept offline, since the device's cache is no place for a gift code.
   const query = useApi(payoutRoutes.request, { params: { id } });
   const request = query.data;
+  const isLocked = useMe(me => me.deletionRequestedAt !== null);
+  const cancellable = request?.status === 'requested' && !isLocked;
   const [voucherClosed, setVoucherClosed] = useState(false);
 
   const footer = request && (
@@ -35,7 +38,7 @@ const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
           })
         }
       />
-      {request.status === 'requested' && <CancelRequest id={id} />}
+      {cancellable && <CancelRequest id={id} />}
       {request.gift && (
         <Button
           fill
@@ -50,7 +53,9 @@ const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
     <Screen title={t('payouts.requestStatus')} footer={footer}>
       <Body gap="l" onRefresh={query.refetch}>
         <Loaded query={query} rows={3}>
-          {loaded => <RequestDetails request={loaded} />}
+          {loaded => (
+            <RequestDetails request={loaded} cancellable={cancellable} />
+          )}
         </Loaded>
       </Body>
       {request?.gift && !voucherClosed && (

@@ -123,7 +123,7 @@ const WithdrawForm: React.FC<WithdrawFormProps> = ({ method, perUsd }) => {
         disabled={Boolean(openRequest)}
         onConfirm={submit}
       />
-      <LeaveGuard active={isDirty && !openRequest} />
+      <LeaveGuard active={isDirty && !withdraw.busy && !openRequest} />
     </>
   );
 };
