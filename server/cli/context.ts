@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { hostname } from 'node:os';
 import { parseEnv } from 'node:util';
-import { createApp, type App } from '../app';
+import type { App } from '../app';
 import { systemClock } from '../libs/clock';
-import { openCore, type Core } from '../libs/core';
+import type { Core } from '../libs/core';
 import type { Database, Transaction } from '../libs/database';
 import { findPendingMigrations } from '../libs/migrate';
 import { Problem } from '../libs/problem';
@@ -20,10 +20,13 @@ export const SETTINGS_FILE = 'sayworth.env';
 export interface Context {
   env: Environment;
   core: Core;
+}
+
+export interface AppContext extends Context {
   app: App;
 }
 
-export interface Change extends Context {
+export interface Change extends AppContext {
   tx: Transaction;
   /** Adds to the operator's log, unless there are no details. */
   record(action: string, details: string[]): Promise<void>;
@@ -44,27 +47,35 @@ export const pendingMigrations = (settings: Settings): Promise<string[]> =>
     },
   );
 
-const withCore = async <Result>(
-  work: (core: Core, env: Environment) => Promise<Result>,
+/** Opens the database and configuration for as long as `work` takes. */
+export const withContext = async <Result>(
+  work: (context: Context) => Promise<Result>,
 ): Promise<Result> => {
   const env = await loadEnvironment();
   const settings = readSettings(env);
   if ((await pendingMigrations(settings)).length > 0) {
     throw new Problem('The database is not up to date. Run: sayworth migrate');
   }
+  // The heavy parts load only when needed, so that --help and usage errors answer at once.
+  const { openCore } = await import('../libs/core.js');
   const core = await openCore(settings, systemClock);
   try {
-    return await work(core, env);
+    return await work({ env, core });
   } finally {
     await core.close();
   }
 };
 
-/** Opens the service's parts for as long as `work` takes. */
-export const withContext = <Result>(
-  work: (context: Context) => Promise<Result>,
+const loadApp = async (core: Core): Promise<App> =>
+  (await import('../app.js')).createApp(core);
+
+/** The same, with every subject wired up. */
+export const withApp = <Result>(
+  work: (context: AppContext) => Promise<Result>,
 ): Promise<Result> =>
-  withCore((core, env) => work({ env, core, app: createApp(core) }));
+  withContext(async ({ env, core }) =>
+    work({ env, core, app: await loadApp(core) }),
+  );
 
 export const recorderFor =
   ({ clock }: Core, tx: Transaction): Change['record'] =>
@@ -80,11 +91,11 @@ export const recorderFor =
 export const withChange = <Result>(
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> =>
-  withCore((outer, env) =>
-    outer.db.transaction(tx => {
+  withContext(({ env, core: outer }) =>
+    outer.db.transaction(async tx => {
       const db: Database = { ...outer.db, ...tx, transaction: run => run(tx) };
       const core = { ...outer, db };
       const record = recorderFor(core, tx);
-      return work({ env, core, tx, record, app: createApp(core) });
+      return work({ env, core, tx, record, app: await loadApp(core) });
     }),
   );

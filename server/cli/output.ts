@@ -19,7 +19,11 @@ export const note = (text: string): void => {
 
 type Cell = string | number | null | undefined;
 
+/** A table with no rows is left out. */
 export const printTable = (head: string[], rows: Cell[][]): void => {
+  if (rows.length === 0) {
+    return;
+  }
   const table = new Table({
     head,
     style: { head: [], border: [], compact: true },

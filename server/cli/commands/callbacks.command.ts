@@ -11,7 +11,14 @@ import {
 } from '../../callbacks/replay.service';
 import { fromStored } from '../../callbacks/stored-call';
 import { memberWithEmail, wholeNumber } from '../arguments';
-import { recorderFor, withChange, withContext, type Context } from '../context';
+import {
+  recorderFor,
+  withApp,
+  withChange,
+  withContext,
+  type AppContext,
+  type Context,
+} from '../context';
 import { counted, print, printTable, shortTime } from '../output';
 
 interface ReplayFlags extends CallFilter {
@@ -49,7 +56,7 @@ const list = async ({ core }: Context, filter: CallFilter): Promise<void> => {
 };
 
 const replay = async (
-  { core, app }: Context,
+  { core, app }: AppContext,
   ids: number[],
   { all, member, approve, ...filter }: ReplayFlags,
 ): Promise<void> => {
@@ -129,7 +136,7 @@ export const addCallbacksCommands = (program: Command): void => {
       if (Boolean(flags.all) === ids.length > 0) {
         command.error('error: give either ids or --all');
       }
-      return withContext(context => replay(context, ids, flags));
+      return withApp(context => replay(context, ids, flags));
     });
 
   callbacks

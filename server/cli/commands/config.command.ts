@@ -5,7 +5,7 @@ import { Problem } from '../../libs/problem';
 import { partnersSection } from '../../partners/partners.config';
 import { describeChanges } from '../config/changes';
 import { readConfigFile } from '../config/config-file';
-import { withChange, withContext, type Change } from '../context';
+import { withApp, withChange, type Change } from '../context';
 import { counted, print } from '../output';
 import { findProvidersInUse } from '../queries/money.queries';
 
@@ -76,7 +76,7 @@ export const addConfigCommands = (program: Command): void => {
     .command('config')
     .description('print the configuration in effect, with its defaults')
     .action(() =>
-      withContext(async ({ app, core }) => {
+      withApp(async ({ app, core }) => {
         const sections = app.configSections.map(section => [
           section.name,
           core.config.get(section),

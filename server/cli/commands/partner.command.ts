@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { endpointsOf } from '../../partners/endpoints';
 import { partnersSection } from '../../partners/partners.config';
 import { partnerWithId, wholeNumber } from '../arguments';
-import { withContext, type Context } from '../context';
+import { withApp, withContext, type Context } from '../context';
 import { print } from '../output';
 import { checkSample, type Sample } from '../partners/check';
 import { showHealth, type HealthFlags } from '../partners/health';
@@ -50,7 +50,7 @@ export const addPartnerCommands = (program: Command): void => {
     .option('--from <address>', 'the sender, to try the address list too')
     .option('--file <file>', 'a configuration that is not applied yet')
     .action((id: string, url: string, flags: Omit<Sample, 'id' | 'url'>) =>
-      withContext(context => checkSample(context, { id, url, ...flags })),
+      withApp(context => checkSample(context, { id, url, ...flags })),
     );
 
   partner

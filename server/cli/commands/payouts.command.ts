@@ -3,12 +3,14 @@ import type { Command } from 'commander';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { Problem } from '../../libs/problem';
+import { Refusal } from '../../libs/refusal';
 import type { Payment } from '../../payouts/provider-client';
-import { withChange, type Change } from '../context';
+import { withChange, withContext, type Change } from '../context';
 import { exactCell } from '../files/cells';
 import { readCsv } from '../files/csv-file';
 import { refuseFile, type Fault } from '../files/text-file';
 import { counted, print, withProgress } from '../output';
+import { showPayoutStatus } from '../payout-status';
 import { lockMembersOfRequests } from '../queries/money.queries';
 
 const COLUMNS = [
@@ -67,10 +69,13 @@ const exportPayments = async (
           }),
         ));
   }
+  const advice = again
+    ? 'All were exported before: pay only those that you have not paid yet'
+    : 'Pay';
   print(
     payments.length === 0
       ? 'There is nothing to pay.'
-      : `Wrote ${counted(payments.length, 'payout')} to ${file}. Pay, fill in "status", and run "payouts settle".`,
+      : `Wrote ${counted(payments.length, 'payout')} to ${file}. ${advice}, fill in "status", and run "payouts settle".`,
   );
 };
 
@@ -107,7 +112,11 @@ const settlePayments = async (
   await withProgress('Settling', async progress => {
     for (const [index, { line, ...report }] of reports.entries()) {
       progress(index, reports.length);
-      const verdict = await app.payouts.settle(report);
+      const verdict = await app.payouts.settle(report).catch((error: Error) => {
+        throw error instanceof Refusal
+          ? refuseFile(file, [{ line, message: error.message }])
+          : error;
+      });
       if (verdict === 'applied') {
         settled.push(`${report.id}: ${report.status}`);
       } else if (verdict !== 'repeated') {
@@ -125,7 +134,12 @@ const settlePayments = async (
 export const addPayoutsCommands = (program: Command): void => {
   const payouts = program
     .command('payouts')
-    .description('pay withdrawals by hand');
+    .description('watch withdrawals and gift cards, and pay by hand');
+
+  payouts
+    .command('status')
+    .description('show open requests, gift codes in stock and exchange rates')
+    .action(() => withContext(showPayoutStatus));
 
   payouts
     .command('export')

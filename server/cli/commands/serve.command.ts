@@ -1,75 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { Command } from 'commander';
-import { createMetricsApp, observeRequests } from '../../libs/metrics';
-import { Problem, problemsIn } from '../../libs/problem';
-import { createPublicServer } from '../../libs/public-server';
-import { partnersSection } from '../../partners/partners.config';
-import { checkSecrets } from '../config/checks';
-import { loadEnvironment, withContext, type Context } from '../context';
-
-const listen = async (
-  server: Server,
-  host: string,
-  port: number,
-): Promise<number> => {
-  await once(server.listen(port, host), 'listening').catch((error: Error) => {
-    throw new Problem(`Cannot ${error.message}`);
-  });
-  return (server.address() as AddressInfo).port;
-};
-
-const requireSecrets = ({ core, env }: Context): void => {
-  const findings = checkSecrets(core.config.get(partnersSection), env);
-  if (findings.length > 0) {
-    throw problemsIn('Check the secrets that partners name:', [
-      ...new Set(findings.map(({ message }) => message)),
-    ]);
-  }
-};
-
-const serve = async (context: Context): Promise<void> => {
-  requireSecrets(context);
-  const { env, core, app } = context;
-  const { settings, log, bus } = core;
-  const stopSignal = new Promise(resolve =>
-    process.on('SIGTERM', resolve).on('SIGINT', resolve),
-  );
-  const api = createPublicServer(settings, observeRequests(core, app.http));
-  const metrics = createServer(createMetricsApp(core));
-
-  // A new partner's secrets arrive with its configuration, and need no restart either.
-  const reload = async (): Promise<void> => {
-    try {
-      Object.assign(env, await loadEnvironment());
-      api.reloadCertificate();
-      await core.config.load();
-      requireSecrets(context);
-      log.info('Reloaded');
-    } catch (err) {
-      log.error({ err }, 'Could not reload');
-    }
-  };
-  process.on('SIGHUP', reload);
-  bus.topic('config').listen(reload);
-  bus.onGap(reload);
-
-  const stopApp = await app.start(api.server);
-  try {
-    const metricsPort =
-      settings.METRICS_PORT === undefined
-        ? undefined
-        : await listen(metrics, settings.METRICS_HOST, settings.METRICS_PORT);
-    const port = await listen(api.server, settings.HOST, settings.PORT);
-    log.info({ host: settings.HOST, port, metricsPort }, 'Listening');
-    log.info({ signal: await stopSignal }, 'Stopping');
-    await api.drain();
-  } finally {
-    metrics.close().closeAllConnections();
-    await stopApp();
-  }
-};
+import { withApp } from '../context';
 
 export const addServeCommand = (program: Command): Command =>
   program
@@ -81,4 +11,4 @@ export const addServeCommand = (program: Command): Command =>
 SIGTERM or Ctrl-C finishes the requests under way and stops.
 SIGHUP reads the certificate and the partners' secrets again.`,
     )
-    .action(() => withContext(serve));
+    .action(async () => withApp((await import('../serve.js')).serve));

@@ -1,8 +1,10 @@
+import { countriesIn } from '../../accounts/countries';
 import { NEEDS_HTTPS, isPlainRemoteUrl } from '../../libs/addresses';
 import type { Config, ConfigSection } from '../../libs/config';
 import { isSettingName, type Environment } from '../../libs/settings';
 import { isWebhookSecret } from '../../partners/own-dialect';
 import { partnersSection, type Partner } from '../../partners/partners.config';
+import { CURRENCIES } from '../../payouts/currencies';
 import {
   giftCardsSection,
   payoutMethodsSection,
@@ -18,13 +20,15 @@ const PATH_TOKEN = /^[\w-]{20,}$/;
 /** Every text in a value, with the key that it is kept under. */
 const textsIn = (
   value: unknown,
-  path: string[],
+  path: PropertyKey[],
   key: string = '',
-): { path: string[]; key: string; text: string }[] =>
+): { path: PropertyKey[]; key: string; text: string }[] =>
   typeof value === 'string'
     ? [{ path, key, text: value }]
     : Object.entries(value ?? {}).flatMap(([step, inner]) =>
-        textsIn(inner, [...path, step], Array.isArray(value) ? key : step),
+        Array.isArray(value)
+          ? textsIn(inner, [...path, Number(step)], key)
+          : textsIn(inner, [...path, step], step),
       );
 
 const faultOfSecret = (
@@ -106,6 +110,23 @@ const checkProviders = (get: Config['get']): Finding[] =>
     ),
   );
 
+/** A slip such as UK for GB would offer a method or card to nobody. */
+const checkMarkets = (get: Config['get']): Finding[] => {
+  const known = new Set(countriesIn('en').map(({ code }) => code));
+  return [payoutMethodsSection, giftCardsSection]
+    .flatMap(section =>
+      textsIn(get<typeof section.schema>(section), [section.name]),
+    )
+    .flatMap(({ path, key, text }) => {
+      if (key === 'countries' && !known.has(text)) {
+        return { path, message: `No country has the ISO code ${text}` };
+      }
+      return key === 'currency' && !CURRENCIES.has(text)
+        ? { path, message: `No country uses the currency ${text}` }
+        : [];
+    });
+};
+
 /** The faults that no single section's schema can see. */
 export const checkConfig = (
   sections: ConfigSection[],
@@ -119,5 +140,6 @@ export const checkConfig = (
     ...checkUrls(partners),
     ...checkFeedsCanPay(partners),
     ...checkProviders(get),
+    ...checkMarkets(get),
   ];
 };

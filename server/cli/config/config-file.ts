@@ -6,7 +6,7 @@ import {
 } from '../../../contract/common';
 import { currencySchema } from '../../../contract/payouts/schemas';
 import type { Config } from '../../libs/config';
-import type { Context } from '../context';
+import type { AppContext } from '../context';
 import { refuseFile } from '../files/text-file';
 import { readYaml } from '../files/yaml-file';
 import { checkConfig, type Finding } from './checks';
@@ -48,7 +48,7 @@ const findingsOf = (issue: z.core.$ZodIssue): Finding[] => {
 
 /** The configuration as it would be with the file applied. A section that the file leaves out stays. */
 export const readConfigFile = async (
-  { app: { configSections }, core, env }: Context,
+  { app: { configSections }, core, env }: AppContext,
   file: string,
 ): Promise<Config['get']> => {
   const { value, lineOf } = await readYaml(file);

@@ -13,7 +13,7 @@ import type { RawCall } from '../../partners/partner-call';
 import { partnersSection, type Partner } from '../../partners/partners.config';
 import { partnerWithId } from '../arguments';
 import { readConfigFile } from '../config/config-file';
-import type { Context } from '../context';
+import type { AppContext } from '../context';
 import { EXIT } from '../exit-codes';
 import { print } from '../output';
 
@@ -78,7 +78,7 @@ const chooseEndpoint = (
 
 /** Takes the call as the server would, and undoes it. */
 const rehearse = (
-  { core, app }: Context,
+  { core, app }: AppContext,
   screened: ScreenedCall,
 ): Promise<Judgement> =>
   new Promise((resolve, reject) => {
@@ -94,7 +94,7 @@ const rehearse = (
   });
 
 export const checkSample = async (
-  context: Context,
+  context: AppContext,
   sample: Sample,
 ): Promise<void> => {
   const { core } = context;

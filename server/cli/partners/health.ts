@@ -67,7 +67,7 @@ export const showHealth = async (
     Promise.all([
       findPartnerHealth(
         db,
-        configured.filter(({ callbacks }) => callbacks),
+        configured.flatMap(({ id, callbacks }) => (callbacks ? id : [])),
         subDays(clock.now(), days),
       ),
       findFeedHealth(db, catalogues),
@@ -82,7 +82,5 @@ export const showHealth = async (
   }
   print(`The last ${counted(days, 'day')}:`);
   printPartners(partners);
-  if (feeds.length > 0) {
-    printFeeds(feeds);
-  }
+  printFeeds(feeds);
 };

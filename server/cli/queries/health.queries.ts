@@ -1,6 +1,5 @@
 import { HELD, REFUSED } from '../../callbacks/verdicts';
 import type { Sql } from '../../libs/database';
-import type { Partner } from '../../partners/partners.config';
 import type { SkippedItem } from '../../partners/polls.queries';
 
 export interface PartnerHealth {
@@ -18,7 +17,7 @@ export interface PartnerHealth {
 
 export const findPartnerHealth = (
   sql: Sql,
-  partners: Partner[],
+  partnerIds: string[],
   since: Date,
 ): Promise<PartnerHealth[]> =>
   sql.rows(
@@ -27,31 +26,29 @@ export const findPartnerHealth = (
          avg((status = 'completed')::int)::float8 AS finish_rate,
          percentile_cont(0.5) WITHIN GROUP (ORDER BY greatest(extract(epoch FROM partner_status_at - finished_at), 0))
            FILTER (WHERE partner_status = 'confirmed') AS seconds_to_confirm
-       FROM survey_attempts WHERE started_at >= $3 AND status NOT IN ('started', 'awaiting') GROUP BY 1
+       FROM survey_attempts WHERE started_at >= $2 AND status NOT IN ('started', 'awaiting') GROUP BY 1
      ), calls AS (
        SELECT partner_id,
          count(*) FILTER (WHERE verdict = 'applied' AND event ->> 'status' = 'confirmed') AS confirmed,
          count(*) FILTER (WHERE verdict = 'applied' AND event ->> 'status' = 'reversed') AS reversed,
-         count(*) FILTER (WHERE verdict = ANY ($4)) AS held,
-         count(*) FILTER (WHERE verdict = ANY ($5)) AS refused
-       FROM partner_calls WHERE received_at >= $3 OR verdict = ANY ($4) GROUP BY 1
+         count(*) FILTER (WHERE verdict = ANY ($3)) AS held,
+         count(*) FILTER (WHERE verdict = ANY ($4)) AS refused
+       FROM partner_calls WHERE received_at >= $2 OR verdict = ANY ($3) GROUP BY 1
      ), claims AS (
-       SELECT item ->> 'partnerName' AS name, count(*) AS claims
-       FROM tickets WHERE origin = 'claim' AND created_at >= $3 GROUP BY 1
+       SELECT CASE item ->> 'kind'
+           WHEN 'attempt' THEN (SELECT partner_id FROM survey_attempts WHERE id = (item ->> 'id')::uuid)
+           WHEN 'offerStep' THEN (SELECT partner ->> 'id' FROM offer_clicks WHERE id = (item ->> 'id')::uuid)
+           ELSE (SELECT split_part(ref_id, ':', 1) FROM ledger_entries WHERE id = (item ->> 'id')::uuid)
+         END AS partner_id, count(*) AS claims
+       FROM tickets WHERE origin = 'claim' AND created_at >= $2 GROUP BY 1
      )
      SELECT partner_id AS partner, finish_rate, seconds_to_confirm,
        coalesce(confirmed, 0) AS confirmed, coalesce(reversed, 0) AS reversed,
        coalesce(claims, 0) AS claims, coalesce(held, 0) AS held, coalesce(refused, 0) AS refused
-     FROM unnest($1::text[], $2::text[]) AS p (partner_id, name)
-       LEFT JOIN attempts USING (partner_id) LEFT JOIN calls USING (partner_id) LEFT JOIN claims USING (name)
+     FROM unnest($1::text[]) AS partner_id
+       LEFT JOIN attempts USING (partner_id) LEFT JOIN calls USING (partner_id) LEFT JOIN claims USING (partner_id)
      ORDER BY 1`,
-    [
-      partners.map(({ id }) => id),
-      partners.map(({ name }) => name),
-      since,
-      HELD,
-      REFUSED,
-    ],
+    [partnerIds, since, HELD, REFUSED],
   );
 
 export interface FeedHealth {

@@ -90,6 +90,14 @@ test.each([
   ['line 3: Not UTF-8', Buffer.from(method(), 'latin1')],
   ['line 7: payoutMethods[0].fee: Unknown key', method('fee: 1')],
   ['line 7: payoutMethods[0].provider: No partner', method('provider: x')],
+  [
+    'line 4: payoutMethods[0].countries[0]: No country',
+    method().replace('NO', 'UK'),
+  ],
+  [
+    'line 5: payoutMethods[0].currency: No country',
+    method().replace('USD', 'EUO'),
+  ],
   ['line 2: partners[0].id: Use up to 40', partner('').replace('panel', 'A B')],
   ['line 5: partners[0].brandColor: Is empty', partner('').replaceAll("'", '')],
   [

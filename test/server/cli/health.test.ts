@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { supportRoutes } from '../../../contract/support/routes';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { panelRoutes } from '../../../dev/partners/surveys/panels.contract';
+import { partnersSection } from '../../../server/partners/partners.config';
 import { withServer } from '../../support/server';
 import { commandFor, rowWith } from './command';
 
@@ -53,6 +54,13 @@ test('a partner’s health adds up its polls, attempts, calls and claims', async
       attemptId: unheard.attemptId,
     },
   });
+
+  await server.configure(
+    partnersSection,
+    server.core.config
+      .get(partnersSection)
+      .map(old => ({ ...old, name: `New ${old.name}` })),
+  );
 
   const { partners, feeds } = JSON.parse(
     (await sayworth('partner', 'health', '--json')).text,

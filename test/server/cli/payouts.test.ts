@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { payoutRoutes } from '../../../contract/payouts/routes';
 import { payoutMethodsSection } from '../../../server/payouts/payouts.config';
 import { testOnPostgres } from '../../support/database';
+import { EMAIL_METHOD, stockCard } from '../../support/payouts';
 import { balanceOf, withServer } from '../../support/server';
 import { commandFor, rowWith } from './command';
 
@@ -88,6 +89,39 @@ testOnPostgres(
     await expect.poll(() => heard.ofType('balance')).toHaveLength(1);
   },
 );
+
+test('the status shows what waits, what is sold out and what lacks a rate', async () => {
+  const request = await withdraw('A1');
+  await stockCard(server, [{ value: 5, code: 'LAST-ONE' }]);
+  await server.configure(payoutMethodsSection, [
+    { ...EMAIL_METHOD, currency: 'FJD' },
+  ]);
+
+  const status = await sayworth('payouts', 'status');
+  expect(rowWith(request.id, status).slice(0, 4)).toEqual([
+    'wallet',
+    'payouts export',
+    '1',
+    '6,000',
+  ]);
+  expect(rowWith('5 USD', status).at(-1)).toBe('1');
+  expect(rowWith('3 USD', status).at(-1)).toBe('0');
+  expect(rowWith('FJD', status)[1]).toContain('paused');
+  expect(await request.status()).toBe('requested');
+
+  await exported();
+  expect(rowWith(request.id, await sayworth('payouts', 'status'))[1]).toBe(
+    'payouts settle',
+  );
+});
+
+test('the metrics tell how long the oldest request has been open', async () => {
+  await withdraw('A1');
+  await server.advance({ hours: 100 });
+  expect(await server.core.metrics.metrics()).toMatch(
+    /sayworth_payouts_oldest_seconds 360\d{3}\n/,
+  );
+});
 
 test('one row that cannot be settled settles none', async () => {
   const request = await withdraw('A1');
