@@ -11,6 +11,7 @@ import {
 import { ledgerEntrySchema } from '../ledger/schemas';
 import type { Route } from '../route';
 import {
+  actionOutcomeSchema,
   agentTicketSchema,
   colleagueSchema,
   deskSchema,
@@ -29,14 +30,11 @@ import { MAX_BODY_WITH_IMAGES } from './schemas';
 const read = { method: 'GET', access: 'agent' } as const;
 const readOfTicket = { ...read, params: idParams } as const;
 
-// An answer is stored for the agent's retries, where the member's erasure would not reach it.
-const outcomeSchema = agentTicketSchema.pick({ id: true, status: true });
-
 const action = {
   method: 'POST',
   access: 'agent',
   params: idParams,
-  response: outcomeSchema,
+  response: actionOutcomeSchema,
 } as const;
 
 export const agentRoutes = {
@@ -65,7 +63,7 @@ export const agentRoutes = {
     path: '/agent/next-ticket',
     access: 'agent',
     body: topicsSchema,
-    response: outcomeSchema,
+    response: actionOutcomeSchema,
   },
   ticket: {
     ...readOfTicket,

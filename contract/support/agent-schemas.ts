@@ -99,6 +99,12 @@ export const agentTicketSchema = threadSchema.extend({
 });
 export type AgentTicket = z.output<typeof agentTicketSchema>;
 
+// It is stored for the agent's retries, where the member's erasure would not reach it.
+export const actionOutcomeSchema = ticketHeadSchema
+  .pick({ id: true, status: true })
+  .extend({ lastMessageId: idSchema.nullable() });
+export type ActionOutcome = z.output<typeof actionOutcomeSchema>;
+
 /** Null only for a ticket with no message yet. */
 const lastSeenMessageId = idSchema.nullable().default(null);
 

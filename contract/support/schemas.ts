@@ -111,6 +111,9 @@ export const sharedEventKindSchema = z.enum([
   'reopened',
 ]);
 
+export const isSharedEvent = ({ kind }: { kind: string }): boolean =>
+  sharedEventKindSchema.options.some(shared => shared === kind);
+
 export const ticketEventSchema = threadPartSchema.extend({
   kind: sharedEventKindSchema,
   coins: z.int().nullable(),

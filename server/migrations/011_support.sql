@@ -1,10 +1,7 @@
 -- Up Migration
 
--- Orders messages, events and notes among each other.
-CREATE SEQUENCE ticket_seq;
-
 CREATE TABLE tickets (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY,
   number integer GENERATED ALWAYS AS IDENTITY (START WITH 1001) UNIQUE,
   member_id uuid NOT NULL REFERENCES members,
   origin text NOT NULL CHECK (origin IN ('question', 'claim', 'hold')),
@@ -34,16 +31,20 @@ CREATE TABLE tickets (
   idle_since timestamptz NOT NULL,
   last_message_id uuid,
   preview text NOT NULL DEFAULT '',
+  -- Counts its parts: the messages, events and notes.
+  last_seq integer NOT NULL,
   -- The newest part that the member can see, and how far they have read.
-  news_seq bigint NOT NULL DEFAULT 0,
-  read_seq bigint NOT NULL DEFAULT 0,
+  news_seq integer NOT NULL,
+  read_seq integer NOT NULL DEFAULT 0,
+  -- Drawn anew with each piece of news.
+  list_place bigint GENERATED ALWAYS AS IDENTITY,
   first_reply_at timestamptz,
   rating smallint CHECK (rating BETWEEN 1 AND 5),
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL
 );
 
-CREATE INDEX tickets_member ON tickets (member_id, news_seq);
+CREATE INDEX tickets_member ON tickets (member_id, list_place);
 CREATE INDEX tickets_queue ON tickets (status, queue_place, number);
 CREATE INDEX tickets_open_counts ON tickets (waiting_since) INCLUDE (member_id, assignee_id) WHERE status = 'open';
 CREATE INDEX tickets_assignee ON tickets (assignee_id, status, queue_place, number) WHERE assignee_id IS NOT NULL;
@@ -55,9 +56,9 @@ CREATE INDEX tickets_follow_up ON tickets (follow_up_at) WHERE follow_up_at IS N
 CREATE INDEX tickets_first_reply ON tickets (first_reply_at) WHERE first_reply_at IS NOT NULL;
 
 CREATE TABLE ticket_messages (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY,
   ticket_id uuid NOT NULL REFERENCES tickets ON DELETE CASCADE,
-  seq bigint NOT NULL DEFAULT nextval('ticket_seq'),
+  seq integer NOT NULL,
   author_id uuid NOT NULL REFERENCES members,
   body text NOT NULL,
   image_ids uuid[] NOT NULL DEFAULT '{}',
@@ -67,7 +68,7 @@ CREATE TABLE ticket_messages (
 CREATE INDEX ticket_messages_ticket ON ticket_messages (ticket_id, seq);
 
 CREATE TABLE ticket_images (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY,
   ticket_id uuid NOT NULL REFERENCES tickets ON DELETE CASCADE,
   jpeg bytea NOT NULL
 );
@@ -77,7 +78,7 @@ CREATE INDEX ticket_images_ticket ON ticket_images (ticket_id);
 -- No statement behind a member's route reads this table.
 CREATE TABLE ticket_notes (
   ticket_id uuid NOT NULL REFERENCES tickets ON DELETE CASCADE,
-  seq bigint NOT NULL DEFAULT nextval('ticket_seq'),
+  seq integer NOT NULL,
   author_id uuid NOT NULL REFERENCES members,
   body text NOT NULL,
   at timestamptz NOT NULL,
@@ -87,7 +88,7 @@ CREATE TABLE ticket_notes (
 -- Rows are only ever added, until erasure takes the whole ticket.
 CREATE TABLE ticket_events (
   ticket_id uuid NOT NULL REFERENCES tickets ON DELETE CASCADE,
-  seq bigint NOT NULL DEFAULT nextval('ticket_seq'),
+  seq integer NOT NULL,
   kind text NOT NULL,
   -- Null for what happened by itself.
   actor_id uuid REFERENCES members,
@@ -100,7 +101,7 @@ CREATE TABLE ticket_events (
   PRIMARY KEY (ticket_id, seq)
 );
 
-CREATE INDEX ticket_events_credits ON ticket_events (actor_id, at) WHERE kind = 'credited';
+CREATE INDEX ticket_events_credits ON ticket_events (actor_id, at) INCLUDE (coins) WHERE kind = 'credited';
 
 CREATE TABLE ticket_words (
   number integer PRIMARY KEY REFERENCES tickets (number) ON DELETE CASCADE,

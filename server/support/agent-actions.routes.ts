@@ -1,8 +1,7 @@
 import { agentRoutes } from '../../contract/support/agent-routes';
-import type { AgentTicket } from '../../contract/support/agent-schemas';
+import type { ActionOutcome } from '../../contract/support/agent-schemas';
 import type { TicketNews } from '../../contract/support/events';
 import type { Sessions } from '../accounts/sessions.service';
-import { lockWallets } from '../ledger/ledger.queries';
 import type { Ledger } from '../ledger/ledger.service';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
@@ -23,7 +22,7 @@ import { cleanImages } from './images.service';
 import { lockNextTicket } from './queue.queries';
 import { findWorkable, workableBy } from './threads.service';
 import { TicketEdit } from './ticket-edit';
-import { lockTicket } from './tickets.queries';
+import { lockParties, lockTicket } from './tickets.queries';
 
 export interface Needs {
   sessions: Sessions;
@@ -33,9 +32,9 @@ export interface Needs {
 
 type Work = (
   request: { tx: Transaction; caller: Caller; params: { id: string } },
-  act: (edit: TicketEdit) => Promise<void>,
+  act: (edit: TicketEdit) => Promise<void> | void,
   news?: TicketNews,
-) => Promise<Pick<AgentTicket, 'id' | 'status'>>;
+) => Promise<ActionOutcome>;
 
 export const agentActionHandlers = (
   core: Core,
@@ -49,14 +48,14 @@ export const agentActionHandlers = (
       ticket.idleSince = edit.now;
     }
     await edit.save(news);
-    return { id: ticket.id, status: ticket.status };
+    const { id, status, lastMessageId } = ticket;
+    return { id, status, lastMessageId };
   };
 
   /** For actions that reach the member's account, whose lock comes before the ticket's. */
-  const onAccount: Work = async (request, act, news) => {
+  const onAccount: Work = (request, act, news) => {
     const { tx, caller, params } = request;
-    const { memberId } = await findWorkable(tx, caller, params.id);
-    await lockWallets(tx, [memberId, caller.id]);
+    tx.pipeline(lockParties(tx, params.id, caller.id));
     return onTicket(request, act, news);
   };
 

@@ -39,7 +39,7 @@ export const assign = async (
   }
   ticket.assigneeId = assigneeId;
   ticket.idleSince = edit.now;
-  await edit.addEvent(
+  edit.addEvent(
     assigneeId
       ? { kind: 'assigned', actorId: agent.id, assigneeId }
       : { kind: 'released', actorId: agent.id },
@@ -61,11 +61,14 @@ export const reply = async (
     });
   }
   await assign(edit, agent, edit.ticket.assigneeId ?? agent.id);
-  await edit.addMessage(agent.id, body, jpegs);
+  if (edit.ticket.status === 'closed' && !close) {
+    edit.addEvent({ kind: 'reopened', actorId: agent.id });
+  }
+  edit.addMessage(agent.id, body, jpegs);
   edit.ticket.firstReplyAt ??= edit.now;
   edit.moveTo('answered');
   if (close) {
-    await edit.close(agent.id);
+    edit.close(agent.id);
   }
   await mailReply(edit, {
     agentName: agent.displayName,
@@ -74,11 +77,11 @@ export const reply = async (
   });
 };
 
-export const changeStatus = async (
+export const changeStatus = (
   edit: TicketEdit,
   agent: Caller,
   { status, lastSeenMessageId }: StatusChange,
-): Promise<void> => {
+): void => {
   const before = edit.ticket.status;
   checkSeen(edit, lastSeenMessageId);
   if (status === 'answered' && edit.ticket.unansweredMessages > 0) {
@@ -86,27 +89,27 @@ export const changeStatus = async (
     throw new Refusal('not_answered');
   }
   if (status === 'closed') {
-    await edit.close(agent.id);
+    edit.close(agent.id);
   } else if (status !== before) {
     edit.moveTo(status);
-    await edit.addEvent({
+    edit.addEvent({
       kind: before === 'closed' ? 'reopened' : `marked_${status}`,
       actorId: agent.id,
     });
   }
 };
 
-export const waitForPartner = async (
+export const waitForPartner = (
   edit: TicketEdit,
   agent: Caller,
   days: number,
-): Promise<void> => {
+): void => {
   if (edit.ticket.status === 'closed') {
     throw new Refusal('ticket_closed');
   }
   const until = daysFrom(edit.now, days);
   edit.ticket.followUpAt = until;
-  await edit.addEvent({ kind: 'waiting', actorId: agent.id, until });
+  edit.addEvent({ kind: 'waiting', actorId: agent.id, until });
 };
 
 export const changeCountry = async (
@@ -119,7 +122,7 @@ export const changeCountry = async (
   const member = await getMember(edit.tx, edit.ticket.memberId);
   if (member.country !== country) {
     await changeMember(edit.tx, sessions, member.id, { country });
-    await edit.addEvent({
+    edit.addEvent({
       kind: 'country_changed',
       actorId: agent.id,
       countries: [member.country, country],
@@ -138,5 +141,5 @@ export const decide = async (
     throw new Refusal('not_held');
   }
   await payouts.decide(tx, ticket.item.id, approve);
-  await endHold(edit, approve ? 'approved' : 'declined', agent.id);
+  endHold(edit, approve ? 'approved' : 'declined', agent.id);
 };

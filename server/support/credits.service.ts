@@ -8,7 +8,7 @@ import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
 import { limitsSection } from '../libs/limits';
 import { Refusal } from '../libs/refusal';
-import { sumCreditsOfAgent } from './parts.queries';
+import { sumCreditsOfAgent } from './credits.queries';
 import type { TicketEdit } from './ticket-edit';
 import { daysFrom, type TicketState } from './ticket-state';
 
@@ -23,12 +23,10 @@ export const findCreditRoom = async (
   ticket: TicketState,
 ): Promise<CreditRoom> => {
   const limits = config.get(limitsSection);
-  const entries = await findEntriesOfRewards(sql, [rewardKeyOf(ticket)]);
-  const given = await sumCreditsOfAgent(
-    sql,
-    agentId,
-    daysFrom(clock.now(), -1),
-  );
+  const [entries, given] = await Promise.all([
+    findEntriesOfRewards(sql, [rewardKeyOf(ticket)]),
+    sumCreditsOfAgent(sql, agentId, daysFrom(clock.now(), -1)),
+  ]);
   return {
     ticket: unpaidPartOf(
       ticket.rewardCoins ?? limits.unlinkedCreditCoins,
@@ -62,5 +60,5 @@ export const credit = async (
     title: ticket.rewardCoins === null ? null : ticket.item?.title,
     coins,
   });
-  await edit.addEvent({ kind: 'credited', actorId: agentId, coins });
+  edit.addEvent({ kind: 'credited', actorId: agentId, coins });
 };

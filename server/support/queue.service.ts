@@ -34,13 +34,13 @@ const search = async (
   if (ofMember.length > 0 || !tsquery) {
     return ofMember;
   }
-  const number = Number(toAsciiDigits(text).match(/^#?(\d{1,9})$/)?.[1]);
+  const number = Number(toAsciiDigits(text).match(/^#?(\d{1,9})$/)?.[1] ?? 0);
   const numbered =
     number && below === ABOVE_EVERY_NUMBER
       ? await searchByNumber(sql, agentId, number)
       : [];
-  const worded = await searchByWords(sql, agentId, tsquery, below);
-  return [...numbered, ...worded.filter(row => row.number !== number)];
+  const worded = await searchByWords(sql, agentId, tsquery, below, number);
+  return [...numbered, ...worded];
 };
 
 export const readQueue = async (

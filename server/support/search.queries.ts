@@ -38,7 +38,7 @@ const MATCHES = 'words @@ (SELECT $2::tsquery)';
  * `OFFSET 0` keeps each branch on its own way in; the second runs only if it is needed.
  */
 const BY_WORDS = `WITH bounds AS MATERIALIZED (
-    SELECT ARRAY(SELECT number FROM tickets WHERE member_id = $1) AS own, coalesce(
+    SELECT ARRAY(SELECT number FROM tickets WHERE member_id = $1) || $4::int AS left_out, coalesce(
       (SELECT number - ${READ_BACK_TICKETS}
        FROM (SELECT * FROM ticket_words WHERE number < $3 ORDER BY number DESC LIMIT ${SAMPLED_TICKETS}) w
        WHERE ${MATCHES} OFFSET 2 LIMIT 1), $3) AS read_from)
@@ -46,10 +46,10 @@ const BY_WORDS = `WITH bounds AS MATERIALIZED (
     SELECT number FROM bounds, LATERAL (
       (SELECT number FROM (SELECT * FROM ticket_words WHERE number >= read_from AND number < $3
          ORDER BY number DESC OFFSET 0) w
-       WHERE ${MATCHES} AND number <> ALL (own) ${NEWEST_PAGE})
+       WHERE ${MATCHES} AND number <> ALL (left_out) ${NEWEST_PAGE})
       UNION ALL
       (SELECT number FROM (SELECT number FROM ticket_words WHERE ${MATCHES} OFFSET 0) w
-       WHERE number < read_from AND number <> ALL (own) ${NEWEST_PAGE})
+       WHERE number < read_from AND number <> ALL (left_out) ${NEWEST_PAGE})
       LIMIT ${PAGE_SIZE + 1}) found))
   ORDER BY number DESC`;
 
@@ -58,4 +58,6 @@ export const searchByWords = (
   agentId: string,
   tsquery: string,
   belowNumber: number,
-): Promise<QueueRow[]> => sql.rows(BY_WORDS, [agentId, tsquery, belowNumber]);
+  exceptNumber: number,
+): Promise<QueueRow[]> =>
+  sql.rows(BY_WORDS, [agentId, tsquery, belowNumber, exceptNumber]);

@@ -27,7 +27,7 @@ export const followConfirmations = (core: Core, ledger: Ledger): void =>
     }
     for (const ticket of await lockTicketsOfItems(tx, [...paid.keys()])) {
       const edit = new TicketEdit(core, tx, ticket);
-      await edit.addEvent({
+      edit.addEvent({
         kind: 'partner_confirmed',
         coins: paid.get(ticket.itemKey ?? ''),
       });
@@ -41,16 +41,16 @@ export const followConfirmations = (core: Core, ledger: Ledger): void =>
   });
 
 /** The ticket closes with its hold, unless the member is owed a reply. */
-export const endHold = async (
+export const endHold = (
   edit: TicketEdit,
   outcome: 'approved' | 'declined' | 'cancelled',
   actorId: string,
-): Promise<void> => {
+): void => {
   const { ticket } = edit;
   ticket.held = false;
-  await edit.addEvent({ kind: outcome, actorId });
+  edit.addEvent({ kind: outcome, actorId });
   if (ticket.unansweredMessages === 0) {
-    await edit.close(actorId);
+    edit.close(actorId);
   }
 };
 
@@ -65,7 +65,7 @@ export const followHolds = (
     const { item, itemKey, category } = orNotFound(
       await findLink(tx, member, { kind: 'withdrawal', id }),
     );
-    const edit = await TicketEdit.start(core, tx, {
+    const edit = TicketEdit.start(core, tx, {
       memberId,
       item,
       itemKey,
@@ -77,7 +77,7 @@ export const followHolds = (
       followsId: null,
     });
     edit.ticket.held = true;
-    await edit.addEvent({ kind: 'held' });
+    edit.addEvent({ kind: 'held' });
     await edit.save();
   });
 
@@ -89,7 +89,7 @@ export const followHolds = (
     const tickets = await lockTicketsOfItems(tx, [withdrawalKey(id)]);
     for (const ticket of tickets.filter(({ held }) => held)) {
       const edit = new TicketEdit(core, tx, ticket);
-      await endHold(edit, outcome, memberId);
+      endHold(edit, outcome, memberId);
       await edit.save();
     }
   });

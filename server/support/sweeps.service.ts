@@ -31,19 +31,19 @@ const sweep = async (
 const returnToQueue = async (edit: TicketEdit): Promise<void> => {
   edit.ticket.followUpAt = null;
   edit.moveTo('open');
-  await edit.addEvent({ kind: 'followed_up' });
+  edit.addEvent({ kind: 'followed_up' });
   await edit.save();
 };
 
 const expire = async (edit: TicketEdit): Promise<void> => {
   edit.moveTo('closed');
-  await edit.addEvent({ kind: 'expired' });
+  edit.addEvent({ kind: 'expired' });
   await edit.save();
 };
 
 const lapse = async (edit: TicketEdit): Promise<void> => {
   edit.ticket.assigneeId = null;
-  await edit.addEvent({ kind: 'lapsed' });
+  edit.addEvent({ kind: 'lapsed' });
   await edit.save();
 };
 

@@ -65,11 +65,11 @@ export const listMemberTickets = (
   sql: Sql,
   memberId: string,
   cursor?: string,
-): Promise<(TicketSummary & { newsSeq: number })[]> =>
+): Promise<(TicketSummary & { listPlace: number })[]> =>
   sql.rows(
-    `SELECT ${HEAD_COLUMNS}, preview, updated_at, news_seq, news_seq > read_seq AS unread
-     FROM tickets t WHERE member_id = $1 AND news_seq < $2
-     ORDER BY news_seq DESC LIMIT ${PAGE_SIZE + 1}`,
+    `SELECT ${HEAD_COLUMNS}, preview, updated_at, list_place, news_seq > read_seq AS unread
+     FROM tickets t WHERE member_id = $1 AND list_place < $2
+     ORDER BY list_place DESC LIMIT ${PAGE_SIZE + 1}`,
     [memberId, seqBefore(cursor)],
   );
 

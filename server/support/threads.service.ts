@@ -77,6 +77,6 @@ export const readTicketList = async (
 ): Promise<Page<TicketSummary>> =>
   toPage(
     await listMemberTickets(sql, memberId, cursor),
-    row => row.newsSeq,
-    ({ newsSeq: _, ...summary }) => summary,
+    row => row.listPlace,
+    ({ listPlace: _, ...summary }) => summary,
   );

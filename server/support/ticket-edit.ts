@@ -1,27 +1,42 @@
+import { randomUUID } from 'node:crypto';
 import type { TicketNews } from '../../contract/support/events';
 import {
-  sharedEventKindSchema,
+  isSharedEvent,
   type TicketStatus,
 } from '../../contract/support/schemas';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
 import {
-  insertEvent,
-  insertMessage,
-  insertNote,
+  insertTicket,
+  updateTicket,
+  updateTicketWithNews,
+  type Additions,
   type NewEvent,
-} from './parts.queries';
+} from './saving.queries';
 import { wordsOf } from './search-words';
-import { moveTo, type TicketStart, type TicketState } from './ticket-state';
-import { insertTicket, updateTicket } from './tickets.queries';
+import {
+  moveTo,
+  newTicket,
+  type TicketStart,
+  type TicketState,
+} from './ticket-state';
 
 const PREVIEW_CHARACTERS = 100;
 
-/** One change to a locked ticket. `save` stores it and tells whoever may know of it. */
+/** One change to a new or locked ticket. Nothing is stored or announced until `save`. */
 export class TicketEdit {
   readonly now: string;
-  private memberCanSee = false;
+  private readonly added: Additions = {
+    messages: [],
+    notes: [],
+    events: [],
+    images: [],
+    words: [],
+  };
+  private isNew = false;
+  private hasMoved = false;
+  private hasNews = false;
 
   constructor(
     readonly core: Core,
@@ -31,17 +46,13 @@ export class TicketEdit {
     this.now = core.clock.now().toISOString();
   }
 
-  static async start(
-    core: Core,
-    tx: Transaction,
-    start: TicketStart,
-  ): Promise<TicketEdit> {
+  static start(core: Core, tx: Transaction, start: TicketStart): TicketEdit {
     const { subject, item } = start;
-    const words = wordsOf(
-      [subject, item?.title, item?.reference, item?.id].join(' '),
-    );
-    const now = core.clock.now().toISOString();
-    return new TicketEdit(core, tx, await insertTicket(tx, start, words, now));
+    const ticket = newTicket(start, core.clock.now().toISOString());
+    const edit = new TicketEdit(core, tx, ticket);
+    edit.isNew = true;
+    edit.index([subject, item?.title, item?.reference, item?.id].join(' '));
+    return edit;
   }
 
   moveTo(status: TicketStatus): void {
@@ -49,28 +60,25 @@ export class TicketEdit {
       throw new Refusal('ticket_held');
     }
     moveTo(this.ticket, status, this.now);
-    this.memberCanSee = true;
+    this.hasMoved = true;
   }
 
-  async close(actorId: string): Promise<void> {
+  close(actorId: string): void {
     if (this.ticket.status !== 'closed') {
       this.moveTo('closed');
-      await this.addEvent({ kind: 'closed', actorId });
+      this.addEvent({ kind: 'closed', actorId });
     }
   }
 
-  async addMessage(
-    authorId: string,
-    body: string,
-    jpegs: Buffer[],
-  ): Promise<void> {
-    const { tx, ticket, now: at } = this;
-    const { id, seq } = await insertMessage(
-      tx,
-      ticket,
-      { authorId, body, at },
-      jpegs,
-    );
+  addMessage(authorId: string, body: string, jpegs: Buffer[]): void {
+    const { ticket, added } = this;
+    const id = randomUUID();
+    const seq = ++ticket.lastSeq;
+    const images = jpegs.map(jpeg => ({ id: randomUUID(), jpeg }));
+    const imageIds = images.map(image => image.id);
+    added.messages.push({ id, seq, authorId, body, imageIds });
+    added.images.push(...images);
+    this.index(body);
     ticket.lastMessageId = id;
     ticket.preview = [...body.replace(/\s+/g, ' ')]
       .slice(0, PREVIEW_CHARACTERS)
@@ -78,32 +86,42 @@ export class TicketEdit {
     this.showToMember(seq, authorId);
   }
 
-  async addNote(authorId: string, body: string): Promise<void> {
-    await insertNote(this.tx, this.ticket, { authorId, body, at: this.now });
+  addNote(authorId: string, body: string): void {
+    this.added.notes.push({ seq: ++this.ticket.lastSeq, authorId, body });
+    this.index(body);
   }
 
-  async addEvent(event: NewEvent): Promise<void> {
-    const { seq } = await insertEvent(this.tx, this.ticket.id, event, this.now);
-    if (sharedEventKindSchema.safeParse(event.kind).success) {
+  addEvent(event: NewEvent): void {
+    const seq = ++this.ticket.lastSeq;
+    this.added.events.push({ ...event, seq });
+    if (isSharedEvent(event)) {
       this.showToMember(seq, event.actorId);
     }
   }
 
-  /** With `news`, the member is also notified. */
+  /** Ends the edit. With `news`, the member is also notified. */
   async save(news: TicketNews | null = null): Promise<void> {
-    const { core, tx, ticket } = this;
-    const { id, number } = ticket;
-    await updateTicket(tx, ticket);
-    core.hub.publish(tx, 'role:agent', { type: 'queue', id });
-    if (this.memberCanSee || news) {
+    const { core, tx, ticket, added, now } = this;
+    if (this.isNew) {
+      ticket.number = (await insertTicket(tx, ticket, added, now)).number;
+    } else {
+      const update = this.hasNews ? updateTicketWithNews : updateTicket;
+      tx.pipeline(update(tx, ticket, added, now));
+    }
+    core.hub.publish(tx, 'role:agent', { type: 'queue', id: ticket.id });
+    if (this.hasMoved || this.hasNews || news) {
       core.hub.publish(tx, `member:${ticket.memberId}`, {
         type: 'ticket',
-        id,
-        number,
+        id: ticket.id,
+        number: ticket.number,
         news,
         preview: (news === 'reply' && ticket.preview) || ticket.subject,
       });
     }
+  }
+
+  private index(text: string): void {
+    this.added.words.push(...wordsOf(text));
   }
 
   private showToMember(seq: number, actorId: string | undefined): void {
@@ -114,6 +132,6 @@ export class TicketEdit {
     }
     ticket.newsSeq = seq;
     ticket.updatedAt = this.now;
-    this.memberCanSee = true;
+    this.hasNews = true;
   }
 }

@@ -43,6 +43,8 @@ export const mailReminder = (
   mailMember(edit, 'support.reminderSubject', (t, timeZone) => [
     t('support.reminder', {
       date: new Date(closesAt),
-      formatParams: { date: { dateStyle: 'long', timeZone } },
+      formatParams: {
+        date: { dateStyle: 'long', numberingSystem: 'latn', timeZone },
+      },
     }),
   ]);

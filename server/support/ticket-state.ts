@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Language } from '../../contract/languages';
 import type {
   Category,
@@ -21,6 +22,7 @@ export interface TicketStart {
 /** A locked ticket's row. It is changed in memory, then saved whole. */
 export interface TicketState extends TicketStart {
   id: string;
+  /** 0 until the ticket is stored. */
   number: number;
   status: TicketStatus;
   statusAt: string;
@@ -33,12 +35,36 @@ export interface TicketState extends TicketStart {
   idleSince: string;
   lastMessageId: string | null;
   preview: string;
+  lastSeq: number;
   newsSeq: number;
   readSeq: number;
   firstReplyAt: string | null;
   rating: number | null;
   updatedAt: string;
 }
+
+export const newTicket = (start: TicketStart, now: string): TicketState => ({
+  ...start,
+  id: randomUUID(),
+  number: 0,
+  status: 'open',
+  statusAt: now,
+  held: false,
+  waitingSince: now,
+  unansweredMessages: 0,
+  followUpAt: null,
+  reminded: false,
+  assigneeId: null,
+  idleSince: now,
+  lastMessageId: null,
+  preview: '',
+  lastSeq: 0,
+  newsSeq: 0,
+  readSeq: 0,
+  firstReplyAt: null,
+  rating: null,
+  updatedAt: now,
+});
 
 export const moveTo = (
   ticket: TicketState,

@@ -1,71 +1,32 @@
 import type { Category } from '../../contract/support/schemas';
 import type { Sql, Transaction } from '../libs/database';
-import type { TicketStart, TicketState } from './ticket-state';
+import type { TicketState } from './ticket-state';
 
 export const STATE_COLUMNS = `id, number, member_id, origin, subject, category, language, item,
   item_key, reward_coins, follows_id, status, status_at, held, waiting_since, unanswered_messages,
-  follow_up_at, reminded, assignee_id, idle_since, last_message_id, preview, news_seq, read_seq,
-  first_reply_at, rating, updated_at`;
+  follow_up_at, reminded, assignee_id, idle_since, last_message_id, preview, last_seq, news_seq,
+  read_seq, first_reply_at, rating, updated_at`;
 
-export const insertTicket = (
+/** Finds nobody once the member is erased, which may happen while this waits. */
+export const lockAuthor = (
   tx: Transaction,
-  start: TicketStart,
-  words: string[],
-  now: string,
-): Promise<TicketState> =>
-  tx.one(
-    `WITH ticket AS (
-       INSERT INTO tickets (member_id, origin, subject, category, language, item, item_key,
-         reward_coins, follows_id, status_at, waiting_since, idle_since, created_at, updated_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $10, $10, $10)
-       RETURNING ${STATE_COLUMNS}),
-     indexed AS (INSERT INTO ticket_words SELECT number, array_to_tsvector($11) FROM ticket)
-     SELECT * FROM ticket`,
-    [
-      start.memberId,
-      start.origin,
-      start.subject,
-      start.category,
-      start.language,
-      start.item,
-      start.itemKey,
-      start.rewardCoins,
-      start.followsId,
-      now,
-      words,
-    ],
+  memberId: string,
+): Promise<object | undefined> =>
+  tx.row(
+    'SELECT id FROM members WHERE id = $1 AND erased_at IS NULL FOR NO KEY UPDATE',
+    [memberId],
   );
 
-export const updateTicket = (
+/** The ticket's member and the agent, in the order in which the ledger locks them. */
+export const lockParties = (
   tx: Transaction,
-  ticket: TicketState,
+  id: string,
+  agentId: string,
 ): Promise<number> =>
   tx.run(
-    `UPDATE tickets SET language = $2, status = $3, status_at = $4, held = $5, waiting_since = $6,
-       unanswered_messages = $7, follow_up_at = $8, reminded = $9, assignee_id = $10,
-       idle_since = $11, last_message_id = $12, preview = $13, news_seq = $14, read_seq = $15,
-       first_reply_at = $16, rating = $17, updated_at = $18
-     WHERE id = $1`,
-    [
-      ticket.id,
-      ticket.language,
-      ticket.status,
-      ticket.statusAt,
-      ticket.held,
-      ticket.waitingSince,
-      ticket.unansweredMessages,
-      ticket.followUpAt,
-      ticket.reminded,
-      ticket.assigneeId,
-      ticket.idleSince,
-      ticket.lastMessageId,
-      ticket.preview,
-      ticket.newsSeq,
-      ticket.readSeq,
-      ticket.firstReplyAt,
-      ticket.rating,
-      ticket.updatedAt,
-    ],
+    `SELECT FROM members WHERE id = ANY (ARRAY[$2, (SELECT member_id FROM tickets WHERE id = $1)])
+     ORDER BY id FOR NO KEY UPDATE`,
+    [id, agentId],
   );
 
 export const findTicket = (
@@ -126,7 +87,7 @@ export const markRead = (
   seq: number,
 ): Promise<object | undefined> =>
   sql.row(
-    `UPDATE tickets SET read_seq = greatest(read_seq, least($3, news_seq))
+    `UPDATE tickets SET read_seq = greatest(read_seq, least($3::bigint, news_seq))
      WHERE id = $2 AND member_id = $1 RETURNING id`,
     [memberId, id, seq],
   );

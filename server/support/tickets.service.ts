@@ -1,6 +1,5 @@
 import { canReopen } from '../../contract/support/rules';
 import type { NewMessage, NewTicket } from '../../contract/support/schemas';
-import { lockMember } from '../accounts/members.queries';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
@@ -11,6 +10,7 @@ import { TicketEdit } from './ticket-edit';
 import { daysFrom, type TicketStart, type TicketState } from './ticket-state';
 import {
   countMemberTickets,
+  lockAuthor,
   lockFollower,
   lockTicket,
   lockTicketsOfItems,
@@ -38,6 +38,12 @@ export interface Tickets {
   ): Promise<void>;
 }
 
+const lockAccount = async (tx: Transaction, member: Caller): Promise<void> => {
+  if (!(await lockAuthor(tx, member.id))) {
+    throw new Refusal('signed_out');
+  }
+};
+
 const lockOwn = async (
   tx: Transaction,
   member: Caller,
@@ -59,7 +65,7 @@ const addMemberMessage = async (
   }
   ticket.language = member.language;
   edit.moveTo('open');
-  await edit.addMessage(member.id, body, jpegs);
+  edit.addMessage(member.id, body, jpegs);
   await edit.save();
   return ticket.id;
 };
@@ -109,14 +115,14 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
     if (ticket.origin === 'question') {
       await checkRoom(tx, ticket);
     }
-    await edit.addEvent({ kind: 'reopened', actorId: ticket.memberId });
+    edit.addEvent({ kind: 'reopened', actorId: ticket.memberId });
     return edit;
   };
 
   return {
     open: async (tx, member, { subject, category, attemptId, ...form }) => {
       const jpegs = await cleanImages(form.images);
-      await lockMember(tx, member.id);
+      await lockAccount(tx, member);
       const about = attemptId
         ? ({ kind: 'attempt', id: attemptId } as const)
         : form.about;
@@ -146,16 +152,18 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
 
     write: async (tx, member, id, { body, images }) => {
       const jpegs = await cleanImages(images);
-      await lockMember(tx, member.id);
-      const edit = await resume(tx, await lockOwn(tx, member, id));
-      return addMemberMessage(edit, member, body, jpegs);
+      const [, ticket] = await Promise.all([
+        lockAccount(tx, member),
+        lockOwn(tx, member, id),
+      ]);
+      return addMemberMessage(await resume(tx, ticket), member, body, jpegs);
     },
 
     close: async (tx, member, id) => {
       const edit = new TicketEdit(core, tx, await lockOwn(tx, member, id));
       // The member withdraws whatever was unanswered.
       edit.ticket.waitingSince = null;
-      await edit.close(member.id);
+      edit.close(member.id);
       await edit.save();
     },
 

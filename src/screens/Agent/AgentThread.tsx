@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import type { AgentTicket } from '../../../contract/support/agent-schemas';
-import { sharedEventKindSchema } from '../../../contract/support/schemas';
+import { isSharedEvent } from '../../../contract/support/schemas';
 import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
 import Label from '../../components/Label';
@@ -45,12 +45,9 @@ const AgentThread: React.FC<AgentThreadProps> = ({ ticket, onTask }) => {
     )),
     ...toParts(ticket.notes, note => <NoteBubble note={note} />),
     // Assignments and marks are in the history alone.
-    ...toParts(
-      ticket.events.filter(
-        ({ kind }) => sharedEventKindSchema.safeParse(kind).success,
-      ),
-      event => <EventLine kind={event.kind} text={wordsFor(event)} />,
-    ),
+    ...toParts(ticket.events.filter(isSharedEvent), event => (
+      <EventLine kind={event.kind} text={wordsFor(event)} />
+    )),
   ];
   const [partsAtFirst] = useState(parts.length);
 

@@ -91,3 +91,15 @@ test('nobody and nothing closes the ticket until the request is decided or cance
     'closed',
   ]);
 });
+
+test('explaining a declined request reopens its ticket, on record', async () => {
+  const { member, agent, ticket, decide } = await holdStory();
+  await decide(false);
+  await on(agent, agentRoutes.reply, ticket, {
+    body: 'Another account uses that address.',
+    lastSeenMessageId: null,
+  });
+  const thread = await readTicket(member, ticket);
+  expect(thread.status).toBe('answered');
+  expect(kindsOf(thread)).toEqual(['held', 'declined', 'closed', 'reopened']);
+});

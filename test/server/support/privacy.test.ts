@@ -4,12 +4,15 @@ import { accountRoutes } from '../../../contract/accounts/routes';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { MAX_IMAGE_BYTES } from '../../../contract/support/rules';
+import { anonymiseMember } from '../../../server/accounts/deletion.queries';
+import { testOnPostgres } from '../../support/database';
 import { tablesHolding } from '../../support/search-database';
 import { withServer } from '../../support/server';
 import {
   act,
   bodiesOf,
   on,
+  openTicket,
   queueOf,
   readTicket,
   replyTo,
@@ -233,3 +236,27 @@ test('erasure takes tickets with their messages, notes, images and search words'
     expect(await tablesHolding(server.core.db, trace)).toEqual([]);
   }
 });
+
+testOnPostgres(
+  'a ticket sent at the very moment of erasure does not outlive it',
+  async () => {
+    const { db, clock } = server.core;
+    const member = await server.signIn();
+    let outcome;
+    await db.transaction(async tx => {
+      await anonymiseMember(tx, member.id, clock.now());
+      outcome = openTicket(member, { message: 'Axolotl' }).catch(
+        error => error.code,
+      );
+      await expect
+        .poll(() =>
+          db.rows(
+            "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+          ),
+        )
+        .toHaveLength(1);
+    });
+    expect(await outcome).toBe('signed_out');
+    expect(await tablesHolding(db, 'axolotl')).toEqual([]);
+  },
+);

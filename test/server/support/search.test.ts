@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { PAGE_SIZE } from '../../../contract/common';
 import { LANGUAGES } from '../../../contract/languages';
+import { agentRoutes } from '../../../contract/support/agent-routes';
 import { withServer } from '../../support/server';
 import {
   openTicket,
@@ -129,4 +131,25 @@ test('a thread of many thousand different words still takes messages', async () 
     thread = await writeIn(member, ticket, String.fromCodePoint(...codePoints));
   }
   expect(thread.messages).toHaveLength(31);
+});
+
+test('a number finds its ticket once, and every ticket that mentions it', async () => {
+  const mention = async number =>
+    openTicket(await server.signIn(), { message: `As in ${number}` });
+  const { number: before } = await mention('nothing');
+  const number = before + 4;
+  for (let count = 0; count < 2 * PAGE_SIZE + 3; count++) {
+    await mention(number);
+  }
+  const found = [];
+  let cursor;
+  do {
+    const page = await agent.call(agentRoutes.queue, {
+      query: { q: String(number), cursor },
+    });
+    found.push(...page.items.map(item => item.number));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(found[0]).toBe(number);
+  expect(found).toHaveLength(2 * PAGE_SIZE + 3);
 });
