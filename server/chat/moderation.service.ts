@@ -31,8 +31,8 @@ export const createModerator = (
   { clock, hub }: Core,
   announce: Announce,
 ): Moderator => {
-  const record = async (tx: Transaction, deed: Deed): Promise<void> => {
-    await insertDeed(tx, deed, clock.now());
+  const record = (tx: Transaction, deed: Deed): void => {
+    tx.pipeline(insertDeed(tx, deed, clock.now()));
     hub.publish(tx, 'role:moderator', { type: 'moderation' });
   };
 
@@ -42,16 +42,16 @@ export const createModerator = (
       if (message.deleted) {
         return;
       }
-      await wipeMessage(tx, messageId);
-      await closeReports(tx, messageId);
+      tx.pipeline(wipeMessage(tx, messageId));
+      tx.pipeline(closeReports(tx, messageId));
       const memberId = message.authorId;
-      await record(tx, { action: 'delete', moderatorId, memberId, messageId });
+      record(tx, { action: 'delete', moderatorId, memberId, messageId });
       announce(tx, { id: messageId, room: message.room });
     },
     dismissReports: async (tx, moderatorId, messageId) => {
       const memberId = orNotFound(await lockMessage(tx, messageId)).authorId;
       if (await closeReports(tx, messageId)) {
-        await record(tx, {
+        record(tx, {
           action: 'dismiss',
           moderatorId,
           memberId,
@@ -66,14 +66,14 @@ export const createModerator = (
       if (role === 'moderator') {
         throw new Refusal('cannot_mute_moderator');
       }
-      await record(tx, { action: 'mute', moderatorId, memberId, minutes });
+      record(tx, { action: 'mute', moderatorId, memberId, minutes });
       const { mutedUntil } = muted;
       hub.publish(tx, `member:${memberId}`, { type: 'muted', mutedUntil });
       return muted;
     },
     unmute: async (tx, moderatorId, memberId) => {
       if (await liftMute(tx, memberId, clock.now())) {
-        await record(tx, { action: 'unmute', moderatorId, memberId });
+        record(tx, { action: 'unmute', moderatorId, memberId });
         hub.publish(tx, `member:${memberId}`, {
           type: 'muted',
           mutedUntil: null,
