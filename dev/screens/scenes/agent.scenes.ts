@@ -55,8 +55,14 @@ const browseQueue = async (take: Take): Promise<void> => {
   await waitForText(page, t('agent.evidence.noCall'));
   await shoot('agent-ticket');
   await shootTasks(take);
+  await page.getByRole('tab', { name: t('agent.composer.note') }).click();
+  await shoot('agent-note');
   await tap('agent.tabs.member');
   await shoot('agent-member');
+  await tap('agent.member.country');
+  await page.getByRole('radio', { checked: false }).first().click();
+  await shoot('agent-country');
+  await press(take, 'common.cancel');
   await press(take, 'common.back');
 
   await openRow(take, 'Recompensa anulada');
@@ -122,6 +128,7 @@ const settleClaim = async (take: Take): Promise<void> => {
   await page.keyboard.press('Escape');
   await press(take, 'agent.composer.sendAndClose');
   await waitForText(page, t('agent.events.closed'));
+  await shoot('agent-closed');
   await tap('agent.tabs.history');
   await shoot('agent-history');
 };

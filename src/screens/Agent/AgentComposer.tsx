@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import type { AgentTicket } from '../../../contract/support/agent-schemas';
@@ -15,6 +15,7 @@ import {
 import { toastError } from '../../services/toast.service';
 import DraftComposer from '../Support/DraftComposer';
 import { useSending } from '../Support/useSending';
+import NextTicket from './NextTicket';
 import SavedRepliesSheet from './SavedRepliesSheet';
 import { newestMessageId } from './useTicketAction';
 
@@ -22,6 +23,8 @@ interface AgentComposerProps {
   ticket: AgentTicket;
   reload(): Promise<{ data?: AgentTicket }>;
 }
+
+type SeenId = Draft['seenMessageId'];
 
 const MODES = ['reply', 'note'] as const;
 
@@ -45,12 +48,20 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
     }
   }, [isWriting, hasBegun, newestId, replyKey]);
 
+  // The agent's own reply needs no reading, though a draft began before it showed.
+  const ownReplyAfter = useRef(new Map<SeenId, SeenId>()).current;
+  const readUpTo = (id: SeenId): SeenId =>
+    ownReplyAfter.has(id) ? readUpTo(ownReplyAfter.get(id)) : id;
+
   const showSent = async (key: DraftKey, text: string): Promise<void> => {
     dropSentDraft(key, text);
     await reload();
   };
   const replying = useSending(agentRoutes.reply, {
-    done: (_, { body }) => showSent(replyKey, body.body),
+    done: ({ lastMessageId }, { body }) => {
+      ownReplyAfter.set(body.lastSeenMessageId, lastMessageId);
+      return showSent(replyKey, body.body);
+    },
     error: async error => {
       toastError(error);
       if (error.code === 'stale_ticket') {
@@ -69,13 +80,21 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
   ): void =>
     replying.send(uris, images => ({
       params,
-      body: { body: text, images, close, lastSeenMessageId: seenMessageId },
+      body: {
+        body: text,
+        images,
+        close,
+        lastSeenMessageId: readUpTo(seenMessageId),
+      },
     }));
   const sendNote = ({ text }: Draft): void =>
     noting.send([], () => ({ params, body: { body: text } }));
 
   return (
     <>
+      {ticket.status !== 'open' && mode === 'reply' && !isWriting && (
+        <NextTicket />
+      )}
       <Chips
         value={mode}
         onChange={setMode}
@@ -84,7 +103,7 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
           label: t(`agent.composer.${value}`),
         }))}
       >
-        {mode === 'reply' && isWriting && !ticket.held && (
+        {mode === 'reply' && isWriting && !ticket.held && !replying.busy && (
           <Chip
             icon="check"
             ground="tint"

@@ -14,7 +14,7 @@ import HistoryTab from './HistoryTab';
 import MemberTab from './MemberTab';
 import type { Task } from './task.types';
 import TaskSheet from './TaskSheet';
-import { TICKET_READS } from './useTicketAction';
+import { TICKET_READS, newestMessageId } from './useTicketAction';
 import Viewers from './Viewers';
 
 const TABS = ['thread', 'member', 'history'] as const;
@@ -25,11 +25,16 @@ const AgentTicketScreen: React.FC<ScreenProps<'AgentTicket'>> = ({ route }) => {
   const query = useApi(agentRoutes.ticket, { params: { id } });
   const [tab, setTab] = useState<(typeof TABS)[number]>('thread');
   const [task, setTask] = useState<Task | null>(null);
+  const [seenMessageId, setSeenMessageId] = useState<string | null>(null);
   useServerEvent('queue', event => event.id === id && refresh(...TICKET_READS));
 
   const ticket = query.data;
   if (!ticket) {
     return <LoadingScreen title={t('support.title')} query={query} />;
+  }
+  // A message that arrives behind a sheet or another tab has not been seen.
+  if (tab === 'thread' && !task && seenMessageId !== newestMessageId(ticket)) {
+    setSeenMessageId(newestMessageId(ticket));
   }
   return (
     <Screen
@@ -59,7 +64,12 @@ const AgentTicketScreen: React.FC<ScreenProps<'AgentTicket'>> = ({ route }) => {
       {tab === 'thread' && <AgentThread ticket={ticket} onTask={setTask} />}
       {tab === 'member' && <MemberTab ticketId={id} />}
       {tab === 'history' && <HistoryTab ticket={ticket} />}
-      <TaskSheet ticket={ticket} task={task} onTask={setTask} />
+      <TaskSheet
+        ticket={ticket}
+        lastSeenMessageId={seenMessageId}
+        task={task}
+        onTask={setTask}
+      />
     </Screen>
   );
 };

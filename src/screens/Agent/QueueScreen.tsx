@@ -10,12 +10,12 @@ import FigureRow from '../../components/FigureRow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
-import { useAction } from '../../libs/hooks/useAction';
 import { useApi, usePagedApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import type { ScreenProps } from '../../types/navigation.types';
 import QueueFilters from './QueueFilters';
 import QueueRow from './QueueRow';
+import { useTakeNext, useTopics } from './useTakeNext';
 
 const figureOf = (
   value: number | null | undefined,
@@ -25,19 +25,19 @@ const figureOf = (
 const QueueScreen: React.FC<ScreenProps<'AgentQueue'>> = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const [filter, setFilter] = useState<QueueFilter>({
+  const [list, setList] = useState<Pick<QueueFilter, 'view' | 'status'>>({
     view: 'unassigned',
     status: 'open',
   });
-  const change = (changes: Partial<QueueFilter>): void =>
-    setFilter({ ...filter, ...changes });
+  const filter = { ...list, ...useTopics() };
+  const change = (changes: Partial<QueueFilter>): void => {
+    const { view, status, category, language } = { ...filter, ...changes };
+    setList({ view, status });
+    useTopics.setState({ category, language });
+  };
   // A ticket falls overdue without any event.
   const desk = useApi(agentRoutes.desk, {}, { refetchEverySeconds: 60 }).data;
-  const takeNext = useAction(agentRoutes.takeNext, {
-    refreshes: [agentRoutes.queue, agentRoutes.desk],
-    onDone: ({ id }) => navigation.navigate('AgentTicket', { id }),
-  });
-  const { category, language } = filter;
+  const next = useTakeNext(id => navigation.navigate('AgentTicket', { id }));
 
   return (
     <Screen
@@ -52,8 +52,8 @@ const QueueScreen: React.FC<ScreenProps<'AgentQueue'>> = ({ navigation }) => {
           needsNetwork
           label={t('agent.queue.takeNext')}
           disabled={desk?.open.unassigned === 0}
-          busy={takeNext.busy}
-          onPress={() => takeNext.run({ body: { category, language } })}
+          busy={next.busy}
+          onPress={next.take}
         />
       }
     >

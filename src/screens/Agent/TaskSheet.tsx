@@ -9,17 +9,23 @@ import { useMe } from '../../libs/hooks/useMe';
 import CreditSheet from './CreditSheet';
 import HandOverSheet from './HandOverSheet';
 import type { Task } from './task.types';
-import { newestMessageId, useTicketAction } from './useTicketAction';
+import { useTicketAction } from './useTicketAction';
 import WaitSheet from './WaitSheet';
 
 interface TaskSheetProps {
   ticket: AgentTicket;
+  lastSeenMessageId: string | null;
   task: Task | null;
   onTask(task: Task | null): void;
 }
 
 /** Stays mounted, so that an action outlives the sheet that began it. */
-const TaskSheet: React.FC<TaskSheetProps> = ({ ticket, task, onTask }) => {
+const TaskSheet: React.FC<TaskSheetProps> = ({
+  ticket,
+  lastSeenMessageId,
+  task,
+  onTask,
+}) => {
   const { t } = useTranslation();
   const myId = useMe(me => me.id) ?? null;
   const params = { id: ticket.id };
@@ -82,10 +88,7 @@ const TaskSheet: React.FC<TaskSheetProps> = ({ ticket, task, onTask }) => {
             label: t(`support.statuses.${value}`),
           }))}
           onChange={status =>
-            setStatus.run({
-              params,
-              body: { status, lastSeenMessageId: newestMessageId(ticket) },
-            })
+            setStatus.run({ params, body: { status, lastSeenMessageId } })
           }
         />
       );

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { supportRoutes } from '../../../contract/support/routes';
@@ -35,8 +35,9 @@ const NewTicketScreen: React.FC<ScreenProps<'NewTicket'>> = ({
   route,
 }) => {
   const [ticketId, setTicketId] = useState<string>();
+  const isInFront = useIsFocused();
   useEffect(() => {
-    if (!ticketId) {
+    if (!ticketId || !isInFront) {
       return;
     }
     // The member may have come to the item from this very ticket.
@@ -52,7 +53,7 @@ const NewTicketScreen: React.FC<ScreenProps<'NewTicket'>> = ({
     navigation.dispatch(
       StackActions[isBelow ? 'popTo' : 'replace']('Ticket', { id: ticketId }),
     );
-  }, [navigation, ticketId]);
+  }, [navigation, ticketId, isInFront]);
 
   return route.params ? (
     <FilledInForm about={route.params.about} onTicket={setTicketId} />

@@ -19,7 +19,7 @@ import type { Format } from '../../libs/utils/format.utils';
 import { serverNow } from '../../libs/utils/server-time.utils';
 import { callApi } from '../../services/api.service';
 import { queueMessage } from '../../services/outbox.service';
-import { refresh } from '../../services/query.service';
+import { refresh, updateCached } from '../../services/query.service';
 import type { ScreenProps } from '../../types/navigation.types';
 import DraftComposer from './DraftComposer';
 import LoadingScreen from './LoadingScreen';
@@ -84,6 +84,8 @@ const TicketScreen: React.FC<ScreenProps<'Ticket'>> = ({
   const [menuOpen, setMenuOpen] = useState(false);
   const closing = useAction(supportRoutes.close, {
     refreshes: [supportRoutes.ticket, supportRoutes.list],
+    onDone: (closed, input) =>
+      updateCached(supportRoutes.ticket, input, () => closed),
   });
   const close = (): void => closing.run({ params: { id } });
   useMarkRead(id, ticket);
