@@ -39,6 +39,9 @@ const folder = path.resolve(
 );
 const problems: string[] = [];
 
+// Fewer would not repay the seeding of another service.
+const SCENES_PER_STUDIO = 16;
+
 // A phone at 130% text size. Icons keep their size, and so nearly do tab labels.
 const LARGE_TEXT = Array.from({ length: 53 }, (_, index) => index + 12)
   .flatMap(size =>
@@ -133,38 +136,45 @@ const playScene = async (
   await page.context().close();
 };
 
-const main = async (): Promise<void> => {
-  mkdirSync(folder, { recursive: true });
+/** Takes scenes from the queue and plays them on a seeded service of its own. */
+const runStudio = async (queue: Scene[]): Promise<void> => {
   const database = await (findPostgres()
     ? startCluster({ settings: { fsync: 'off' } })
     : startPglite());
   await migrate(database.url);
-  const world = await startWorld({ databaseUrl: database.url });
+  const stage = await startWorld({ databaseUrl: database.url });
   const browser = await launchBrowser();
   try {
-    await Promise.all([buildPreview(), seedOnce(world)]);
-    world.open();
-    const prefixes = flags.only.split(',');
-    for (const scene of SCENES.filter(({ name }) =>
-      prefixes.some(prefix => name.startsWith(prefix)),
-    )) {
+    await seedOnce(stage);
+    stage.open();
+    for (let scene = queue.shift(); scene; scene = queue.shift()) {
       console.log(scene.name);
       for (const language of languages) {
         for (const theme of themes) {
-          await playScene(
-            browser,
-            scene,
-            { stage: world, cast: await signInCast(world), language },
-            theme,
-          );
+          const setting = { stage, language, cast: await signInCast(stage) };
+          await playScene(browser, scene, setting, theme);
         }
       }
     }
   } finally {
     await browser.close();
-    await world.stop();
+    await stage.stop();
     await database.stop();
   }
+};
+
+const main = async (): Promise<void> => {
+  const prefixes = flags.only.split(',');
+  const queue = SCENES.filter(({ name }) =>
+    prefixes.some(prefix => name.startsWith(prefix)),
+  );
+  const studios = Math.min(
+    availableParallelism(),
+    Math.ceil(queue.length / SCENES_PER_STUDIO),
+  );
+  mkdirSync(folder, { recursive: true });
+  await buildPreview();
+  await Promise.all(Array.from({ length: studios }, () => runStudio(queue)));
   console.log([...problems, `The pictures are in ${folder}`].join('\n'));
   process.exit(problems.length > 0 ? 1 : 0);
 };

@@ -120,6 +120,23 @@ const moveCoins = (
   }
 };
 
+/** A screen-out's pay can be reversed and reinstated while its transaction stays ended. */
+const turnsScreenOutPay = (
+  { refId, status }: PartnerTransaction,
+  word: PartnerWord,
+  { entries }: Surroundings,
+): boolean => {
+  const [paid, ...alsoPaid] = entries.filter(
+    entry => entry.refId === refId && entry.confirmedAt,
+  );
+  return (
+    status === 'reversed' &&
+    paid?.source === 'screenout' &&
+    alsoPaid.length === 0 &&
+    word.status === (paid.status === 'confirmed' ? 'reversed' : 'reinstated')
+  );
+};
+
 /** Applies a partner's word to the transaction and the book. Returns whether anything changed. */
 export const applyWord = (
   transaction: PartnerTransaction,
@@ -130,17 +147,7 @@ export const applyWord = (
     return false;
   }
   const before = transaction.status;
-  // A screen-out's pay can be reversed and reinstated while its transaction stays ended.
-  const paid = surroundings.entries.filter(
-    entry => entry.refId === transaction.refId && entry.confirmedAt,
-  );
-  const screenOut = paid.every(entry => entry.source === 'screenout')
-    ? paid[0]
-    : undefined;
-  const turnsScreenOut =
-    word.status ===
-    (screenOut &&
-      (screenOut.status === 'confirmed' ? 'reversed' : 'reinstated'));
+  const turnsScreenOut = turnsScreenOutPay(transaction, word, surroundings);
   if (!turnsScreenOut) {
     transaction.status = nextStatus(before, word.status);
   }

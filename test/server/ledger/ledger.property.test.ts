@@ -5,7 +5,7 @@ import { Book } from '../../../server/ledger/book';
 import { applyWord } from '../../../server/ledger/partner-transaction';
 import { unpaidPartOf } from '../../../server/ledger/reward-cap';
 
-const RUNS = { seed: 20270107, numRuns: 500 };
+const RUNS = { seed: 20270107, numRuns: 3000 };
 const REWARD = 1100;
 
 const calls = fc.array(
