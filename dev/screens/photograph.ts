@@ -1,4 +1,5 @@
 import { mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { AxeBuilder } from '@axe-core/playwright';
@@ -86,7 +87,9 @@ const playScene = async (
 ): Promise<void> => {
   const { language, stage, cast } = setting;
   const who = scene.who ? await scene.who(setting) : cast.member;
-  await who?.call(accountRoutes.updateMe, { body: { language } });
+  await who?.call(accountRoutes.updateMe, {
+    body: { language, surveyLanguages: [language] },
+  });
   const page = await openPhone(browser, stage.url, {
     token: who?.token,
     locale: language,

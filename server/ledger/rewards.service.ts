@@ -45,7 +45,7 @@ export interface RewardOutcome {
 
 /** How surveys and offers tie partners' calls to what members did. Both take whole batches. */
 export interface RewardSubject {
-  /** Finds each call's attempt or step. Runs before the wallets are locked, so it must lock nothing. */
+  /** Finds each call's attempt or step. Runs before the wallets are locked, so it must lock no row. */
   match(sql: Sql, calls: RewardCall[]): Promise<Map<RewardCall, RewardMatch>>;
   /** Hears the calls that changed something, in order, with their wallets locked. */
   record(tx: Transaction, outcomes: RewardOutcome[]): Promise<void>;

@@ -9,11 +9,12 @@ import { surveyScenes } from './surveys.scenes';
 import { walletScenes } from './wallet.scenes';
 
 export const SCENES: Scene[] = [
-  ...accountScenes,
+  // First, before other scenes' throw-away members reach the leaderboards.
   ...homeScenes,
+  ...competeScenes,
+  ...accountScenes,
   ...surveyScenes,
   ...offerScenes,
-  ...competeScenes,
   ...walletScenes,
   ...supportScenes,
   ...chatScenes,
