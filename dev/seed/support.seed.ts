@@ -6,12 +6,10 @@ import { supportRoutes } from '../../contract/support/routes';
 import type { Ticket, TicketAbout } from '../../contract/support/schemas';
 import { surveyRoutes } from '../../contract/surveys/routes';
 import { orNotFound } from '../../server/libs/refusal';
-import { savedRepliesSection } from '../../server/support/saved-replies';
 import { signInAs, type SignedIn } from '../api-client';
 import { sendCallbackFor } from '../partners/stand-in-partner';
 import type { Stage } from '../stage';
 import type { Cast, Seeder } from './cast';
-import { SAMPLE_REPLIES } from './sample-replies';
 import { SAMPLE_TICKETS, type SampleTicket } from './sample-tickets';
 
 const goBack = ({ clock }: Stage, hours: number): void =>
@@ -148,10 +146,6 @@ const playToday = async (
 };
 
 export const supportSeeder: Seeder = {
-  configure: ({ core }) =>
-    core.db.transaction(tx =>
-      core.config.set(tx, savedRepliesSection, SAMPLE_REPLIES),
-    ),
   finish: async (stage, cast) => {
     for (const sample of SAMPLE_TICKETS) {
       await play(stage, cast, sample);

@@ -19,6 +19,13 @@ import {
 } from '../../contract/support/rules';
 import type { Caller } from '../libs/caller';
 import type { Config, ConfigSection } from '../libs/config';
+import { translatorFor } from '../libs/translate';
+
+const BUILT_IN: Pick<SavedReply, 'id' | 'after'>[] = [
+  { id: 'credited', after: 'credit' },
+  { id: 'asked', after: 'wait' },
+  { id: 'screenshot' },
+];
 
 const usesKnownVariables = (text: OperatorText): boolean =>
   (typeof text === 'string' ? [text] : Object.values(text))
@@ -69,10 +76,22 @@ export const savedRepliesFor = (
         timeZone: memberTimeZone,
       }),
   };
-  return config.get(savedRepliesSection).map(({ id, title, body, after }) => ({
-    id,
-    after,
-    title: inLanguage(title, agent.language),
-    body: fillReply(inLanguage(body, language), values),
+  const configured = config.get(savedRepliesSection).map(reply => ({
+    ...reply,
+    title: inLanguage(reply.title, agent.language),
+    body: inLanguage(reply.body, language),
+  }));
+  const builtIn = BUILT_IN.filter(
+    ({ id }) => !configured.some(reply => reply.id === id),
+  ).map(reply => ({
+    ...reply,
+    title: translatorFor(agent.language)(`support.saved.${reply.id}.title`),
+    body: translatorFor(language)(`support.saved.${reply.id}.body`, {
+      skipInterpolation: true,
+    }),
+  }));
+  return [...configured, ...builtIn].map(reply => ({
+    ...reply,
+    body: fillReply(reply.body, values),
   }));
 };

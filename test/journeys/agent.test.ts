@@ -1,6 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { supportSeeder } from '../../dev/seed/support.seed';
 import { takeOffer } from '../../dev/partners/offers/take-offer';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { balanceOf, withServer } from '../support/server';
@@ -100,7 +99,6 @@ test('a queue that changes faster than a slow connection answers still updates',
 });
 
 test('a missing offer step is claimed and credited once, though both answers are lost', async () => {
-  await supportSeeder.configure(server);
   await server.app.offers.sync();
   const member = await server.signIn();
   const { offer, report } = await takeOffer(server, member, 'Castle Tiles');

@@ -3,7 +3,6 @@ import { accountRoutes } from '../../contract/accounts/routes';
 import { agentRoutes } from '../../contract/support/agent-routes';
 import { supportRoutes } from '../../contract/support/routes';
 import { offerSamplePayouts } from '../../dev/seed/payouts.seed';
-import { supportSeeder } from '../../dev/seed/support.seed';
 import { memberWith, reread, withdraw } from '../support/payouts';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { balanceOf, withServer } from '../support/server';
@@ -35,7 +34,6 @@ const openThread = async (page, subject = 'A question') => {
 };
 
 test('an uncredited survey is claimed, credited, answered, closed and rated, and never paid twice', async () => {
-  await supportSeeder.configure(server);
   const member = await server.signIn();
   await publish(
     server,

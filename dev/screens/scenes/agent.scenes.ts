@@ -4,7 +4,7 @@ import { limitsSection } from '../../../server/libs/limits';
 import type { SignedIn } from '../../api-client';
 import { shootReadStates } from '../read-states';
 import type { Scene, Setting, Take } from '../scene';
-import { memberOwedCoins, press, waitForText } from './support-props';
+import { memberOwedCoins, openTab, press, waitForText } from './support-props';
 
 /** Every take credits a claim, which over all languages would pass the daily cap. */
 export const uncappedAgent = async ({
@@ -55,9 +55,9 @@ const browseQueue = async (take: Take): Promise<void> => {
   await waitForText(page, t('agent.evidence.noCall'));
   await shoot('agent-ticket');
   await shootTasks(take);
-  await page.getByRole('tab', { name: t('agent.composer.note') }).click();
+  await openTab(take, 'agent.composer.note');
   await shoot('agent-note');
-  await tap('agent.tabs.member');
+  await openTab(take, 'agent.tabs.member');
   await shoot('agent-member');
   await tap('agent.member.country');
   await page.getByRole('radio', { checked: false }).first().click();
@@ -79,10 +79,10 @@ const browseQueue = async (take: Take): Promise<void> => {
   await press(take, 'common.back');
 
   await press(take, 'wallet.filter');
-  await tap('support.statuses.waiting');
+  await openTab(take, 'support.statuses.waiting');
   await shoot('agent-queue-filter');
   await press(take, 'common.done');
-  await tap('agent.queue.mine');
+  await openTab(take, 'agent.queue.mine');
   await shoot('agent-queue-empty');
   await shootReadStates(take, {
     screen: 'agent-queue',
@@ -92,7 +92,7 @@ const browseQueue = async (take: Take): Promise<void> => {
 };
 
 const settleClaim = async (take: Take): Promise<void> => {
-  const { page, t, tap, shoot, cast } = take;
+  const { page, t, shoot, cast } = take;
   const member = await memberOwedCoins(take);
   const ticket = await member.call(supportRoutes.open, {
     body: {
@@ -129,7 +129,7 @@ const settleClaim = async (take: Take): Promise<void> => {
   await press(take, 'agent.composer.sendAndClose');
   await waitForText(page, t('agent.events.closed'));
   await shoot('agent-closed');
-  await tap('agent.tabs.history');
+  await openTab(take, 'agent.tabs.history');
   await shoot('agent-history');
 };
 

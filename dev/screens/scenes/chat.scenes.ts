@@ -4,6 +4,7 @@ import { signInAs, type SignedIn } from '../../api-client';
 import { holdText } from '../hold';
 import { shootReadStates } from '../read-states';
 import type { Scene, Setting, Take } from '../scene';
+import { openTab } from './support-props';
 
 const openChat = async ({ tap }: Take): Promise<void> => {
   await tap('common.tabs.More');
@@ -72,9 +73,9 @@ export const chatScenes: Scene[] = [
       await page.keyboard.press('Escape');
       await tap('chat.reportsWaiting');
       await shoot('chat-reports');
-      await tap('chat.segments.muted');
+      await openTab(take, 'chat.segments.muted');
       await shoot('chat-mutes');
-      await tap('chat.segments.log');
+      await openTab(take, 'chat.segments.log');
       await shoot('chat-log');
     },
   },

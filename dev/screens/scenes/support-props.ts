@@ -63,3 +63,10 @@ export const press = (
 
 export const waitForText = (page: Page, text: string): Promise<void> =>
   page.getByText(text).filter({ visible: true }).last().waitFor();
+
+/** For a tab whose name, in some language, is also part of a button's. */
+export const openTab = ({ page, t }: Take, key: string): Promise<void> =>
+  page
+    .getByRole('tab', { name: t(key) })
+    .last()
+    .click();

@@ -30,6 +30,7 @@ const AgentThread: React.FC<AgentThreadProps> = ({ ticket, onTask }) => {
   const navigation = useNavigation();
   const wordsFor = useEventWords();
   const isMine = useMe(me => me.id) === ticket.assigneeId;
+  const owner = isMine ? t('agent.yours') : ticket.assigneeName;
   const evidence = useApi(agentRoutes.evidence, { params: { id: ticket.id } });
   const { item, follows } = ticket;
 
@@ -60,14 +61,7 @@ const AgentThread: React.FC<AgentThreadProps> = ({ ticket, onTask }) => {
         <>
           <Row wrap>
             <StatusBadge ticket={ticket} />
-            <Badge
-              look="outline"
-              label={
-                isMine
-                  ? t('agent.yours')
-                  : ticket.assigneeName || t('agent.queue.unassigned')
-              }
-            />
+            {owner ? <Badge look="outline" label={owner} /> : null}
             {ticket.replyDueAt !== null && (
               <ReplyClock dueAt={ticket.replyDueAt} />
             )}

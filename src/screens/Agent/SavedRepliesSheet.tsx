@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import Card from '../../components/Card';
-import EmptyState from '../../components/EmptyState';
 import Label from '../../components/Label';
 import Loaded from '../../components/Loaded';
 import Sheet from '../../components/Sheet';
@@ -26,33 +25,20 @@ const SavedRepliesSheet: React.FC<SavedRepliesSheetProps> = ({
         rows={3}
       >
         {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="message-text-outline"
-              title={t('agent.saved.none')}
-              detail={t('agent.saved.noneDetail')}
-            />
-          ) : (
-            items.map(({ id, title, body }) => (
-              <Card
-                key={id}
-                onPress={() => {
-                  onChoose(body);
-                  onClose();
-                }}
-              >
-                <Label variant="control">{title}</Label>
-                <Label
-                  variant="note"
-                  tone="muted"
-                  numberOfLines={3}
-                  ownDirection
-                >
-                  {body}
-                </Label>
-              </Card>
-            ))
-          )
+          items.map(({ id, title, body }) => (
+            <Card
+              key={id}
+              onPress={() => {
+                onChoose(body);
+                onClose();
+              }}
+            >
+              <Label variant="control">{title}</Label>
+              <Label variant="note" tone="muted" numberOfLines={3} ownDirection>
+                {body}
+              </Label>
+            </Card>
+          ))
         }
       </Loaded>
     </Sheet>

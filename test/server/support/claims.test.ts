@@ -11,6 +11,7 @@ import {
   act,
   bodiesOf,
   creditTicket,
+  on,
   openTicket,
   queueOf,
   readTicket,
@@ -274,4 +275,15 @@ test("disputing a survey's entry reaches the attempt behind it, and its cap", as
   await expect(creditTicket(agent, ticket, 1)).rejects.toMatchObject({
     details: { max: 0 },
   });
+});
+
+test("with nothing configured, a credit has its reply in the member's language", async () => {
+  const { agent, ticket } = await ticketStory(server, { language: 'de' });
+  await creditTicket(agent, ticket, 250);
+  const { items } = await on(agent, agentRoutes.savedReplies, ticket);
+  expect(items).toMatchObject([
+    { title: 'Coins added', body: expect.stringContaining('dir 250 Münzen') },
+    { after: 'wait', body: expect.stringContaining('{{followUp}}') },
+    { id: 'screenshot' },
+  ]);
 });
