@@ -70,6 +70,14 @@ export const findCandidateClicks = (
     [ids, memberIds, itemIds],
   );
 
+/** Callbacks about one click take turns. A row lock could deadlock with erasure, which locks the wallet first. */
+export const queueForClicks = (sql: Sql, ids: string[]): Promise<number> =>
+  sql.run(
+    `SELECT count(pg_advisory_xact_lock(hashtext('offer_clicks'), key))
+     FROM (SELECT hashtext(id) AS key FROM unnest($1::text[]) id ORDER BY 1) keys`,
+    [ids],
+  );
+
 export const findStartedOfferIds = async (
   sql: Sql,
   memberId: string,

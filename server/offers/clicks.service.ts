@@ -63,8 +63,12 @@ export const openOffer = async (
   { member, client, offerId, shownVersion }: Opening,
 ): Promise<{ id: string; url: string }> => {
   const now = core.clock.now();
-  const current = await findListing(core, tx, member, offerId);
-  const listing = (await findClickOnOffer(tx, member.id, offerId)) ?? current;
+  const [current, click, deviceId] = await Promise.all([
+    findListing(core, tx, member, offerId),
+    findClickOnOffer(tx, member.id, offerId),
+    deviceIdOf(tx, member.id, client),
+  ]);
+  const listing = click ?? current;
   const partner = listing && findPartner(core.config, listing.partner.id);
   if (!listing || !partner || hasEnded(listing.terms, now)) {
     throw new Refusal('offer_unavailable');
@@ -78,7 +82,7 @@ export const openOffer = async (
     memberId: member.id,
     attemptId: id,
     country: member.country,
-    deviceId: await deviceIdOf(tx, member.id, client),
+    deviceId,
   });
   return { id, url };
 };

@@ -79,3 +79,4 @@ export type FeedItem = z.output<typeof feedItemSchema>;
 
 /** What a partner asks and pays, in every language that it gave. */
 export type Terms = FeedItem['terms'];
+export type Step = Terms['steps'][number];

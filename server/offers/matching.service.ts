@@ -1,14 +1,20 @@
 import { idSchema, inLanguage } from '../../contract/common';
+import type { Entry } from '../ledger/book';
+import { findEntriesOfRewards } from '../ledger/ledger.queries';
 import type {
   RewardCall,
   RewardMatch,
   RewardSubject,
 } from '../ledger/rewards.service';
-import { findCandidateClicks, type Click } from './clicks.queries';
-import type { Terms } from './feed-item';
+import type { Sql } from '../libs/database';
+import {
+  findCandidateClicks,
+  queueForClicks,
+  type Click,
+} from './clicks.queries';
+import type { Step } from './feed-item';
 import { offerRewardKey } from './progress.service';
-
-type Step = Terms['steps'][number];
+import { createStepChooser, stepsFitting } from './step-choice';
 
 const clickIdOf = (call: RewardCall): string | undefined =>
   idSchema.safeParse(call.attemptId).data;
@@ -26,24 +32,39 @@ const clickOf = (call: RewardCall, clicks: Click[]): Click | undefined => {
   );
 };
 
-/** A call that names no step is for the only step there is, or the only one of its amount. */
-const stepOf = (call: RewardCall, steps: Step[]): Step | undefined => {
-  const fitting = steps.filter(step =>
-    call.step
-      ? step.id === call.step
-      : steps.length === 1 || step.coins === call.coins,
-  );
-  return fitting.length === 1 ? fitting[0] : undefined;
-};
-
 /** What the wallet and a ticket call the step. */
 export const titleOfStep = ({ terms, language }: Click, step?: Step): string =>
   [terms.title, ...(step && terms.steps.length > 1 ? [step.title] : [])]
     .map(text => inLanguage(text, language))
     .join(' · ');
 
-const matchOf = (call: RewardCall, click: Click): RewardMatch => {
-  const step = stepOf(call, click.terms.steps);
+/** The entries of the steps that a call could equally be for. */
+const findEntriesInDoubt = async (
+  sql: Sql,
+  reports: { call: RewardCall; click: Click }[],
+): Promise<Entry[]> => {
+  const doubts = reports
+    .map(({ call, click }) => ({
+      id: click.id,
+      steps: stepsFitting(call, click),
+    }))
+    .filter(({ steps }) => steps.length > 1);
+  if (doubts.length === 0) {
+    return [];
+  }
+  await queueForClicks(
+    sql,
+    doubts.map(({ id }) => id),
+  );
+  return findEntriesOfRewards(
+    sql,
+    doubts.flatMap(({ id, steps }) =>
+      steps.map(step => offerRewardKey(id, step.id)),
+    ),
+  );
+};
+
+const matchOf = (call: RewardCall, click: Click, step?: Step): RewardMatch => {
   // Calls under one key share one reward, so a step that we cannot name gets a key of its own.
   const stepId = step?.id ?? (call.step || `#${call.transactionId}`);
   return {
@@ -61,11 +82,18 @@ export const offerRewards: RewardSubject = {
       calls.flatMap(call => call.memberId ?? []),
       calls.flatMap(call => call.itemId ?? []),
     );
+    const reports = calls.flatMap(call => {
+      const click = clickOf(call, clicks);
+      return click ? { call, click } : [];
+    });
+    const chooseStep = createStepChooser(
+      await findEntriesInDoubt(sql, reports),
+    );
     return new Map(
-      calls.flatMap(call => {
-        const click = clickOf(call, clicks);
-        return click ? [[call, matchOf(call, click)] as const] : [];
-      }),
+      reports.map(({ call, click }) => [
+        call,
+        matchOf(call, click, chooseStep(call, click)),
+      ]),
     );
   },
   // A step's progress is read from the ledger, so there is nothing more to keep.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { ledgerRoutes } from '../../../contract/ledger/routes';
 import { offerRoutes } from '../../../contract/offers/routes';
 import { agentRoutes } from '../../../contract/support/agent-routes';
@@ -28,8 +28,21 @@ const browse = async () => {
 const start = async () => {
   const { member, params } = await browse();
   const detail = () => member.call(offerRoutes.detail, { params });
+  const taken = await takeOffer(server, member, 'Castle');
   return {
-    ...(await takeOffer(server, member, 'Castle')),
+    ...taken,
+    credit: async (step, coins) => {
+      const ticket = await member.call(supportRoutes.open, {
+        body: {
+          category: 'missing_coins',
+          subject: 'A missing step',
+          message: 'I reached that level.',
+          about: { kind: 'offerStep', id: taken.clickId, step },
+        },
+      });
+      const agent = await server.signIn({ role: 'agent' });
+      await agent.call(agentRoutes.credit, { params: ticket, body: { coins } });
+    },
     member,
     detail,
     statuses: async () =>
@@ -164,17 +177,61 @@ test("a click does not match another partner's or member's call", async () => {
   expect(await owner.statuses()).toEqual(['todo', 'todo', 'todo']);
 });
 
-test('calls that name no step are all paid, and placed where the amount tells', async () => {
-  const { member, clickId, confirm, statuses } = await start();
-  for (const coins of [100, 500, 500]) {
-    await confirm(coins, { attemptId: clickId });
-  }
-  expect((await balanceOf(member)).confirmed).toBe(1100);
-  expect(await statuses()).toEqual(['confirmed', 'todo', 'todo']);
+describe('calls that name no step', () => {
+  test('fill the steps of their amount in order, each once', async () => {
+    const { member, clickId, confirm, statuses } = await start();
+    await confirm(500, { attemptId: clickId });
+    expect(await statuses()).toEqual(['todo', 'confirmed', 'todo']);
+    for (const coins of [100, 500, 500]) {
+      await confirm(coins, { attemptId: clickId });
+    }
+    expect(await statuses()).toEqual(['confirmed', 'confirmed', 'confirmed']);
+    expect((await balanceOf(member)).confirmed).toBe(1100);
+  });
+
+  test('are paid beside the steps when no step has their amount', async () => {
+    const { member, clickId, confirm, statuses } = await start();
+    await confirm(30, { attemptId: clickId });
+    await confirm(30, { attemptId: clickId });
+    expect(await statuses()).toEqual(['todo', 'todo', 'todo']);
+    expect((await balanceOf(member)).confirmed).toBe(60);
+  });
+
+  test('leave support nothing to pay for their step', async () => {
+    const { member, clickId, confirm, credit } = await start();
+    await confirm(500, { attemptId: clickId });
+    await expect(credit('level-5', 500)).rejects.toMatchObject({
+      code: 'credit_over_limit',
+    });
+    expect((await balanceOf(member)).confirmed).toBe(500);
+  });
+
+  test('go first to a step that support has paid', async () => {
+    const { member, clickId, confirm, credit } = await start();
+    await credit('level-9', 500);
+    await confirm(500, { attemptId: clickId });
+    expect((await balanceOf(member)).confirmed).toBe(500);
+    await confirm(500, { attemptId: clickId });
+    expect((await balanceOf(member)).confirmed).toBe(1000);
+  });
+
+  testOnPostgres(
+    'get a step each when they and their repeats race',
+    async () => {
+      const { member, clickId, confirm, statuses } = await start();
+      await Promise.all(
+        [1, 2, 1, 1, 2, 2].map(number =>
+          confirm(500, { attemptId: clickId, transactionId: clickId + number }),
+        ),
+      );
+      expect(await statuses()).toEqual(['todo', 'confirmed', 'confirmed']);
+      expect((await balanceOf(member)).confirmed).toBe(1000);
+    },
+  );
 });
 
 test('a step that support paid shows as paid, and the partner adds nothing to it', async () => {
-  const { member, clickId, detail, report } = await start();
+  const { member, clickId, detail, report, credit } = await start();
   const { db } = server.core;
   const step = await findOfferStep(db, member.id, clickId, 'level-5');
   expect(step).toMatchObject({
@@ -186,19 +243,7 @@ test('a step that support paid shows as paid, and the partner adds nothing to it
     await findOfferStep(db, randomUUID(), clickId, 'level-5'),
   ).toBeUndefined();
 
-  const ticket = await member.call(supportRoutes.open, {
-    body: {
-      category: 'missing_coins',
-      subject: step.title,
-      message: 'I reached level 5.',
-      about: { kind: 'offerStep', id: clickId, step: 'level-5' },
-    },
-  });
-  const agent = await server.signIn({ role: 'agent' });
-  await agent.call(agentRoutes.credit, {
-    params: ticket,
-    body: { coins: 500 },
-  });
+  await credit('level-5', 500);
   expect((await detail()).click.progress[1]).toMatchObject({
     status: 'paid',
     coins: 500,
