@@ -64,11 +64,19 @@ export const finished = (
   };
 };
 
-const statusAfter = ({ call, transaction }: RewardOutcome): AttemptStatus => {
+const statusAfter = (
+  before: AttemptStatus,
+  { call, transaction }: RewardOutcome,
+): AttemptStatus => {
   if (transaction.status !== 'reversed') {
     return 'completed';
   }
-  return isScreenOut(call.status) ? (call.status as AttemptStatus) : 'rejected';
+  if (isScreenOut(call.status)) {
+    return call.status as AttemptStatus;
+  }
+  // A screen-out stays one while its pay is reversed and reinstated.
+  const wasCutShort = before === 'screened_out' || before === 'quota_full';
+  return wasCutShort && call.status !== 'rejected' ? before : 'rejected';
 };
 
 export const toldByPartner = (
@@ -87,7 +95,7 @@ export const toldByPartner = (
     ? attempt
     : {
         ...closeSitting(attempt, now, true),
-        status: statusAfter(outcome),
+        status: statusAfter(attempt.status, outcome),
         dueAt:
           attempt.dueAt ??
           addMinutes(now, confirmsWithinHours * 60).toISOString(),

@@ -98,6 +98,19 @@ describe('an attempt', () => {
     expect(await outcome(attempt)).toBe('confirmed');
   });
 
+  test.each(['screened_out', 'quota_full'])(
+    'is %s again once its reversed pay is reinstated',
+    async status => {
+      const attempt = await start(member, 'tea');
+      await says(attempt, status, 0);
+      await says(attempt, 'reversed');
+      expect(await outcome(attempt)).toBe('reversed');
+      await says(attempt, 'reinstated');
+      expect(await outcome(attempt)).toBe(status);
+      expect(await attemptOf(member, attempt)).toMatchObject({ paidCoins: 10 });
+    },
+  );
+
   test('stays completed when another transaction is rejected', async () => {
     const attempt = await start(member, 'tea');
     await says(attempt, 'confirmed');
