@@ -75,8 +75,9 @@ CREATE TABLE survey_attempts (
   UNIQUE (member_id, survey_id)
 );
 
-CREATE INDEX survey_attempts_member ON survey_attempts (member_id, seq);
-CREATE INDEX survey_attempts_item ON survey_attempts (member_id, item_id);
-CREATE INDEX survey_attempts_recent ON survey_attempts (member_id, started_at);
+-- A partner's call rewrites every index that holds its attempt, so all that can be are partial.
+CREATE INDEX survey_attempts_member ON survey_attempts (member_id, seq, started_at);
+CREATE INDEX survey_attempts_unfinished ON survey_attempts (member_id, started_at)
+  WHERE status IN ('started', 'abandoned');
 CREATE INDEX survey_attempts_open ON survey_attempts (opened_at) WHERE opened_at IS NOT NULL;
 CREATE INDEX survey_attempts_untallied ON survey_attempts (seq) WHERE NOT tallied;

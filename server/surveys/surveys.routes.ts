@@ -26,10 +26,13 @@ export const surveyHandlers = (
   handle(routes.list, request =>
     matcher.list(request, request.query.order, request.query.cursor),
   ),
-  handle(routes.matches, async request => ({
-    ...(await matcher.summarise(request)),
-    unfinished: await attempts.latestUnfinished(request.caller.id),
-  })),
+  handle(routes.matches, async request => {
+    const [summary, unfinished] = await Promise.all([
+      matcher.summarise(request),
+      attempts.latestUnfinished(request.caller.id),
+    ]);
+    return { ...summary, unfinished };
+  }),
   handle(routes.details, request =>
     matcher.describe(request, request.params.id),
   ),

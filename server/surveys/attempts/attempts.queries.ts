@@ -57,23 +57,29 @@ const WITH_PAY = `survey_attempts a, LATERAL (
   WHERE reward_key = '${REWARD_KEY_PREFIX}' || a.id AND status = 'confirmed' AND source <> 'cashback'
 ) pay`;
 
+/** What an attempt's entry link is made from. */
+export type Entrance = Pick<
+  AttemptRow,
+  'id' | 'partnerId' | 'url' | 'questions'
+>;
+
 /** Returns nothing when the reference is taken. */
 export const insertAttempt = (
   tx: Transaction,
   attempt: NewAttempt,
   reference: string,
   now: Date,
-): Promise<AttemptRow | undefined> =>
+): Promise<Entrance | undefined> =>
   tx.row(
     `WITH touched AS (${TOUCH_PROFILE})
-     INSERT INTO survey_attempts AS a (member_id, survey_id, partner_id, item_id, partner_name,
+     INSERT INTO survey_attempts (member_id, survey_id, partner_id, item_id, partner_name,
        brand_color, title, topic, coins, minutes, exclusion_group, url, questions,
        reference, started_at, opened_at, changed_at)
      SELECT n.*, $3, $4, $4, $4 FROM json_to_record($2) AS n ("memberId" uuid, "surveyId" text,
        "partnerId" text, "itemId" text, "partnerName" text, "brandColor" text, title text,
        topic text, coins int, minutes float8, "exclusionGroup" text, url text, questions text[])
      ON CONFLICT (reference) DO NOTHING
-     RETURNING ${COLUMNS}, 0 AS paid_coins, false AS paid_by_support`,
+     RETURNING id, partner_id, url, questions`,
     [attempt.memberId, JSON.stringify(attempt), reference, now],
   );
 

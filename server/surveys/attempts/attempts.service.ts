@@ -26,6 +26,7 @@ import {
   lockOwnAttempt,
   totalAttemptsSince,
   type AttemptRow,
+  type Entrance,
   type NewAttempt,
   type Progress,
 } from './attempts.queries';
@@ -68,7 +69,7 @@ export const createAttempts = (
   ): Promise<AttemptRow> => {
     const before = orNotFound(await lockOwnAttempt(tx, caller.id, params.id));
     const after = step(before, clock.now());
-    await tracker.save(tx, after === before ? [] : [after]);
+    tracker.save(tx, after === before ? [] : [after]);
     return { ...before, ...after };
   };
 
@@ -79,7 +80,7 @@ export const createAttempts = (
   const open = async (
     { tx, caller, client }: Write,
     facts: Facts,
-    { id, partnerId, url, questions }: AttemptRow,
+    { id, partnerId, url, questions }: Entrance,
   ): Promise<OpenedAttempt> => {
     const partner = findPartner(config, partnerId);
     if (!partner?.surveys) {
@@ -116,7 +117,7 @@ export const createAttempts = (
   const insert = async (
     tx: Transaction,
     attempt: NewAttempt,
-  ): Promise<AttemptRow> =>
+  ): Promise<Entrance> =>
     (await insertAttempt(tx, attempt, newReference(), clock.now())) ??
     insert(tx, attempt);
 
@@ -124,8 +125,11 @@ export const createAttempts = (
     resume,
     start: async write => {
       const { tx, caller, client, params } = write;
-      await lockMember(tx, caller.id);
-      const member = await respondents.loadIn(tx, caller, client.deviceKind);
+      // Statements run in order, so the member is read under the lock.
+      const [, member] = await Promise.all([
+        lockMember(tx, caller.id),
+        respondents.loadIn(tx, caller, client.deviceKind),
+      ]);
       const earlier =
         member.tried.has(params.id) &&
         (await findAttemptAtSurvey(tx, caller.id, params.id));

@@ -25,7 +25,7 @@ export const TALLY_JOB = 'tally-survey-attempts';
 export interface Tracker {
   rewards: RewardSubject;
   /** Stores changed attempts, tells their members, and has them tallied soon. */
-  save(tx: Transaction, attempts: Progress[]): Promise<void>;
+  save(tx: Transaction, attempts: Progress[]): void;
   hoursToConfirm(attempt: Progress): number;
   noteReturn(id: string): Promise<void>;
   abandonForgotten(): Promise<void>;
@@ -53,9 +53,9 @@ export const createTracker = ({
   const hoursToConfirm = ({ partnerId }: Progress): number =>
     findPartner(config, partnerId)?.confirmsWithinHours ?? 0;
 
-  const save: Tracker['save'] = async (tx, attempts) => {
+  const save: Tracker['save'] = (tx, attempts) => {
     if (attempts.length > 0) {
-      await updateProgress(tx, attempts, clock.now());
+      tx.pipeline(updateProgress(tx, attempts, clock.now()));
       attempts.forEach(({ id, memberId }) =>
         hub.publish(tx, `member:${memberId}`, { type: 'attempt', id }),
       );
@@ -70,7 +70,7 @@ export const createTracker = ({
         tx,
         subMinutes(now, LONGEST_SITTING_MINUTES),
       );
-      await save(
+      save(
         tx,
         forgotten.map(attempt => abandoned(attempt, now)),
       );
@@ -91,7 +91,7 @@ export const createTracker = ({
         const after = before.map(attempt =>
           finished(attempt, 'link', hoursToConfirm(attempt), clock.now()),
         );
-        await save(
+        save(
           tx,
           after.filter(attempt => !before.includes(attempt)),
         );
@@ -119,7 +119,7 @@ export const createTracker = ({
           transaction.rewardKey.slice(REWARD_KEY_PREFIX.length),
         );
         const attempts = await lockProgress(tx, ids);
-        await save(
+        save(
           tx,
           attempts.map(attempt =>
             outcomes

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { addHours } from 'date-fns';
 import {
   UNMEASURED,
@@ -59,11 +60,16 @@ const tallyBatch = async (tx: Transaction): Promise<number> => {
   if (attempts.length === 0) {
     return 0;
   }
+  // Saved figures make every process rank again, which a resumed or awaiting attempt gives no cause for.
+  const moved = attempts.filter(
+    attempt =>
+      !isDeepStrictEqual(shareOf(attempt), attempt.countedAs ?? UNMEASURED),
+  );
   const figures = await findFigures(
     tx,
-    attempts.map(({ surveyId }) => surveyId),
+    moved.map(({ surveyId }) => surveyId),
   );
-  for (const attempt of attempts) {
+  for (const attempt of moved) {
     const { surveyId } = attempt;
     figures.set(
       surveyId,
