@@ -65,6 +65,23 @@ test('open questions are asked one by one, checked, and then the survey opens', 
   await page.frameLocator('iframe').getByText('Road trips').waitFor();
 });
 
+test('a survey does not start once its sheet is closed, however slowly the last answer saves', async () => {
+  await answer(member, 'trips', 4);
+  const page = await openList();
+  let held;
+  await page.route('**/me/answers/cars', route => (held = route));
+  await tap(page, 'Road trips');
+  await choose(page, 'Two');
+  await tap(page, 'Start survey');
+  await expect.poll(() => held).toBeDefined();
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await held.continue();
+  await seeNo(page, 'Get better matches');
+  expect((await member.call(surveyRoutes.attempts)).items).toEqual([]);
+});
+
 test('"Get better matches" settles surveys, and the profile edits and deletes its answers', async () => {
   const page = await openList();
   await tap(page, '2 quick questions settle 1 survey');

@@ -141,6 +141,37 @@ test('a survey that closed under the member’s thumb says so, and offers the ne
   await panel(page).getByText('Bus routes').waitFor();
 });
 
+test('a slow Start asks first if the member has gone elsewhere, and leaves a way back', async () => {
+  const page = await openTeaTime();
+  await answerPanel(page, 'Yes, somebody');
+  await see(page, 'You were screened out');
+  let held;
+  await page.route('**/surveys/*/attempts', route => (held = route));
+  await tap(page, 'Bus routes');
+  await tap(page, 'Back');
+  await see(page, 'My surveys');
+  await held.continue();
+
+  await tap(page, /^Continue$/);
+  await answerPanel(page, 'Yes, somebody');
+  await see(page, 'You were screened out');
+  await tap(page, 'Back');
+  await see(page, 'My surveys');
+});
+
+test('a Start whose answer is lost opens the same attempt when tried again', async () => {
+  const page = await openPhone(member);
+  await page.route(
+    '**/surveys/*/attempts',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await tap(page, 'Tea time');
+  await tap(page, 'Try again');
+  await panel(page).getByText('question 1 of 3').waitFor();
+  expect(await attempts()).toHaveLength(1);
+});
+
 test('an overdue survey is marked in My surveys, and leads to a claim about it', async () => {
   await comeBack(await start(member, 'Tea time'));
   await server.advance({ hours: 25 });

@@ -21,7 +21,6 @@ import { usePorts } from '../../libs/hooks/usePorts';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { useNotificationsStore } from '../../libs/stores/notifications.store';
 import { enableNotifications } from '../../services/notifications.service';
-import { updateCached } from '../../services/query.service';
 import type { ScreenProps } from '../../types/navigation.types';
 
 const RATES = [0, 40, 60, 80, 100, 150];
@@ -73,17 +72,21 @@ const AlertsScreen: React.FC<ScreenProps<'SurveyAlerts'>> = ({
   const unit = useUnit();
   const { push } = usePorts();
   const notifies = useNotificationsStore(state => state.enabled);
+  // What is read back after one change may not hold the next yet.
+  const [chosen, setChosen] = useState<AlertSettings>();
   const saving = useAction(surveyRoutes.setAlerts, {
     refreshes: [surveyRoutes.alerts],
+    onError: () => setChosen(undefined),
   });
   const describeHour = (hour: number): string =>
     format.time(new Date(2000, 0, 1, hour));
 
-  const renderRows = (alerts: AlertSettings): React.ReactNode => {
+  const renderRows = (saved: AlertSettings): React.ReactNode => {
+    const alerts = chosen ?? saved;
     const { enabled, quietHours } = alerts;
     const change = (changes: Partial<AlertSettings>): void => {
       const body = { ...alerts, ...changes };
-      updateCached(surveyRoutes.alerts, {}, () => body);
+      setChosen(body);
       saving.run({ body });
     };
     return (

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { surveyRefusals } from '../../../contract/surveys/refusals';
@@ -6,6 +5,7 @@ import { surveyRoutes } from '../../../contract/surveys/routes';
 import type { SurveyCard } from '../../../contract/surveys/schemas';
 import { useAction } from '../../libs/hooks/useAction';
 import { toast } from '../../services/toast.service';
+import { useOpenBrowser, type BrowserOpening } from './Browser/useOpenBrowser';
 import { MATCH_READS } from './match-reads';
 import SurveySheet from './SurveySheet';
 import type { Launcher } from './SurveyTile';
@@ -15,10 +15,10 @@ import type { Launcher } from './SurveyTile';
  * since an answer can take a survey's tile off the list while its sheet is open.
  */
 export const useLauncher = (
-  browserOpensBy: 'push' | 'replace' = 'push',
+  browserOpensBy?: BrowserOpening,
 ): Launcher & { sheet: React.ReactNode } => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openBrowser = useOpenBrowser(browserOpensBy);
   const [shown, setShown] = useState<SurveyCard>();
   const [chosen, setChosen] = useState<SurveyCard>();
 
@@ -26,9 +26,7 @@ export const useLauncher = (
     refreshes: [...MATCH_READS, surveyRoutes.attempts],
     onDone: attempt => {
       setShown(undefined);
-      navigation.dispatch(
-        StackActions[browserOpensBy]('SurveyBrowser', attempt),
-      );
+      openBrowser(attempt);
     },
     onError: ({ code }) => {
       const sheetExplainsIt = code in surveyRefusals;

@@ -18,6 +18,7 @@ import { useAction } from '../../../libs/hooks/useAction';
 import { useApi } from '../../../libs/hooks/useApi';
 import { useUnit } from '../../../libs/hooks/useUnit';
 import { ATTEMPT_READS } from '../../../libs/live/surveys.live';
+import { updateCached } from '../../../services/query.service';
 import type { ScreenProps } from '../../../types/navigation.types';
 import NextBest from '../NextBest';
 import { useLauncher } from '../useLauncher';
@@ -96,7 +97,13 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
             </Label>
             <Stars
               value={attempt.rating}
-              onChange={stars => rating.run({ params, body: { stars } })}
+              onChange={stars => {
+                updateCached(surveyRoutes.attempt, { params }, () => ({
+                  ...attempt,
+                  rating: stars,
+                }));
+                rating.run({ params, body: { stars } });
+              }}
             />
           </Column>
         )}

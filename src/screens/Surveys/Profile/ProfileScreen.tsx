@@ -120,7 +120,6 @@ const ProfileScreen: React.FC = () => {
         >
           <QuestionForm
             id={editing.question}
-
             submitLabel={t('common.save')}
             onSaved={close}
             aside={

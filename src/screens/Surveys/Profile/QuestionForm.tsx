@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -64,9 +64,17 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
     ),
   });
   const { field, fieldState } = useController({ control, name: 'answer' });
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
   const saving = useAction(surveyRoutes.answer, {
     refreshes: MATCH_READS,
-    onDone: onSaved,
+    // A slow save must not start a survey whose sheet was closed, or close the next question.
+    onDone: () => isShown.current && onSaved(),
   });
 
   const save = (answer: Answer | null): void =>
