@@ -80,6 +80,15 @@ const ANSWERS: Partial<Record<QuestionId, Answer>> = {
   devices: ['computer', 'tv'],
 };
 
+export const fillSampleProfile = async (member: SignedIn): Promise<void> => {
+  for (const [question, answer] of Object.entries(ANSWERS)) {
+    await member.call(surveyRoutes.answer, {
+      params: { question: question as QuestionId },
+      body: { answer },
+    });
+  }
+};
+
 const surveyOf = (past: Past): PanelSurvey => {
   const [, title, panel, topic, coins, minutes] = past;
   return {
@@ -154,12 +163,7 @@ export const surveySeeder: Seeder = {
     if (daysAgo === HISTORY[0]?.[0]) {
       await measureSupply(stage);
       await member.call(panelRoutes.add, { body: HISTORY.map(surveyOf) });
-      for (const [question, answer] of Object.entries(ANSWERS)) {
-        await member.call(surveyRoutes.answer, {
-          params: { question: question as QuestionId },
-          body: { answer },
-        });
-      }
+      await fillSampleProfile(member);
     }
     for (const past of HISTORY.filter(([day]) => day === daysAgo)) {
       for (const taker of past === UNREPORTED

@@ -1,6 +1,7 @@
 import type { Language } from '../../../contract/languages';
 import type { OfferTopic, OfferType } from '../../../contract/offers/schemas';
 import type { FeedItemInput } from '../../../server/offers/feed-item';
+import { sampleText } from '../sample-text';
 import {
   DESCRIPTIONS,
   answer,
@@ -114,7 +115,13 @@ export const SAMPLE_PARTNERS = [
     feed: [
       {
         ...offer('Snap a receipt', 'task', 'shopping', [sendPhoto(120)]),
-        title: { en: 'Snap a receipt', ar: 'صوّر إيصالًا' },
+        title: sampleText(
+          'Snap a receipt',
+          'صوّر إيصالًا',
+          'Kassenbon knipsen',
+          'रसीद की फ़ोटो लें',
+          'レシートを撮影',
+        ),
       },
       offer('Shopfront', 'task', 'photo', [sendPhoto(180)]),
       offer('Tripnote', 'task', 'travel', [answer(90)]),

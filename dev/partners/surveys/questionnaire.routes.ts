@@ -61,7 +61,7 @@ export const createQuestionnaires = (
           standInPage(
             name,
             brandColor,
-            questionPage(survey.title ?? 'Survey', next),
+            questionPage(survey.title ?? name, survey.language, next),
           ),
         );
         return;

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import type { PartnerStatus } from '../../../contract/ledger/schemas';
+import { translate } from './questionnaire-wording';
 
 /** `silent` finishes without a callback, as when a partner loses one. */
 export type Ending =
@@ -42,17 +43,27 @@ export const afterAnswer = (page: number, answer: string): Ending | number => {
   return result === 'next' ? page + 1 : result;
 };
 
-const buttonsFor = (choices: Choices): string =>
+const buttonsFor = (choices: Choices, language: string): string =>
   Object.keys(choices)
-    .map(label => `<button name="answer" value="${label}">${label}</button>`)
+    .map(
+      choice =>
+        `<button name="answer" value="${choice}">${translate(choice, language)}</button>`,
+    )
     .join('');
 
-export const questionPage = (title: string, page: number): string => {
+export const questionPage = (
+  title: string,
+  language: string,
+  page: number,
+): string => {
   const [question, choices] = PAGES[page] ?? ['', {}];
-  return `<form method="post" dir="ltr">
-    <small><bdi>${escapeHtml(title)}</bdi> · question ${page + 1} of ${PAGES.length}</small>
-    <h1>${question}</h1>
-    ${buttonsFor(choices)}
-    <details><summary><small>Other ways that a survey can end</small></summary>${buttonsFor(OTHER_ENDINGS)}</details>
+  const position = translate('question {number} of {total}', language)
+    .replace('{number}', String(page + 1))
+    .replace('{total}', String(PAGES.length));
+  return `<form method="post" dir="auto">
+    <small><bdi>${escapeHtml(title)}</bdi> · ${position}</small>
+    <h1>${translate(question, language)}</h1>
+    ${buttonsFor(choices, language)}
+    <details><summary><small>${translate('Other ways that a survey can end', language)}</small></summary>${buttonsFor(OTHER_ENDINGS, language)}</details>
   </form>`;
 };

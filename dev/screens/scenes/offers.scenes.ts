@@ -53,11 +53,14 @@ export const offerScenes: Scene[] = [
   {
     name: 'offers-offline',
     play: async take => {
-      const { page, tap, shoot } = take;
+      const { page, t, shoot } = take;
       await openOffers(take);
-      await tap('offers.categories.signups');
+      await page
+        .getByText(t('offers.categories.signups'), { exact: true })
+        .first()
+        .click();
       await openOffer(take, 'Stridely');
-      await page.getByText(take.t('offers.creditsAfter')).waitFor();
+      await page.getByText(t('offers.creditsAfter')).waitFor();
       await page.context().setOffline(true);
       await page.getByRole('status').last().waitFor();
       await shoot('offer-detail-offline');

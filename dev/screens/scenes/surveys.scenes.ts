@@ -1,113 +1,62 @@
-import { randomUUID } from 'node:crypto';
 import { surveyRoutes } from '../../../contract/surveys/routes';
-import { signInAs, type SignedIn } from '../../api-client';
-import { sendCallbackFor } from '../../partners/stand-in-partner';
 import { panelRoutes } from '../../partners/surveys/panels.contract';
-import { SAMPLE_MARKETS } from '../../partners/surveys/sample-markets';
+import { translate } from '../../partners/surveys/questionnaire-wording';
 import { devRoutes } from '../../routes.contract';
+import { fillSampleProfile } from '../../seed/surveys.seed';
 import { shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
-
-/** A scene for someone who has tried nothing yet, so that every take starts alike. */
-const newcomerScene = (
-  name: string,
-  play: (take: Take, member: SignedIn) => Promise<void>,
-): Scene => {
-  let member: SignedIn;
-  return {
-    name,
-    who: async ({ stage, language }) => {
-      member = await signInAs(stage.url, {
-        email: `${randomUUID()}@sayworth.test`,
-        language,
-      });
-      // Otherwise the notice of a first survey's achievement would cover the results.
-      await sendCallbackFor(stage, {
-        memberId: member.id,
-        kind: 'survey',
-        transactionId: member.id,
-        status: 'confirmed',
-        coins: 100,
-      });
-      return member;
-    },
-    play: take => play(take, member),
-  };
-};
-
-const press = ({ page }: Take, name: string): Promise<void> =>
-  page.getByRole('button', { name }).last().click();
-
-/** Opens one of the worldwide sample studies from the list. */
-const openStudy = (take: Take, index: number): Promise<void> =>
-  press(take, SAMPLE_MARKETS[take.language][1].split('|')[index] ?? '');
+import {
+  newcomerScene,
+  openList,
+  openMySurveys,
+  openStudy,
+  shootOutcome,
+} from '../survey-steps';
+import { surveyHistoryScene } from './survey-history.scene';
 
 const answerPanel = async (
-  { page }: Take,
+  { page, language }: Take,
   ...answers: string[]
 ): Promise<void> => {
   for (const answer of answers) {
     await page
       .frameLocator('iframe')
-      .getByText(answer, { exact: true })
+      .getByText(translate(answer, language), { exact: true })
       .click();
   }
 };
 
-const shootOutcome = async (
-  { page, t, shoot }: Take,
-  outcome: string,
-): Promise<void> => {
-  await page
-    .getByRole('heading', { name: t(`surveys.outcomes.${outcome}.title`) })
-    .waitFor();
-  await shoot(`surveys-result-${outcome.replace('_', '-')}`);
-};
-
-const openList = ({ page, t }: Take): Promise<void> =>
-  page.getByRole('tab', { name: t('common.tabs.Earn') }).click();
-
-const openMySurveys = async (take: Take): Promise<void> => {
-  await openList(take);
-  await take.tap('surveys.mine.title');
+const openProfile = async ({ tap }: Take): Promise<void> => {
+  await tap('profile.better.title');
+  await tap('profile.title');
 };
 
 const NOTHING = { items: [], nextCursor: null };
 
 export const surveyScenes: Scene[] = [
-  {
-    name: 'surveys-member',
-    play: async take => {
-      const { page, t, tap, shoot } = take;
-      await openList(take);
-      await shoot('surveys-list');
-      await tap('surveys.alerts.title');
-      await shoot('surveys-alerts');
-      await tap('surveys.alerts.minRate');
-      await shoot('surveys-alerts-rate');
-      await page.getByRole('radio').first().click();
-      await tap('common.back');
-      await tap('surveys.mine.title');
-      await shoot('surveys-mine');
-      await press(take, t('surveys.outcomes.overdue.badge'));
-      await shootOutcome(take, 'overdue');
-      await tap('common.back');
-      await page.getByText('Coffee at home').scrollIntoViewIfNeeded();
-      await shoot('surveys-mine-overdue');
-      await tap('common.back');
-
-      await tap('profile.better.title');
-      await tap('profile.title');
-      await shoot('surveys-profile');
-      for (const question of ['postcode', 'income', 'pets', 'health']) {
-        await tap(`profile.questions.${question}.name`);
-        await shoot(`surveys-profile-${question}`);
-        await page.keyboard.press('Escape');
-      }
-      await tap('profile.deleteAll');
-      await shoot('surveys-profile-delete');
-    },
-  },
+  newcomerScene('surveys-member', async (take, member) => {
+    const { page, tap, shoot } = take;
+    await fillSampleProfile(member);
+    await page.reload();
+    await openList(take);
+    await shoot('surveys-list');
+    await tap('surveys.alerts.title');
+    await shoot('surveys-alerts');
+    await tap('surveys.alerts.minRate');
+    await shoot('surveys-alerts-rate');
+    await page.getByRole('radio').first().click();
+    await tap('common.back');
+    await openProfile(take);
+    await shoot('surveys-profile');
+    for (const question of ['postcode', 'income', 'pets', 'health']) {
+      await tap(`profile.questions.${question}.name`);
+      await shoot(`surveys-profile-${question}`);
+      await page.keyboard.press('Escape');
+    }
+    await tap('profile.deleteAll');
+    await shoot('surveys-profile-delete');
+  }),
+  surveyHistoryScene,
   newcomerScene('surveys-questions', async (take, member) => {
     const { page, t, tap, shoot } = take;
     await openList(take);
@@ -152,7 +101,7 @@ export const surveyScenes: Scene[] = [
     await shoot('surveys-list-arrivals');
     await member.call(panelRoutes.restore);
     await page.context().setOffline(true);
-    await page.getByText(t('common.offline')).last().waitFor();
+    await page.getByRole('status').last().waitFor();
     await shoot('surveys-list-offline');
   }),
   newcomerScene('surveys-attempts', async (take, member) => {
@@ -165,7 +114,10 @@ export const surveyScenes: Scene[] = [
     await page.unroute('**/take?*');
     await tap('common.retry');
     await answerPanel(take, 'No, nobody');
-    await page.frameLocator('iframe').getByText('Most days').waitFor();
+    await page
+      .frameLocator('iframe')
+      .getByText(translate('Most days', take.language))
+      .waitFor();
     await shoot('surveys-browser');
     await tap('common.back');
     await shoot('surveys-browser-leave');
@@ -214,6 +166,16 @@ export const surveyScenes: Scene[] = [
     }
   }),
   newcomerScene('surveys-states', async take => {
+    await shootReadStates(take, {
+      screen: 'surveys-profile',
+      reads: /\/me\/answers$/,
+      open: () => openList(take).then(() => openProfile(take)),
+    });
+    await shootReadStates(take, {
+      screen: 'surveys-alerts',
+      reads: /\/me\/survey-alerts$/,
+      open: () => openList(take).then(() => take.tap('surveys.alerts.title')),
+    });
     await take.page.route('**/me/survey-matches', () => {});
     await shootReadStates(take, {
       screen: 'surveys-list',
