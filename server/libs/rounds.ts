@@ -1,10 +1,10 @@
-import { subHours } from 'date-fns';
+import { max, min, subHours } from 'date-fns';
 import { z } from 'zod';
 import type { Round } from '../../contract/bonuses/schemas';
 import type { ConfigSection } from './config';
 import type { Core } from './core';
 import type { Sql } from './database';
-import { windowsFrom, type Schedule } from './schedule';
+import { windowsFrom, type Schedule, type Window } from './schedule';
 
 /** One entry of the operator's drops, missions or races. */
 interface Series {
@@ -50,6 +50,19 @@ const findRounds = <S extends Series>(
     [name, endingAfter],
   );
 
+/** A series never covers the same time twice, even when its schedule has been changed. */
+const windowsAfter = (
+  { endsAt }: Window,
+  schedule: Schedule,
+  now: Date,
+): Window[] => {
+  const windows = windowsFrom(schedule, max([now, endsAt])).filter(
+    window => window.startsAt >= endsAt,
+  );
+  const isRunning = now.toISOString() < endsAt;
+  return isRunning ? windows.slice(0, 1) : windows;
+};
+
 /**
  * Stores each series' current and next round. One that has not started follows
  * the configuration; one that has started keeps its terms and runs to its end.
@@ -62,7 +75,10 @@ export const planRounds = <S extends Series>(
     await tx.run('SELECT pg_advisory_xact_lock(hashtext($1))', [section.name]);
     const now = clock.now();
     const allSeries = config.get(section);
-    const stored = await findRounds(tx, section, now);
+    const starts = allSeries.flatMap(({ schedule }) =>
+      windowsFrom(schedule, now).map(window => window.startsAt),
+    );
+    const stored = await findRounds(tx, section, min([now, ...starts]));
 
     const isScheduled = ({ seriesId, startsAt }: RoundOf<S>): boolean =>
       allSeries.some(
@@ -75,12 +91,9 @@ export const planRounds = <S extends Series>(
       round => !started.includes(round) && !isScheduled(round),
     );
     const wanted = allSeries.flatMap(({ id, schedule, ...terms }) => {
-      // A series never runs twice at once, even when its times have been changed.
-      const busyUntil = started.find(round => round.seriesId === id)?.endsAt;
-      const windows = busyUntil
-        ? windowsFrom(schedule, new Date(busyUntil))
-            .filter(window => window.startsAt >= busyUntil)
-            .slice(0, 1)
+      const latest = started.findLast(round => round.seriesId === id);
+      const windows = latest
+        ? windowsAfter(latest, schedule, now)
         : windowsFrom(schedule, now);
       return windows.map(window => ({ id, terms, ...window }));
     });

@@ -143,6 +143,32 @@ test('an upcoming race keeps its entrants when its prizes change, and goes when 
   expect(await racesFor(member)).toMatchObject([{ id: race.id }]);
 });
 
+test('a longer schedule neither reopens a finished race nor counts its days again', async () => {
+  const sprint = (days, prize, firstStart?) => ({
+    id: 'sprint',
+    schedule: { firstStart, every: { days: 7 }, lasts: { days } },
+    prizes: [prize],
+  });
+  await schedule(server, racesSection, [sprint(1, 70)]);
+  const member = await server.signIn();
+  const [first] = await racesFor(member);
+  await join(member, first);
+  await server.earn(member, 100);
+  await server.moveClock(first.endsAt);
+
+  for (const firstStart of [undefined, '2024-01-01T01:00:00Z']) {
+    await schedule(server, racesSection, [sprint(3, 9000, firstStart)]);
+    expect(await seenBy(member, first)).toMatchObject({
+      status: 'final',
+      endsAt: first.endsAt,
+      prizes: [70],
+    });
+    expect(
+      (await racesFor(member)).filter(({ prizes }) => prizes[0] === 9000),
+    ).toMatchObject([{ status: 'upcoming' }]);
+  }
+});
+
 testOnPostgres(
   'two servers pay each prize once while callbacks keep coming',
   async () => {
