@@ -1,29 +1,37 @@
 import { subDays } from 'date-fns';
 import type { Leaderboard, Period } from '../../contract/compete/schemas';
+import { createBatcher } from '../libs/batcher';
 import type { Core } from '../libs/core';
 import { boardAt } from './boards';
-import { deleteBoardsBetween, getScore } from './scores.queries';
+import { deleteBoardsBetween, getScores, type Seat } from './scores.queries';
 import { standingsOf } from './standings';
 import type { Tally } from './tally.service';
 
-export const readLeaderboard = async (
+const READS_AT_ONCE = 100;
+
+export const createLeaderboardReader = (
   { db, clock }: Core,
   tally: Tally,
-  period: Period,
-  memberId: string,
-): Promise<Leaderboard> => {
-  const { key, resetsAt } = boardAt(period, clock.now());
-  let score = await getScore(db, key, memberId);
-  if (score.behind) {
-    await tally.catchUp();
-    score = await getScore(db, key, memberId);
-  }
-  const { coins, ahead } = score;
-  return {
-    items: standingsOf(await tally.leaders(key, score), memberId, 'shared'),
-    nextCursor: null,
-    me: { rank: coins > 0 ? ahead + 1 : null, coins },
-    resetsAt,
+): ((period: Period, memberId: string) => Promise<Leaderboard>) => {
+  // Members who ask at the same moment share one query.
+  const getScore = createBatcher(READS_AT_ONCE, (seats: Seat[]) =>
+    getScores(db, seats),
+  );
+
+  return async (period, memberId) => {
+    const { key: board, resetsAt } = boardAt(period, clock.now());
+    let score = await getScore({ board, memberId });
+    if (score.behind) {
+      await tally.catchUp();
+      score = await getScore({ board, memberId });
+    }
+    const { coins, ahead } = score;
+    return {
+      items: standingsOf(await tally.leaders(board, score), memberId, 'shared'),
+      nextCursor: null,
+      me: { rank: coins > 0 ? ahead + 1 : null, coins },
+      resetsAt,
+    };
   };
 };
 

@@ -1,9 +1,12 @@
 import type { Sql, Transaction } from '../libs/database';
 import { TOP_SIZE } from './boards';
 
-export interface ScoreMove {
+export interface Seat {
   board: string;
   memberId: string;
+}
+
+export interface ScoreMove extends Seat {
   /** Added to the score. */
   coins: number;
   /** Null keeps the time that is stored. */
@@ -43,15 +46,15 @@ export const SCORE_COLUMNS = `coalesce(s.coins, 0) AS coins,
        AND c.bucket <= CASE width.shift WHEN ${WIDEST_SHIFT} THEN ${Number.MAX_SAFE_INTEGER}
          ELSE (s.coins >> width.shift) | 15 END)), 0)::int FROM ${WIDTHS}) AS ahead`;
 
-export const getScore = (
-  sql: Sql,
-  board: string,
-  memberId: string,
-): Promise<Score> =>
-  sql.one(
+/** A score for each seat, in their order. */
+export const getScores = (sql: Sql, seats: Seat[]): Promise<Score[]> =>
+  sql.rows(
     `SELECT ${SCORE_COLUMNS}
-     FROM (SELECT) always LEFT JOIN scores s ON s.member_id = $2 AND s.board = $1`,
-    [board, memberId],
+     FROM ROWS FROM (json_to_recordset($1) AS (board text, "memberId" uuid)) WITH ORDINALITY AS seat
+     LEFT JOIN LATERAL (
+       SELECT * FROM scores WHERE member_id = seat."memberId" AND board = seat.board LIMIT 1) s ON true
+     ORDER BY ordinality`,
+    [JSON.stringify(seats)],
   );
 
 export const findLeaders = (sql: Sql, board: string): Promise<Leader[]> =>
