@@ -1,10 +1,9 @@
 import { accountRoutes } from '../../contract/accounts/routes';
 import type { Core } from '../libs/core';
 import { handle, type Handler } from '../libs/handler';
-import { orNotFound } from '../libs/refusal';
 import {
   cancelDeletion,
-  presentDeletion,
+  getDeletion,
   requestDeletion,
 } from './deletion.service';
 import { getMember } from './members.queries';
@@ -13,24 +12,22 @@ import type { Sessions } from './sessions.service';
 
 export const accountHandlers = (core: Core, sessions: Sessions): Handler[] => [
   handle(accountRoutes.me, async ({ caller }) =>
-    presentMe(await getMember(core.db, caller.id)),
+    presentMe(await getMember(core.db, caller.id), core.clock.now()),
   ),
   handle(accountRoutes.updateMe, async ({ tx, caller, body }) => {
+    const now = core.clock.now();
     if (body.timeZone) {
-      await changeTimeZone(tx, caller.id, body.timeZone, core.clock.now());
+      await changeTimeZone(tx, caller.id, body.timeZone, now);
     }
-    return presentMe(await changeMember(tx, sessions, caller.id, body));
+    return presentMe(await changeMember(tx, sessions, caller.id, body), now);
   }),
   handle(accountRoutes.requestDeletion, ({ tx, caller }) =>
     requestDeletion(core, tx, sessions, caller.id),
   ),
-  handle(accountRoutes.deletion, async ({ caller }) =>
-    presentDeletion(
-      orNotFound((await getMember(core.db, caller.id)).deletionRequestedAt),
-    ),
+  handle(accountRoutes.deletion, ({ caller }) =>
+    getDeletion(core.db, caller.id),
   ),
-  handle(accountRoutes.cancelDeletion, async ({ tx, caller }) => {
-    await cancelDeletion(tx, sessions, caller.id);
-    return presentMe(await getMember(tx, caller.id));
-  }),
+  handle(accountRoutes.cancelDeletion, async ({ tx, caller }) =>
+    presentMe(await cancelDeletion(tx, sessions, caller.id), core.clock.now()),
+  ),
 ];

@@ -38,14 +38,17 @@ export const sendCode = (
     );
     const expiresAt = addMinutes(clock.now(), CODE_MINUTES);
     const t = translatorFor(language);
-    await mail.queue(tx, {
-      memberId: (await findMemberByEmail(tx, email))?.id ?? null,
-      to: email,
-      subject: t('accounts.code.subject', { code }),
-      text: t('accounts.code.text', { code }),
-      expiresAt,
-    });
-    await saveCode(tx, digestsOf(vault, email, code), expiresAt);
+    const member = await findMemberByEmail(tx, email);
+    await Promise.all([
+      mail.queue(tx, {
+        memberId: member?.id ?? null,
+        to: email,
+        subject: t('accounts.code.subject', { code }),
+        text: t('accounts.code.text', { code }),
+        expiresAt,
+      }),
+      saveCode(tx, digestsOf(vault, email, code), expiresAt),
+    ]);
   });
 
 /** Uses the code up, or refuses. */

@@ -1,14 +1,27 @@
 import type { Sql, Transaction } from '../libs/database';
+import { MEMBER_COLUMNS, type Member } from './members.queries';
 
-/** Touches no row once the member is erased. */
+/** Returns nothing when the member has asked already. */
 export const setDeletionRequest = (
   sql: Sql,
   memberId: string,
-  requestedAt: string | null,
-): Promise<number> =>
-  sql.run(
-    'UPDATE members SET deletion_requested_at = $2 WHERE id = $1 AND erased_at IS NULL',
+  requestedAt: string,
+): Promise<Member | undefined> =>
+  sql.row(
+    `UPDATE members SET deletion_requested_at = $2
+     WHERE id = $1 AND deletion_requested_at IS NULL RETURNING ${MEMBER_COLUMNS}`,
     [memberId, requestedAt],
+  );
+
+/** Returns nothing once the member is erased. */
+export const clearDeletionRequest = (
+  sql: Sql,
+  memberId: string,
+): Promise<Member | undefined> =>
+  sql.row(
+    `UPDATE members SET deletion_requested_at = NULL
+     WHERE id = $1 AND erased_at IS NULL RETURNING ${MEMBER_COLUMNS}`,
+    [memberId],
   );
 
 const DUE = 'deletion_requested_at <= $1 AND erased_at IS NULL';

@@ -2,26 +2,35 @@ import { addHours, subHours } from 'date-fns';
 import { ERASE_AFTER_DAYS } from '../../contract/accounts/rules';
 import type { Deletion } from '../../contract/accounts/schemas';
 import type { Core } from '../libs/core';
-import type { Transaction } from '../libs/database';
-import { Refusal } from '../libs/refusal';
+import type { Sql, Transaction } from '../libs/database';
+import { Refusal, orNotFound } from '../libs/refusal';
 import type { Subject } from '../libs/subject';
 import { translatorFor } from '../libs/translate';
 import { deleteCode } from './codes.queries';
 import {
   anonymiseMember,
+  clearDeletionRequest,
   findDueForErasure,
   lockIfStillDue,
   setDeletionRequest,
 } from './deletion.queries';
-import { lockMember } from './members.queries';
+import { getMember, type Member } from './members.queries';
 import type { Sessions } from './sessions.service';
 
 const WAIT_HOURS = ERASE_AFTER_DAYS * 24;
 
-export const presentDeletion = (requestedAt: string): Deletion => ({
+const presentDeletion = (requestedAt: string): Deletion => ({
   requestedAt,
   eraseAt: addHours(requestedAt, WAIT_HOURS).toISOString(),
 });
+
+export const getDeletion = async (
+  sql: Sql,
+  memberId: string,
+): Promise<Deletion> =>
+  presentDeletion(
+    orNotFound((await getMember(sql, memberId)).deletionRequestedAt),
+  );
 
 export const requestDeletion = async (
   { clock, mail }: Core,
@@ -29,17 +38,14 @@ export const requestDeletion = async (
   sessions: Sessions,
   memberId: string,
 ): Promise<Deletion> => {
-  const { email, language, timeZone, deletionRequestedAt } = await lockMember(
-    tx,
-    memberId,
-  );
-  if (deletionRequestedAt) {
-    return presentDeletion(deletionRequestedAt);
-  }
   const deletion = presentDeletion(clock.now().toISOString());
-  await setDeletionRequest(tx, memberId, deletion.requestedAt);
-  await sessions.refresh(tx, memberId);
+  const member = await setDeletionRequest(tx, memberId, deletion.requestedAt);
+  if (!member) {
+    return getDeletion(tx, memberId);
+  }
+  sessions.refresh(tx, memberId);
 
+  const { email, language, timeZone } = member;
   const t = translatorFor(language);
   const date = new Date(deletion.eraseAt).toLocaleDateString(language, {
     dateStyle: 'long',
@@ -59,11 +65,13 @@ export const cancelDeletion = async (
   tx: Transaction,
   sessions: Sessions,
   memberId: string,
-): Promise<void> => {
-  if (!(await setDeletionRequest(tx, memberId, null))) {
+): Promise<Member> => {
+  const member = await clearDeletionRequest(tx, memberId);
+  if (!member) {
     throw new Refusal('signed_out');
   }
-  await sessions.refresh(tx, memberId);
+  sessions.refresh(tx, memberId);
+  return member;
 };
 
 /** Erases each member whose wait is over and who has nothing left to settle. */

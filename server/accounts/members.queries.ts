@@ -39,7 +39,7 @@ export type MemberChanges = Partial<
   >
 >;
 
-const COLUMNS = `id, email, birth_date, display_name, role, country, language, survey_languages,
+export const MEMBER_COLUMNS = `id, email, birth_date, display_name, role, country, language, survey_languages,
   time_zone, time_zone_changed_at, previous_time_zone, display_unit, confirmed_coins,
   pending_coins, lifetime_coins, confirmed_surveys, wallet_version, streak_days,
   last_daily_claim, muted_until, created_at, deletion_requested_at`;
@@ -54,7 +54,7 @@ export const insertMember = (
     `INSERT INTO members
        (email, birth_date, display_name, country, language, survey_languages, time_zone, created_at)
      VALUES ($1, $2, $3, $4, $5, ARRAY[$5], $6, $7)
-     ON CONFLICT (email) DO NOTHING RETURNING ${COLUMNS}`,
+     ON CONFLICT (email) DO NOTHING RETURNING ${MEMBER_COLUMNS}`,
     [
       member.email,
       member.birthDate,
@@ -67,27 +67,29 @@ export const insertMember = (
   );
 
 export const getMember = (sql: Sql, id: string): Promise<Member> =>
-  sql.one(`SELECT ${COLUMNS} FROM members WHERE id = $1`, [id]);
+  sql.one(`SELECT ${MEMBER_COLUMNS} FROM members WHERE id = $1`, [id]);
 
 /** The member's row is the lock on all that is theirs: take it before any other. */
 export const lockMember = (tx: Transaction, id: string): Promise<Member> =>
-  tx.one(`SELECT ${COLUMNS} FROM members WHERE id = $1 FOR NO KEY UPDATE`, [
-    id,
-  ]);
+  tx.one(
+    `SELECT ${MEMBER_COLUMNS} FROM members WHERE id = $1 FOR NO KEY UPDATE`,
+    [id],
+  );
 
 export const findMemberByEmail = (
   sql: Sql,
   email: string,
 ): Promise<Member | undefined> =>
-  sql.row(`SELECT ${COLUMNS} FROM members WHERE email = $1`, [email]);
+  sql.row(`SELECT ${MEMBER_COLUMNS} FROM members WHERE email = $1`, [email]);
 
 export const lockMemberByEmail = (
   tx: Transaction,
   email: string,
 ): Promise<Member | undefined> =>
-  tx.row(`SELECT ${COLUMNS} FROM members WHERE email = $1 FOR NO KEY UPDATE`, [
-    email,
-  ]);
+  tx.row(
+    `SELECT ${MEMBER_COLUMNS} FROM members WHERE email = $1 FOR NO KEY UPDATE`,
+    [email],
+  );
 
 export const updateTimeZone = (
   sql: Sql,
@@ -111,7 +113,7 @@ export const updateMember = (
        display_name = coalesce($2, display_name), language = coalesce($3, language),
        survey_languages = coalesce($4, survey_languages), display_unit = coalesce($5, display_unit),
        role = coalesce($6, role), country = coalesce($7, country)
-     WHERE id = $1 RETURNING ${COLUMNS}`,
+     WHERE id = $1 RETURNING ${MEMBER_COLUMNS}`,
     [
       id,
       changes.displayName,

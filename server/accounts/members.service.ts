@@ -3,6 +3,7 @@ import type { Me } from '../../contract/accounts/schemas';
 import { walletOf } from '../../contract/ledger/rules';
 import type { Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
+import { streakAt } from '../libs/streak';
 import {
   lockMember,
   updateMember,
@@ -22,7 +23,7 @@ const zoneFixedUntil = ({ timeZoneChangedAt }: Member): string | null =>
 const canonicalZone = (timeZone: string): string =>
   new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 
-export const presentMe = (member: Member): Me => ({
+export const presentMe = (member: Member, now: Date): Me => ({
   id: member.id,
   email: member.email,
   displayName: member.displayName,
@@ -33,7 +34,7 @@ export const presentMe = (member: Member): Me => ({
   timeZone: member.timeZone,
   timeZoneFixedUntil: zoneFixedUntil(member),
   displayUnit: member.displayUnit,
-  streakDays: member.streakDays,
+  streakDays: streakAt(member, now),
   mutedUntil: member.mutedUntil,
   deletionRequestedAt: member.deletionRequestedAt,
   createdAt: member.createdAt,
@@ -66,8 +67,10 @@ export const changeMember = async (
   changes: MemberChanges,
 ): Promise<Member> => {
   const member = await updateMember(tx, id, changes);
-  await (changes.role || changes.country
-    ? sessions.end(tx, id)
-    : sessions.refresh(tx, id));
+  if (changes.role || changes.country) {
+    await sessions.end(tx, id);
+  } else {
+    sessions.refresh(tx, id);
+  }
   return member;
 };

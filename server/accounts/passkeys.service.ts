@@ -98,9 +98,12 @@ export const createPasskeys = (
 
     add: async (tx, memberId, { challenge, credential, deviceName }) => {
       const now = clock.now();
-      await lockMember(tx, memberId);
-      await checkRoom(tx, memberId);
-      if (!(await deleteChallenge(tx, challenge, memberId, now))) {
+      const [, , wasAsked] = await Promise.all([
+        lockMember(tx, memberId),
+        checkRoom(tx, memberId),
+        deleteChallenge(tx, challenge, memberId, now),
+      ]);
+      if (!wasAsked) {
         return refuse();
       }
       const { registrationInfo } = await verifyRegistrationResponse({
@@ -143,11 +146,11 @@ export const createPasskeys = (
         return refuse();
       }
       return db.transaction(async tx => {
-        const member = await lockMember(tx, saved.memberId);
-        const { newCounter } = authenticationInfo;
-        return (await noteCredentialUse(tx, saved.id, newCounter, now))
-          ? sessions.issue(tx, member, deviceId)
-          : refuse();
+        const [member, isStillSaved] = await Promise.all([
+          lockMember(tx, saved.memberId),
+          noteCredentialUse(tx, saved.id, authenticationInfo.newCounter, now),
+        ]);
+        return isStillSaved ? sessions.issue(tx, member, deviceId) : refuse();
       });
     },
   };

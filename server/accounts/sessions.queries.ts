@@ -1,14 +1,21 @@
 import type { Caller } from '../libs/caller';
 import type { Sql } from '../libs/database';
 
+/** Also notes the device, if the call named one. */
 export const insertSession = (
   sql: Sql,
   memberId: string,
+  deviceId: string | null,
+  now: Date,
   expiresAt: Date,
 ): Promise<{ id: string }> =>
   sql.one(
-    'INSERT INTO sessions (member_id, expires_at) VALUES ($1, $2) RETURNING id',
-    [memberId, expiresAt],
+    `WITH device AS (
+       INSERT INTO devices (member_id, device_id, last_seen_at)
+       SELECT $1::uuid, $2::text, $3 WHERE $2 IS NOT NULL
+       ON CONFLICT (member_id, device_id) DO UPDATE SET last_seen_at = excluded.last_seen_at)
+     INSERT INTO sessions (member_id, expires_at) VALUES ($1, $4) RETURNING id`,
+    [memberId, deviceId, now, expiresAt],
   );
 
 export const extendSession = (

@@ -1,4 +1,4 @@
-import { createSecretKey } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -7,7 +7,6 @@ import type { Authenticator, Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
-import { noteDevice } from './devices.queries';
 import type { Member } from './members.queries';
 import {
   deleteSessions,
@@ -28,7 +27,7 @@ export interface Sessions extends Authenticator {
   /** Ends one of the member's sessions, or all of them. */
   end(tx: Transaction, memberId: string, sessionId?: string): Promise<void>;
   /** Call after changing anything that a `Caller` holds. */
-  refresh(tx: Transaction, memberId: string): Promise<void>;
+  refresh(tx: Transaction, memberId: string): void;
 }
 
 interface Claims {
@@ -53,7 +52,14 @@ export const createSessions = ({
   clock,
   settings,
 }: Core): Sessions => {
-  const key = createSecretKey(settings.TOKEN_SECRET, 'utf8');
+  // jose would import any other kind of key again for each token.
+  const key = subtle.importKey(
+    'raw',
+    Buffer.from(settings.TOKEN_SECRET),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
   const changes = bus.topic<string>('sessions');
   const verified = new LRUCache<string, Verified>({
     max: 20_000,
@@ -69,7 +75,7 @@ export const createSessions = ({
 
   const verify = async (token: string): Promise<Verified> => {
     const checkedAt = performance.now();
-    const claims = await jwtVerify<Claims>(token, key, {
+    const claims = await jwtVerify<Claims>(token, await key, {
       algorithms: ['HS256'],
       currentDate: clock.now(),
     }).then(
@@ -91,7 +97,7 @@ export const createSessions = ({
     checkedAt > (changedAt.get(caller.id) ?? 0) &&
     expiresAtMs > clock.now().getTime();
 
-  const sign = (
+  const sign = async (
     {
       id,
       sessionId,
@@ -106,7 +112,7 @@ export const createSessions = ({
       .setJti(sessionId)
       .setIssuedAt(clock.now())
       .setExpirationTime(expiresAt)
-      .sign(key);
+      .sign(await key);
 
   return {
     authenticate: async (token = '') => {
@@ -121,10 +127,7 @@ export const createSessions = ({
     issue: async (sql, { id, role, country }, deviceId) => {
       const now = clock.now();
       const expiresAt = addHours(now, TOKEN_HOURS);
-      const session = await insertSession(sql, id, expiresAt);
-      if (deviceId) {
-        await noteDevice(sql, id, deviceId, now);
-      }
+      const session = await insertSession(sql, id, deviceId, now, expiresAt);
       return sign({ id, role, country, sessionId: session.id }, expiresAt);
     },
     renew: async (sql, caller) => {
@@ -136,6 +139,7 @@ export const createSessions = ({
       await deleteSessions(tx, memberId, sessionId);
       await changes.sendWith(tx, memberId);
     },
-    refresh: changes.sendWith,
+    // A process that dies before it can say so leaves a gap, which empties every cache.
+    refresh: (tx, memberId) => tx.afterCommit(() => changes.send(memberId)),
   };
 };

@@ -22,7 +22,7 @@ export const claimDailyBonus = async (
     throw new Refusal('daily_claimed', { nextClaimAt: bonus.nextClaimAt });
   }
   const today = dayIn(now, member.timeZone);
-  await saveStreak(tx, memberId, today, bonus.day);
+  tx.pipeline(saveStreak(tx, memberId, today, bonus.day));
   await ledger.post(tx, {
     memberId,
     source: 'daily',

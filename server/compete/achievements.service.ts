@@ -9,8 +9,7 @@ import type { Ledger } from '../ledger/ledger.service';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
-import { streakOn } from '../libs/streak';
-import { dayIn } from '../libs/calendar';
+import { streakAt } from '../libs/streak';
 import { getFeats, insertUnlocks, markClaimed } from './achievements.queries';
 import { achievementsSection } from './compete.config';
 
@@ -60,7 +59,7 @@ export const createAchievements = (
 ): Achievements => {
   const list: Achievements['list'] = async (sql, memberId) => {
     const feats = await getFeats(sql, memberId);
-    const streak = streakOn(feats, dayIn(clock.now(), feats.timeZone));
+    const streak = streakAt(feats, clock.now());
     return config.get(achievementsSection).map(milestone => {
       const { id, metric, threshold, title = null } = milestone;
       const unlock = feats.unlocks.find(own => own.id === id);

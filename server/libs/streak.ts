@@ -30,6 +30,9 @@ const dayStarts = new LRUCache<string, string>({
   },
 });
 
+const endOf = (date: string, timeZone: string): string =>
+  dayStarts.memo(`${dayAfter(date)} ${timeZone}`);
+
 /** The day after the last claim, unless a move east cut that date short or skipped it. */
 const lastDateToContinue = (
   { timeZone, previousTimeZone, timeZoneChangedAt }: StreakRecord,
@@ -45,9 +48,10 @@ const lastDateToContinue = (
 };
 
 /** The stored streak, or 0 once a day has been missed. */
-export const streakOn = (record: StreakRecord, today: string): number =>
+export const streakAt = (record: StreakRecord, now: Date): number =>
   record.lastDailyClaim &&
-  today <= lastDateToContinue(record, record.lastDailyClaim)
+  now.toISOString() <
+    endOf(lastDateToContinue(record, record.lastDailyClaim), record.timeZone)
     ? record.streakDays
     : 0;
 
@@ -56,14 +60,13 @@ export const dailyBonusOf = (record: StreakRecord, now: Date): DailyBonus => {
   const today = dayIn(now, timeZone);
   // After a move west, the last claim can be dated later than today.
   const claimed = last !== null && last >= today;
-  const streakDays = streakOn(record, today);
+  const streakDays = streakAt(record, now);
   const day = claimed ? streakDays : streakDays + 1;
-  const nextDate = dayAfter(claimed ? last : today);
   return {
     day,
     coins: dailyCoins(day),
     claimed,
     streakDays,
-    nextClaimAt: dayStarts.memo(`${nextDate} ${timeZone}`),
+    nextClaimAt: endOf(claimed ? last : today, timeZone),
   };
 };

@@ -21,7 +21,8 @@ CREATE TABLE passkeys (
 
 CREATE INDEX passkeys_member ON passkeys (member_id);
 
-CREATE TABLE passkey_challenges (
+-- Unlogged, so no write waits for the disk. A crash only ends the prompts that are open.
+CREATE UNLOGGED TABLE passkey_challenges (
   challenge text PRIMARY KEY,
   -- Null for signing in, when nobody is known yet.
   member_id uuid REFERENCES members,

@@ -86,6 +86,18 @@ test('the first claim after a gap pays 15', async () => {
   expect(await paidTo(member, 'daily')).toEqual([15, 20, 15, 20]);
 });
 
+test('the profile shows a streak only while it is alive', async () => {
+  const member = await memberIn('Asia/Tokyo', '2027-05-01T08:00:00+09:00');
+  const streakAt = async now => {
+    await server.moveClock(now);
+    return (await member.call(accountRoutes.me)).streakDays;
+  };
+  await claimAt(member, '2027-05-01T09:00:00+09:00');
+  await claimAt(member, '2027-05-02T09:00:00+09:00');
+  expect(await streakAt('2027-05-03T23:59:00+09:00')).toBe(2);
+  expect(await streakAt('2027-05-04T00:00:00+09:00')).toBe(0);
+});
+
 testOnPostgres('twenty claims at once pay one bonus', async () => {
   const member = await memberIn('UTC', '2027-05-01T08:00:00Z');
   const results = await Promise.allSettled(
