@@ -1,11 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { jwtDecode } from 'jwt-decode';
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-} from 'react-native-keychain';
 import { accountRoutes } from '../../contract/accounts/routes';
 import { TOKEN_DAYS } from '../../contract/accounts/rules';
 import type { Me } from '../../contract/accounts/schemas';
@@ -17,8 +11,14 @@ import { useSessionStore } from '../libs/stores/session.store';
 import { ApiError } from '../libs/utils/api-error.utils';
 import { serverNow } from '../libs/utils/server-time.utils';
 import { callApi } from './api.service';
+import { forgetToken, readToken, saveToken } from './keychain.service';
 import { adoptLanguage, forgetUnsentLanguage } from './language.service';
 import { queryClient, restoreCache, updateCached } from './query.service';
+import {
+  finishRevocation,
+  pursueRevocation,
+  revoke,
+} from './revocation.service';
 import { accountStorage } from './storage.service';
 import { toastError } from './toast.service';
 
@@ -36,34 +36,30 @@ const wipeAccountData = async (): Promise<void> => {
 // A refused token leaves drafts in place, for when the same member signs in again.
 useSessionStore.subscribe((now, before) => {
   if (before.token && !now.token) {
-    resetGenericPassword();
     queryClient.clear();
     if (!leavingByChoice) {
+      forgetToken();
       toastError(new ApiError('signed_out'));
     }
   }
 });
 
 export const restoreSession = async (): Promise<void> => {
-  const [credentials, owner] = await Promise.all([
-    // A keystore restored from another phone cannot be read.
-    getGenericPassword().catch(() => false as const),
-    accountStorage.getItem(OWNER_KEY),
+  pursueRevocation();
+  const [token] = await Promise.all([
+    // The iOS keychain outlives an uninstall; the rest of the account does not.
+    accountStorage.getItem(OWNER_KEY).then(readToken),
     restoreCache(),
     loadAccountStores(),
   ]);
-  // The iOS keychain outlives an uninstall; the rest of the account does not.
-  if (credentials && credentials.username === owner) {
-    useSessionStore.setState({ token: credentials.password });
+  if (token) {
+    useSessionStore.setState({ token });
   }
 };
 
-const saveToken = (memberId: string, token: string): Promise<unknown> =>
-  setGenericPassword(memberId, token, {
-    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  });
-
 export const beginSession = async (token: string): Promise<void> => {
+  // The new token takes the place of one that may be waiting to be ended.
+  await finishRevocation();
   const me = await callApi(accountRoutes.me, {}, { token });
   if ((await accountStorage.getItem(OWNER_KEY)) !== me.id) {
     await wipeAccountData();
@@ -98,9 +94,13 @@ export const renewTokenIfDue = async ({ id }: Me): Promise<void> => {
 };
 
 export const signOut = async (): Promise<void> => {
-  callApi(accountRoutes.signOut, {}).catch(() => {});
+  const { token } = useSessionStore.getState();
   leavingByChoice = true;
   useSessionStore.setState({ token: null });
   leavingByChoice = false;
-  await Promise.all([wipeAccountData(), forgetUnsentLanguage()]);
+  await Promise.all([
+    token && revoke(token),
+    wipeAccountData(),
+    forgetUnsentLanguage(),
+  ]);
 };

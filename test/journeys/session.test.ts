@@ -92,6 +92,39 @@ test('after one member signs out and another signs in and goes offline, nothing 
   ).toEqual(['Can you help?']);
 });
 
+test.each(['the connection returns', 'someone else signs in'])(
+  'a sign-out that the server missed ends the session when %s',
+  async occasion => {
+    const member = await server.signIn();
+    const page = await openApp(member);
+    await seeTab(page, 'Home');
+    let reachable = false;
+    await page.route('**/auth/sign-out', route =>
+      reachable ? route.continue() : route.abort(),
+    );
+    await signOut(page);
+    await page.reload();
+    await see(page, 'Continue with email');
+    expect(await member.call(accountRoutes.me)).toMatchObject({
+      id: member.id,
+    });
+
+    if (occasion === 'someone else signs in') {
+      page.on(
+        'request',
+        request => (reachable ||= request.url().endsWith('/sign-in')),
+      );
+      await signInByEmail(server, page, (await server.signIn()).email);
+      await seeTab(page, 'Home');
+    }
+    reachable = true;
+    await expect
+      .poll(() => member.call(accountRoutes.me).catch(error => error.code))
+      .toBe('signed_out');
+    await expect.poll(() => storedOn(page)).not.toContain(member.token);
+  },
+);
+
 test('a refused token leads back to Welcome, with the reason', async () => {
   const member = await server.signIn();
   const page = await openApp(member);
