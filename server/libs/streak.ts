@@ -1,9 +1,8 @@
 import { addHours } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
-import { LRUCache } from 'lru-cache';
 import { dailyCoins } from '../../contract/bonuses/rules';
 import type { DailyBonus } from '../../contract/bonuses/schemas';
 import { dayIn } from './calendar';
+import { dayStart } from './day-start';
 
 export interface StreakRecord {
   streakDays: number;
@@ -16,22 +15,8 @@ export interface StreakRecord {
 const dayAfter = (date: string): string =>
   addHours(new Date(date), 24).toISOString().slice(0, 10);
 
-/** When a date begins in a zone, by "date zone". Slow to work out, and the same for all who live there. */
-const dayStarts = new LRUCache<string, string>({
-  max: 2000,
-  memoMethod: key => {
-    const [date = '', timeZone = ''] = key.split(' ');
-    const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
-    // Where clocks change at midnight, that midnight comes twice or not at all.
-    const start = [addHours(midnight, -1), midnight].find(
-      instant => dayIn(instant, timeZone) >= date,
-    );
-    return (start ?? addHours(midnight, 1)).toISOString();
-  },
-});
-
 const endOf = (date: string, timeZone: string): string =>
-  dayStarts.memo(`${dayAfter(date)} ${timeZone}`);
+  dayStart(dayAfter(date), timeZone);
 
 /** The day after the last claim, unless a move east cut that date short or skipped it. */
 const lastDateToContinue = (
