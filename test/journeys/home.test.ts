@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
+import { accountRoutes } from '../../contract/accounts/routes';
 import {
   dropsSection,
   missionsSection,
@@ -125,6 +126,30 @@ test('one tap retries the cards that did not load', async () => {
   await page.unrouteAll({ behavior: 'wait' });
   await tap(page, 'Your bonuses did not load');
   await see(page, 'Daily bonus · Day 1');
+});
+
+test('beside a balance in dollars, the bonus is in coins, so that its rise shows', async () => {
+  await member.call(accountRoutes.updateMe, { body: { displayUnit: 'usd' } });
+  const page = await openPhone(member);
+  await see(page, 'Claim 15 coins');
+  await see(page, 'Come back tomorrow for 20 coins');
+});
+
+test('after a claim whose answer was lost, the next day’s claim still pays', async () => {
+  const page = await openPhone(member);
+  await page.route(
+    '**/daily/claim',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await tap(page, 'Claim 15');
+  await see(page, /^Claimed$/);
+
+  await server.advance({ hours: 24 });
+  await page.clock.setSystemTime(addHours(new Date(), 24));
+  await page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
+  await tap(page, 'Claim 20');
+  await expect.poll(() => paidTo(member, 'daily')).toEqual([15, 20]);
 });
 
 test('offline, the bonus shows but cannot be claimed', async () => {

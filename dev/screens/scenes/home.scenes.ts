@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns';
+import { accountRoutes } from '../../../contract/accounts/routes';
+import type { DisplayUnit } from '../../../contract/accounts/schemas';
 import { signInAs } from '../../api-client';
 import { answerWith, shootReadStates } from '../read-states';
 import type { Scene } from '../scene';
@@ -47,6 +49,38 @@ export const homeScenes: Scene[] = [
         .getByRole('button', { name: t('bonuses.drop.notify') })
         .waitFor();
       await shoot('home-first-day');
+    },
+  },
+  {
+    name: 'home-dollars',
+    play: async ({ cast, page, t, tap, shoot }) => {
+      const show = (displayUnit: DisplayUnit): Promise<unknown> =>
+        cast.member.call(accountRoutes.updateMe, { body: { displayUnit } });
+      await page.getByText(t('bonuses.balance')).waitFor();
+      await show('usd');
+      try {
+        await page.reload();
+        await page.getByRole('img', { name: /\$|US/ }).first().waitFor();
+        await shoot('home-dollars');
+        for (const [key, screen] of [
+          ['common.tabs.Compete', 'races'],
+          ['compete.segments.leaderboards', 'leaderboards'],
+          ['compete.segments.achievements', 'achievements'],
+        ] as const) {
+          await page
+            .getByRole('tab', { name: t(key) })
+            .first()
+            .click();
+          await shoot(`${screen}-dollars`);
+        }
+        await tap('common.tabs.Earn');
+        await page
+          .getByRole('tab', { name: t('common.earn.missions') })
+          .click();
+        await shoot('missions-dollars');
+      } finally {
+        await show('coins');
+      }
     },
   },
   {

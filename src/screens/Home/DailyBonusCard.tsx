@@ -17,6 +17,8 @@ import { useAnnounceClaim } from './useAnnounceClaim';
 const DailyBonusCard: React.FC = () => {
   const { t } = useTranslation();
   const unit = useUnit();
+  // In dollars, 15 today and 20 tomorrow would both be $0.02.
+  const inCoins = unit.isCoins ? unit.amount : unit.other;
   const announce = useAnnounceClaim();
   const claim = useAction(bonusRoutes.claimDaily, {
     refreshes: [bonusRoutes.daily, accountRoutes.me],
@@ -41,7 +43,7 @@ const DailyBonusCard: React.FC = () => {
                   needsNetwork
                   look="claim"
                   label={t('bonuses.claimAmount', {
-                    amount: unit.amount(coins),
+                    amount: inCoins(coins),
                   })}
                   busy={claim.busy}
                   onPress={() => claim.run({})}
@@ -55,7 +57,7 @@ const DailyBonusCard: React.FC = () => {
               word={time =>
                 t(claimed ? 'bonuses.daily.next' : 'bonuses.daily.tomorrow', {
                   time,
-                  amount: unit.amount(dailyCoins(day + 1)),
+                  amount: inCoins(dailyCoins(day + 1)),
                 })
               }
             />
