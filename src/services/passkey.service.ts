@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { nanoid } from 'nanoid/non-secure';
 import { getModel } from 'react-native-device-info';
 import { Passkey, type PasskeyError } from 'react-native-passkey';
 import { accountRoutes } from '../../contract/accounts/routes';
@@ -29,7 +30,12 @@ export const provePasskey = async (): Promise<string> => {
 };
 
 export const addPasskey = async (): Promise<void> => {
-  const options = await callApi(accountRoutes.startPasskey, {});
+  // After a lost answer, the same key would bring back a challenge that may have expired.
+  const options = await callApi(
+    accountRoutes.startPasskey,
+    {},
+    { idempotencyKey: nanoid() },
+  );
   await callApi(accountRoutes.addPasskey, {
     body: {
       challenge: options.challenge,

@@ -61,6 +61,17 @@ test('a member joins a race, overtakes the leader and wins', async () => {
   expect(await paidTo(member, 'race')).toEqual([5000]);
 });
 
+test('a race shows as joined while its standings are still on their way', async () => {
+  await schedule(server, racesSection, [
+    { id: 'weekly', schedule: { every: { days: 7 } }, prizes: [5000] },
+  ]);
+  const page = await openCompete('Races');
+  await see(page, 'Join free');
+  await page.route('**/races', () => {});
+  await tap(page, 'Join free');
+  await page.getByRole('button', { name: 'Joined', disabled: true }).waitFor();
+});
+
 test('leaderboards follow the member’s earnings, each for its own period', async () => {
   await server.earn(member, 4000);
   await server.advance({ hours: 24 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { competeRoutes } from '../../../contract/compete/routes';
 import type { Race } from '../../../contract/compete/schemas';
@@ -14,16 +15,22 @@ interface JoinButtonProps {
 /** Hidden from staff, who are not ranked. */
 const JoinButton: React.FC<JoinButtonProps> = ({ race, small }) => {
   const { t } = useTranslation();
+  // The button stays until the standings have been read again.
+  const [joined, setJoined] = useState(false);
   const join = useAction(competeRoutes.joinRace, {
     refreshes: [competeRoutes.races, competeRoutes.race],
-    onDone: () => toastSuccess(t('compete.race.welcome')),
+    onDone: () => {
+      setJoined(true);
+      toastSuccess(t('compete.race.welcome'));
+    },
   });
   return (
     useMe(me => me.role === 'member') && (
       <Button
         needsNetwork
         small={small}
-        label={t('compete.race.join')}
+        label={t(joined ? 'compete.race.joined' : 'compete.race.join')}
+        disabled={joined}
         busy={join.busy}
         onPress={() => join.run({ params: { id: race.id } })}
       />
