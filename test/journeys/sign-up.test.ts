@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { findMemberByEmail } from '../../server/accounts/members.queries';
 import { see, seeNo, tap, withPhones } from '../support/phone';
@@ -127,4 +128,27 @@ test('" INFO@EXAMPLE.COM" on a Turkish phone opens the account info@example.com'
   await page.getByLabel('Six-digit code').fill(code);
   await page.getByRole('tab', { name: 'More' }).click();
   await see(page, 'InfoDesk');
+});
+
+test('on a slow line that loses the answer to signing up, the newcomer still gets in', async () => {
+  const email = 'unlucky@example.com';
+  const page = await openApp();
+  await page.route(/\/(auth\/.*|me)$/, async route => {
+    const response = await route.fetch();
+    await sleep(2000);
+    await (response.ok() && response.url().endsWith('/sign-up')
+      ? route.abort()
+      : route.fulfill({ response }));
+  });
+  await signInByEmail(server, page, email);
+  await chooseBirthDate(page, '1990-05-17');
+  await page.getByRole('checkbox').click();
+  await tap(page, 'Create account');
+  await tap(page, 'Try again');
+
+  await see(page, 'We need to check your email again');
+  const code = await codeAfter(server, email, () => tap(page, 'Send code'));
+  await page.getByLabel('Six-digit code').fill(code);
+  await seeTab(page, 'Home');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
