@@ -22,7 +22,10 @@ export const isCurrent = (
 ): boolean => isOpen(status) || Boolean(lockedAt && updatedAt >= lockedAt);
 
 /** A rate serves through the fourth UTC day after its date. */
-export const isFresh = (rate: Rate, now: Date | number): boolean =>
+export const isFresh = (
+  rate: Pick<Rate, 'date'>,
+  now: Date | number,
+): boolean =>
   Number(now) <
   Date.parse(rate.date) + (RATE_LIFE_DAYS + 1) * millisecondsInDay;
 

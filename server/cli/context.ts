@@ -13,6 +13,7 @@ import {
   type Settings,
 } from '../libs/settings';
 import { readText } from './files/text-file';
+import { claimDataKey } from './queries/data-key.queries';
 import { insertLogEntry } from './queries/log.queries';
 
 export const SETTINGS_FILE = 'sayworth.env';
@@ -60,6 +61,12 @@ export const withContext = async <Result>(
   const { openCore } = await import('../libs/core.js');
   const core = await openCore(settings, systemClock);
   try {
+    // Another key, as from a second `init`, would seal codes that no server can open.
+    if (!(await claimDataKey(core.db, core.vault.digest('DATA_KEY')))) {
+      throw new Problem(
+        `This database was set up with another DATA_KEY. Copy it from the first ${SETTINGS_FILE}.`,
+      );
+    }
     return await work({ env, core });
   } finally {
     await core.close();

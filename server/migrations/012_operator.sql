@@ -8,3 +8,9 @@ CREATE TABLE operator_log (
   action text NOT NULL,
   details text[] NOT NULL
 );
+
+-- Tells the DATA_KEY that this database was first used with from any other.
+CREATE TABLE data_key (
+  only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
+  digest text NOT NULL
+);

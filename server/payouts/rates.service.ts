@@ -54,7 +54,7 @@ export const localRateOf = async (
   { db, clock }: Core,
   country: string,
 ): Promise<LocalRate> => {
-  const currency = currencyOf(country);
+  const currency = currencyOf(country) ?? 'USD';
   const rates = await freshRates(db, [currency], clock.now());
   return { currency, rate: rates.get(currency) ?? null };
 };

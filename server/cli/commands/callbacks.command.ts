@@ -3,6 +3,7 @@ import { stringify } from 'yaml';
 import {
   findUnsettledCalls,
   type CallFilter,
+  type LoggedCall,
 } from '../../callbacks/calls.queries';
 import {
   dismissCall,
@@ -10,7 +11,9 @@ import {
   replayCall,
 } from '../../callbacks/replay.service';
 import { fromStored } from '../../callbacks/stored-call';
-import { memberWithEmail, wholeNumber } from '../arguments';
+import type { Core } from '../../libs/core';
+import { partnersSection } from '../../partners/partners.config';
+import { memberWithEmail, partnerWithId, wholeNumber } from '../arguments';
 import {
   recorderFor,
   withApp,
@@ -33,8 +36,20 @@ const callIds = (text: string, ids: number[] = []): number[] => [
   callId(text),
 ];
 
+/** A removed partner may still have calls, but a mistyped one must not look clear. */
+const findCalls = async (
+  { db, config }: Core,
+  filter: CallFilter,
+): Promise<LoggedCall[]> => {
+  const calls = await findUnsettledCalls(db, filter);
+  if (calls.length === 0 && filter.partner) {
+    partnerWithId(config.get(partnersSection), filter.partner);
+  }
+  return calls;
+};
+
 const list = async ({ core }: Context, filter: CallFilter): Promise<void> => {
-  const calls = await findUnsettledCalls(core.db, filter);
+  const calls = await findCalls(core, filter);
   if (calls.length === 0) {
     return print(`No calls are ${filter.refused ? 'refused' : 'held'}.`);
   }
@@ -62,7 +77,7 @@ const replay = async (
 ): Promise<void> => {
   const memberId = member && (await memberWithEmail(core.db, member)).id;
   const calls = all
-    ? await findUnsettledCalls(core.db, filter)
+    ? await findCalls(core, filter)
     : await Promise.all(ids.map(id => getCall(core.db, id)));
 
   // A commit for each call, so that no wallet stays locked while the rest are tried.

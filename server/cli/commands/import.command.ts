@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { z } from 'zod';
+import { isFresh } from '../../../contract/payouts/rules';
 import { currencySchema, giftSchema } from '../../../contract/payouts/schemas';
 import { Problem } from '../../libs/problem';
 import {
@@ -65,7 +66,7 @@ const importGiftCodes = async (
 };
 
 const importRates = async (
-  { app, record }: Change,
+  { app, core, record }: Change,
   file: string,
 ): Promise<string> => {
   const currency = z
@@ -106,6 +107,9 @@ const importRates = async (
   return [
     ...lines,
     `Stored ${counted(stored, 'rate')} for ${date ?? 'today'}.`,
+    ...(date && !isFresh({ date }, core.clock.now())
+      ? ['That date is over four days ago, so these rates will not be used.']
+      : []),
   ].join('\n');
 };
 

@@ -1,10 +1,9 @@
-import { countriesIn } from '../../accounts/countries';
 import { NEEDS_HTTPS, isPlainRemoteUrl } from '../../libs/addresses';
 import type { Config, ConfigSection } from '../../libs/config';
 import { isSettingName, type Environment } from '../../libs/settings';
 import { isWebhookSecret } from '../../partners/own-dialect';
 import { partnersSection, type Partner } from '../../partners/partners.config';
-import { CURRENCIES } from '../../payouts/currencies';
+import { CURRENCIES, currencyOf } from '../../payouts/currencies';
 import {
   giftCardsSection,
   payoutMethodsSection,
@@ -111,21 +110,19 @@ const checkProviders = (get: Config['get']): Finding[] =>
   );
 
 /** A slip such as UK for GB would offer a method or card to nobody. */
-const checkMarkets = (get: Config['get']): Finding[] => {
-  const known = new Set(countriesIn('en').map(({ code }) => code));
-  return [payoutMethodsSection, giftCardsSection]
+const checkMarkets = (get: Config['get']): Finding[] =>
+  [payoutMethodsSection, giftCardsSection]
     .flatMap(section =>
       textsIn(get<typeof section.schema>(section), [section.name]),
     )
     .flatMap(({ path, key, text }) => {
-      if (key === 'countries' && !known.has(text)) {
+      if (key === 'countries' && !currencyOf(text)) {
         return { path, message: `No country has the ISO code ${text}` };
       }
       return key === 'currency' && !CURRENCIES.has(text)
         ? { path, message: `No country uses the currency ${text}` }
         : [];
     });
-};
 
 /** The faults that no single section's schema can see. */
 export const checkConfig = (

@@ -91,7 +91,7 @@ test.each([
   'currency;rate;date\nIDR;16\u202f250,5;15 Mar 2024\nKWD;٠.٣٠٧;15 March 2024',
   'date,base,currency,rate\n2024-03-15,KWD,USD,3.257328990228\n2024-03-15,KWD,IDR,52933.2247557',
 ])('rates: %j', async content => {
-  await importRates(content);
+  expect((await importRates(content)).text).toContain('will not be used');
 
   expect(await rates()).toEqual([
     { currency: 'IDR', perUsd: '16250.5', date: '2024-03-15' },

@@ -7,6 +7,11 @@ import { commandFor, rowWith } from './command';
 
 const server = withServer();
 const { sayworth } = commandFor(server);
+const elsewhere = commandFor({
+  get env() {
+    return { ...server.env, DATA_KEY: 'k'.repeat(32) };
+  },
+});
 
 test.each([
   [0, 'Exit codes', ['--help']],
@@ -16,6 +21,7 @@ test.each([
   [2, 'either ids or --all', ['callbacks', 'replay']],
   [1, 'Nobody has signed up', ['roles', 'set', 'a@example.com', 'agent']],
   [1, 'No partner is "x"', ['partner', 'urls', 'x']],
+  [1, 'No partner is "y"', ['callbacks', 'list', '--partner', 'y']],
   [1, 'Cannot read missing.yaml', ['apply', 'missing.yaml']],
 ])('exit code %i: %s', async (code, message, words) => {
   expect(await sayworth(...words)).toEqual({
@@ -42,6 +48,14 @@ testOnPostgres(
     expect(text).not.toContain('ida@');
   },
 );
+
+test('a database refuses any DATA_KEY but its first', async () => {
+  expect((await sayworth('audit')).code).toBe(0);
+  expect(await elsewhere.sayworth('audit')).toEqual({
+    code: 1,
+    text: expect.stringContaining('another DATA_KEY'),
+  });
+});
 
 test('the OpenAPI document has every route of the contract', async () => {
   const { paths } = JSON.parse((await sayworth('openapi')).text);
