@@ -9,7 +9,7 @@ import {
   withPayouts,
   withdraw,
 } from '../support/payouts';
-import { see, tap, withPhones } from '../support/phone';
+import { see, seeNo, tap, withPhones } from '../support/phone';
 import {
   button,
   fillWithdrawal,
@@ -65,6 +65,16 @@ test('faults are named beside their fields, and neither they nor half a slide ma
   await slide(page, SLIDER);
   await see(page, 'We have your request');
   expect(await requestsOf(member)).toMatchObject([{ coins: 6000 }]);
+});
+
+test('a fault goes when another method makes it right', async () => {
+  const { page } = await atWithdraw();
+  await page.getByRole('radio', { name: 'Dialcash' }).click();
+  await page.getByLabel('Amount in coins').fill('6000');
+  await page.getByLabel('Amount in coins').blur();
+  await see(page, 'The minimum is 7,500');
+  await page.getByRole('radio', { name: 'Harbor Pay' }).click();
+  await seeNo(page, 'The minimum is');
 });
 
 test('holding a key on the slider confirms without a drag', async () => {

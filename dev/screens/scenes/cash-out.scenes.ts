@@ -86,6 +86,9 @@ export const cashOutScenes: Scene[] = [
       await shoot('withdraw-refused');
       await fillIn('10000', freshEmail());
       await shoot('withdraw');
+      await tap('common.back');
+      await shoot('withdraw-leave');
+      await tap('common.cancel');
       const report = await confirm(take, 'payouts.slide');
       await shoot('request-requested');
       await tap('payouts.cancel.action');

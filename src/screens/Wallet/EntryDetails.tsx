@@ -55,7 +55,11 @@ const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
       )}
       <FactCard
         facts={[
-          { label: t('wallet.status'), value: t(`wallet.statuses.${status}`) },
+          // A debit is confirmed at once, which would read as if its request were paid.
+          {
+            label: t('wallet.status'),
+            value: entry.coins < 0 ? null : t(`wallet.statuses.${status}`),
+          },
           { label: t('wallet.source'), value: sourceName },
           { label: t('wallet.entry.partner'), value: entry.partnerName },
           {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { HistoryFilter } from '../../../contract/ledger/routes';
-import Chip from '../../components/Chip';
 import Chips from '../../components/Chips';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import { space } from '../../libs/theme';
 import FilterSheet from './FilterSheet';
 
 interface HistoryFiltersProps {
@@ -37,17 +40,21 @@ const HistoryFilters: React.FC<HistoryFiltersProps> = ({
 
   return (
     <>
-      <Chips
-        options={choices.map(([label], value) => ({ label, value }))}
-        value={findChosen()}
-        onChange={index => onChange(choices[index]?.[1] ?? {})}
-      >
-        <Chip
+      <Row gap="xs">
+        <View style={styles.strip}>
+          <Chips
+            options={choices.map(([label], value) => ({ label, value }))}
+            value={findChosen()}
+            onChange={index => onChange(choices[index]?.[1] ?? {})}
+          />
+        </View>
+        <IconButton
           icon="tune-variant"
+          tone="text"
           label={t('wallet.filter')}
           onPress={() => setRefining(true)}
         />
-      </Chips>
+      </Row>
       {refining && (
         <FilterSheet
           filter={filter}
@@ -58,5 +65,8 @@ const HistoryFilters: React.FC<HistoryFiltersProps> = ({
     </>
   );
 };
+
+// The chips reach out by a screen's padding, and must stop short of the button.
+const styles = StyleSheet.create({ strip: { flex: 1, paddingEnd: space.l } });
 
 export default HistoryFilters;

@@ -41,6 +41,7 @@ const WithdrawForm: React.FC<WithdrawFormProps> = ({ method, perUsd }) => {
   const withdraw = useCashOut(payoutRoutes.withdraw);
   const {
     control,
+    getFieldState,
     handleSubmit,
     setValue,
     trigger,
@@ -61,10 +62,12 @@ const WithdrawForm: React.FC<WithdrawFormProps> = ({ method, perUsd }) => {
 
   // An error on show must follow the method and the live balance.
   useEffect(() => {
-    if (isSubmitted) {
-      trigger();
+    for (const field of ['coins', 'destination'] as const) {
+      if (isSubmitted || getFieldState(field).isTouched) {
+        trigger(field);
+      }
     }
-  }, [method, balance, isSubmitted, trigger]);
+  }, [method, balance, isSubmitted, getFieldState, trigger]);
 
   const submit = handleSubmit(asked =>
     withdraw.run({
