@@ -35,7 +35,8 @@ const HistoryFilters: React.FC<HistoryFiltersProps> = ({
       source && t(`wallet.sources.${source}`),
       status && t(`wallet.statuses.${status}`),
     ];
-    choices.push([words.filter(Boolean).join(' · '), filter]);
+    // Second, where it is in view.
+    choices.splice(1, 0, [words.filter(Boolean).join(' · '), filter]);
   }
 
   return (
