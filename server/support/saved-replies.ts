@@ -5,6 +5,7 @@ import {
   slugSchema,
   type OperatorText,
 } from '../../contract/common';
+import type { Language } from '../../contract/languages';
 import {
   replyOccasionSchema,
   type AgentTicket,
@@ -26,6 +27,13 @@ const BUILT_IN: Pick<SavedReply, 'id' | 'after'>[] = [
   { id: 'asked', after: 'wait' },
   { id: 'screenshot' },
 ];
+
+const templates: Record<string, string> = {};
+
+const templateOf = (language: Language, key: string): string =>
+  (templates[`${language}:${key}`] ??= translatorFor(language)(key, {
+    skipInterpolation: true,
+  }));
 
 const usesKnownVariables = (text: OperatorText): boolean =>
   (typeof text === 'string' ? [text] : Object.values(text))
@@ -85,10 +93,8 @@ export const savedRepliesFor = (
     ({ id }) => !configured.some(reply => reply.id === id),
   ).map(reply => ({
     ...reply,
-    title: translatorFor(agent.language)(`support.saved.${reply.id}.title`),
-    body: translatorFor(language)(`support.saved.${reply.id}.body`, {
-      skipInterpolation: true,
-    }),
+    title: templateOf(agent.language, `support.saved.${reply.id}.title`),
+    body: templateOf(language, `support.saved.${reply.id}.body`),
   }));
   return [...configured, ...builtIn].map(reply => ({
     ...reply,
