@@ -1,11 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { addHours } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
 import { LRUCache } from 'lru-cache';
 import { GRAPH_DAYS, type Earnings } from '../../contract/ledger/history';
 import { dayIn } from '../libs/calendar';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
+import { dayStart } from '../libs/day-start';
 import { sumEarningsByDay } from './history.queries';
 
 interface Month {
@@ -13,15 +12,6 @@ interface Month {
   /** When each date begins, and last when today ends. */
   bounds: string[];
 }
-
-const startOf = (date: string, timeZone: string): string => {
-  const midnight = fromZonedTime(`${date}T00:00`, timeZone);
-  // Where the clocks change at midnight, a day has that time twice or not at all.
-  const start = [-1, 0, 1]
-    .map(hours => addHours(midnight, hours))
-    .find(instant => dayIn(instant, timeZone) === date);
-  return (start ?? midnight).toISOString();
-};
 
 const monthUpTo = (now: Date, timeZone: string): Month => {
   const today = Date.parse(dayIn(now, timeZone));
@@ -33,7 +23,7 @@ const monthUpTo = (now: Date, timeZone: string): Month => {
   );
   return {
     dates: dates.slice(0, -1),
-    bounds: dates.map(date => startOf(date, timeZone)),
+    bounds: dates.map(date => dayStart(date, timeZone)),
   };
 };
 

@@ -78,20 +78,12 @@ achievements:
   - { id: month-streak, metric: streak, threshold: 30, rewardCoins: 250 }
   - { id: coins-10k, metric: lifetimeCoins, threshold: 10000, rewardCoins: 200 }
 
-# Texts that agents start from. They can hold {{member}}, {{agent}}, {{ticket}},
-# {{item}}, {{partner}}, {{credited}} and {{followUp}}.
+# Texts that agents start from, beside the three that are built in. They can hold
+# {{member}}, {{agent}}, {{ticket}}, {{item}}, {{partner}}, {{credited}} and {{followUp}}.
 savedReplies:
-  - id: credited
-    title: Coins added
-    after: credit
-    body: Hi {{member}}, I have added {{credited}} coins to your wallet. Sorry for the wait.
-  - id: asking-partner
-    title: Asking the partner
-    after: wait
-    body: Hi {{member}}, I have asked the partner, and will write again by {{followUp}}.
-  - id: screenshot
-    title: Ask for a screenshot
-    body: Hi {{member}}, could you send a screenshot of the last page that you saw?
+  - id: country-changed
+    title: Country changed
+    body: Hi {{member}}, I have changed your country. Please sign in again.
 
 # These are the defaults.
 limits:
