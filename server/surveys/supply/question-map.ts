@@ -60,22 +60,27 @@ export const toOurCondition = (
 
 /** The entry link's fields for the traits that a survey needs, under the partner's ids. */
 export const toPartnerAnswers = (
-  { questions = {} }: SurveyFeed,
+  { questions }: SurveyFeed,
   traits: Trait[],
   facts: Facts,
 ): Record<string, string> =>
   Object.fromEntries(
     traits.flatMap(trait => {
-      const [id = trait, mapping] =
-        Object.entries(questions).find(
-          ([, { question }]) => question === trait,
-        ) ?? [];
       const ours = [facts[trait] ?? []].flat().map(String);
-      const theirs = mapping?.answers
-        ? Object.entries(mapping.answers)
-            .filter(([, options]) => options.some(one => ours.includes(one)))
-            .map(([answerId]) => answerId)
-        : ours;
-      return theirs.length > 0 ? [[`q_${id}`, theirs.join(',')]] : [];
+      // A partner may have several questions for one of ours.
+      return Object.entries(
+        questions ?? { [trait]: { question: trait, answers: undefined } },
+      )
+        .filter(([, { question }]) => question === trait)
+        .flatMap(([id, { answers }]) => {
+          const theirs = answers
+            ? Object.entries(answers)
+                .filter(([, options]) =>
+                  options.some(one => ours.includes(one)),
+                )
+                .map(([answerId]) => answerId)
+            : ours;
+          return theirs.length > 0 ? [[`q_${id}`, theirs.join(',')]] : [];
+        });
     }),
   );

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { surveyRoutes } from '../../../contract/surveys/routes';
+import { toPartnerAnswers } from '../../../server/surveys/supply/question-map';
 import { withServer } from '../../support/server';
 import { answer, publish, start, survey } from '../../support/surveys';
 
@@ -45,5 +46,19 @@ describe('the entry link', () => {
     expect(
       (await member.call(surveyRoutes.resume, { params: attempt })).url,
     ).not.toContain('q_55');
+  });
+});
+
+test('an answer goes to each of the partner’s questions that it settles', () => {
+  const questions = {
+    7: {
+      question: 'cars',
+      answers: { 0: ['none'], 1: ['one', 'two', 'more'] },
+    },
+    8: { question: 'cars', answers: { 1: ['one'], 2: ['two'] } },
+  };
+  expect(toPartnerAnswers({ questions }, ['cars'], { cars: ['two'] })).toEqual({
+    q_7: '1',
+    q_8: '2',
   });
 });
