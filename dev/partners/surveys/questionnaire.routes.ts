@@ -4,6 +4,7 @@ import type { PartnerStatus } from '../../../contract/ledger/schemas';
 import { signLink } from '../../../server/partners/entry-link';
 import { STAND_IN_SECRET } from '../../environment';
 import { standInPage } from '../../page';
+import { ROOT } from '../../paths';
 import type { Stage } from '../../stage';
 import { sendCallback } from '../stand-in-partner';
 import { PANELS } from './panels';
@@ -91,6 +92,13 @@ export const createQuestionnaires = (
       response.redirect(303, entry.return);
     },
   );
+
+  // Few Linux machines have a font for Hindi. The preview's sandboxed frame asks for it across origins.
+  router.get('/panels/devanagari.ttf', (_request, response) => {
+    response
+      .set('access-control-allow-origin', '*')
+      .sendFile('assets/fonts/NotoSansDevanagari-Regular.ttf', { root: ROOT });
+  });
 
   return { router, stop: () => timers.forEach(clearTimeout) };
 };

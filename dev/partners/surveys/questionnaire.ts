@@ -60,7 +60,11 @@ export const questionPage = (
   const position = translate('question {number} of {total}', language)
     .replace('{number}', String(page + 1))
     .replace('{total}', String(PAGES.length));
-  return `<form method="post" dir="auto">
+  return `<style>
+    @font-face { font-family: Devanagari; src: url(../devanagari.ttf); unicode-range: U+0900-097F; }
+    form { font-family: Devanagari, system-ui, sans-serif; }
+  </style>
+  <form method="post" dir="auto">
     <small><bdi>${escapeHtml(title)}</bdi> · ${position}</small>
     <h1>${translate(question, language)}</h1>
     ${buttonsFor(choices, language)}
