@@ -15,18 +15,16 @@ export const insertChallenge = (
     [challenge, memberId, expiresAt],
   );
 
+const DELETE_CHALLENGE = `DELETE FROM passkey_challenges
+  WHERE challenge = $1 AND member_id IS NOT DISTINCT FROM $2 AND expires_at > $3`;
+
 /** Touches no row unless the challenge is live and was given to this member. */
 export const deleteChallenge = (
   sql: Sql,
   challenge: string,
-  memberId: string | null,
+  memberId: string,
   now: Date,
-): Promise<number> =>
-  sql.run(
-    `DELETE FROM passkey_challenges
-     WHERE challenge = $1 AND member_id IS NOT DISTINCT FROM $2 AND expires_at > $3`,
-    [challenge, memberId, now],
-  );
+): Promise<number> => sql.run(DELETE_CHALLENGE, [challenge, memberId, now]);
 
 export const deleteExpiredChallenges = (sql: Sql, now: Date): Promise<number> =>
   sql.run('DELETE FROM passkey_challenges WHERE expires_at < $1', [now]);
@@ -62,13 +60,17 @@ export const findCredentialIds = (
     memberId,
   ]);
 
-export const findCredential = (
+/** Uses a sign-in challenge up. Returns the credential only if the challenge was live. */
+export const redeemChallenge = (
   sql: Sql,
+  challenge: string,
   credentialId: string,
+  now: Date,
 ): Promise<(WebAuthnCredential & { memberId: string }) | undefined> =>
   sql.row(
-    'SELECT credential_id AS id, public_key, counter, member_id FROM passkeys WHERE credential_id = $1',
-    [credentialId],
+    `WITH spent AS (${DELETE_CHALLENGE} RETURNING true)
+     SELECT credential_id AS id, public_key, counter, member_id FROM passkeys, spent WHERE credential_id = $4`,
+    [challenge, null, now, credentialId],
   );
 
 export const noteCredentialUse = (

@@ -16,11 +16,11 @@ import { Refusal } from '../libs/refusal';
 import { getMember, lockMember } from './members.queries';
 import {
   deleteChallenge,
-  findCredential,
   findCredentialIds,
   insertChallenge,
   insertPasskey,
   noteCredentialUse,
+  redeemChallenge,
 } from './passkeys.queries';
 import { relyingPartyOf } from './relying-party';
 import type { Sessions } from './sessions.service';
@@ -131,10 +131,8 @@ export const createPasskeys = (
 
     signIn: async ({ challenge, credential }, deviceId) => {
       const now = clock.now();
-      if (!(await deleteChallenge(db, challenge, null, now))) {
-        return refuse();
-      }
-      const saved = (await findCredential(db, credential.id)) ?? refuse();
+      const saved =
+        (await redeemChallenge(db, challenge, credential.id, now)) ?? refuse();
       const { verified, authenticationInfo } =
         await verifyAuthenticationResponse({
           ...expected,

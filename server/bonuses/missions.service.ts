@@ -25,7 +25,7 @@ export const createMissions = (core: Core, ledger: Ledger): Missions => {
     { id, terms: { title, bonusCoins: coins } }: MissionRound,
     memberIds: string[],
   ): Promise<void> => {
-    await markPaid(tx, id, memberIds);
+    tx.pipeline(markPaid(tx, id, memberIds));
     await ledger.withBook(tx, memberIds, book =>
       memberIds.forEach(memberId =>
         book.add({ memberId, source: 'mission', refId: id, coins, title }),

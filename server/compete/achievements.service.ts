@@ -93,7 +93,7 @@ export const createAchievements = (
             status === 'claimed' ? 'already_claimed' : 'achievement_locked',
           );
         }
-        await markClaimed(tx, { memberId, achievementId: id }, book.now);
+        tx.pipeline(markClaimed(tx, { memberId, achievementId: id }, book.now));
         book.add({ memberId, source: 'achievement', refId: id, coins, title });
         return { ...achievement, status: 'claimed' };
       }),

@@ -116,7 +116,7 @@ export const createTally = ({ db, clock, log }: Core): Tally => {
     changes: ScoreChange[],
   ): Promise<void> => {
     if (changes.length > 0) {
-      await queueChanges(tx, changes);
+      tx.pipeline(queueChanges(tx, changes));
       tx.afterCommit(catchUpSoon);
     }
   };
