@@ -160,6 +160,30 @@ test('a message written offline is sent once, though its answer is lost and the 
   ]);
 });
 
+test('a new ticket whose answer is lost stays one ticket when it is sent again after a restart', async () => {
+  const member = await server.signIn();
+  const phone = await openApp(member);
+  await openSupport(phone);
+  await press(phone, 'New ticket');
+  await tap(phone, 'Other');
+  await phone.getByRole('textbox', { name: 'Subject' }).fill('Only once');
+  await phone.getByRole('textbox', { name: 'Message' }).fill('Please');
+  await phone.route('**/tickets', route =>
+    route.fetch().then(() => route.abort()),
+  );
+  await press(phone, 'Send ticket');
+  await see(phone, 'We cannot reach Sayworth');
+
+  await phone.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.reload();
+  await openSupport(phone);
+  await press(phone, 'New ticket');
+  await press(phone, 'Send ticket');
+
+  await expect.poll(() => stageOf(phone)).toBe('Open');
+  expect((await member.call(supportRoutes.list)).items).toHaveLength(1);
+});
+
 test('a refused message says why, and goes back to the composer', async () => {
   const { member, ticket } = await ticketStory(
     server,

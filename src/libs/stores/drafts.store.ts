@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import type { Category, LinkedItem } from '../../../contract/support/schemas';
 import { createAccountStore } from './account-store';
 
@@ -10,6 +11,8 @@ export interface Draft {
   item?: LinkedItem;
   /** The newest message when an agent began to write. */
   seenMessageId?: string | null;
+  /** Set from the first try at sending until the next change. */
+  idempotencyKey?: string;
 }
 
 /** What is being written, and for which ticket or item. */
@@ -32,7 +35,16 @@ export const hasContent = ({ text, images }: Draft): boolean =>
   text.trim() !== '' || images.length > 0;
 
 export const changeDraft = (key: DraftKey, changes: Partial<Draft>): void => {
-  useDraftsStore.setState({ [key]: { ...readDraft(key), ...changes } });
+  useDraftsStore.setState({
+    [key]: { ...readDraft(key), idempotencyKey: undefined, ...changes },
+  });
+};
+
+/** Makes every send of an unchanged draft one write, across restarts too. */
+export const idempotencyKeyOf = (key: DraftKey): string => {
+  const { idempotencyKey = nanoid() } = readDraft(key);
+  changeDraft(key, { idempotencyKey });
+  return idempotencyKey;
 };
 
 export const dropDraft = (key: DraftKey): void => {

@@ -21,6 +21,7 @@ import Screen from '../../components/Screen';
 import {
   changeDraft,
   dropDraft,
+  idempotencyKeyOf,
   useDraft,
   type DraftKey,
 } from '../../libs/stores/drafts.store';
@@ -94,9 +95,13 @@ const TicketForm: React.FC<TicketFormProps> = ({ prefill, onSent }) => {
     },
   });
   const submit = handleSubmit(fields =>
-    send(draft.images, images => ({
-      body: { ...fields, images, about: prefill?.about ?? item },
-    })),
+    send(
+      draft.images,
+      images => ({
+        body: { ...fields, images, about: prefill?.about ?? item },
+      }),
+      idempotencyKeyOf(draftKey),
+    ),
   );
   const describe =
     (field: 'subject' | 'message', max: number) => (error: FieldError) =>

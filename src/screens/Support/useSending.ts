@@ -6,7 +6,11 @@ import { readImages, timeoutFor } from '../../services/images.service';
 
 interface Sending<R extends Route> {
   /** `inputOf` is given the files' contents. */
-  send(imageUris: string[], inputOf: (images: string[]) => RouteInput<R>): void;
+  send(
+    imageUris: string[],
+    inputOf: (images: string[]) => RouteInput<R>,
+    idempotencyKey?: string,
+  ): void;
   busy: boolean;
 }
 
@@ -19,10 +23,15 @@ export const useSending = <R extends Route>(
   },
 ): Sending<R> => {
   const { mutate, isPending } = useMutation({
-    mutationFn: async ([uris, inputOf]: Parameters<Sending<R>['send']>) => {
+    mutationFn: async ([uris, inputOf, idempotencyKey]: Parameters<
+      Sending<R>['send']
+    >) => {
       const input = inputOf(await readImages(uris));
       await on.done(
-        await callApi(route, input, { timeoutMs: timeoutFor(uris) }),
+        await callApi(route, input, {
+          idempotencyKey,
+          timeoutMs: timeoutFor(uris),
+        }),
         input,
       );
     },
