@@ -26,7 +26,7 @@ export const createAccounts = (
     ...signInHandlers(core, sessions),
     ...passkeyHandlers(core, sessions),
   ],
-  router: wellKnownRouter(core.settings),
+  routers: { '.well-known': wellKnownRouter(core.settings) },
   jobs: [
     {
       name: 'prune-sign-ins',

@@ -25,7 +25,7 @@ export const createCallbacks = (core: Core, settle: SettleRewards): Subject => {
   );
 
   return {
-    router: callbackRouter(core, createCallTaker(core, settle)),
+    routers: { callbacks: callbackRouter(core, createCallTaker(core, settle)) },
     jobs: [
       {
         name: 'prune-partner-calls',

@@ -60,7 +60,9 @@ export const createHttpApp = (
     ),
   );
   // Express tries routes one by one, so a request meets only those of its first segment.
-  const routers = new Map<string | undefined, Router>();
+  const routers = new Map<string | undefined, Router>(
+    subjects.flatMap(subject => Object.entries(subject.routers ?? {})),
+  );
   for (const handler of subjects.flatMap(subject => subject.handlers ?? [])) {
     const segment = firstSegment(handler.route.path);
     const router = routers.get(segment) ?? Router();
@@ -71,9 +73,7 @@ export const createHttpApp = (
     const router = routers.get(firstSegment(request.path));
     return router ? router(request, response, next) : next();
   });
-  for (const router of subjects.flatMap(subject => subject.router ?? [])) {
-    app.use(router);
-  }
+
   app.use((_request, _response, next) => next(new Refusal('not_found')));
 
   const answerError: ErrorRequestHandler = (err, request, response, _next) => {

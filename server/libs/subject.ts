@@ -7,8 +7,8 @@ import type { Job } from './jobs';
 /** What one folder of the server offers to `app.ts`. */
 export interface Subject {
   handlers?: Handler[];
-  /** For requests outside the app's contract, such as partners' calls. It reads its own bodies. */
-  router?: Router;
+  /** For requests outside the app's contract, such as partners' calls, by their path's first segment. */
+  routers?: Record<string, Router>;
   jobs?: Job[];
   configSections?: ConfigSection[];
   /** Runs before the first request is served. */

@@ -67,7 +67,7 @@ export const createPayouts = (core: Core, ledger: Ledger): Payouts => {
   return {
     ...requests.holds,
     handlers: payoutHandlers(core, requests),
-    router: providerRouter(core, settle),
+    routers: { 'payout-callbacks': providerRouter(core, settle) },
     jobs: [createRatesJob(core), createSendJob(core, timeline, settle)],
     configSections: [payoutMethodsSection, giftCardsSection],
     delaysErasure: hasOpenRequest,

@@ -31,7 +31,7 @@ export const createSurveys = (core: Core): Surveys => {
 
   return {
     handlers: surveyHandlers(core, respondents, matcher, attempts),
-    router: finishLinkRouter(tracker),
+    routers: { attempts: finishLinkRouter(tracker) },
     rewards: tracker.rewards,
     jobs: [
       {
