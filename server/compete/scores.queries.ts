@@ -33,7 +33,8 @@ export interface Score extends Freshness {
 
 // Scores are counted in buckets 1, 16, 256, ... coins wide. All the scores above one lie in
 // at most 15 buckets of each width, so a rank costs the same on a board of any size.
-const WIDEST_SHIFT = 20;
+// The LIMIT tells the planner so, or on a large board it would compile the query at every call.
+const WIDEST_SHIFT = 28;
 const WIDTHS = `generate_series(0, ${WIDEST_SHIFT}, 4) AS width (shift)`;
 
 /** A `Score`, for a row of `scores` named `s` that may be missing. */
@@ -41,10 +42,11 @@ export const SCORE_COLUMNS = `coalesce(s.coins, 0) AS coins,
   (SELECT version FROM score_version),
   (SELECT max(id) IS NOT NULL FROM score_changes) AS behind,
   (SELECT coalesce(sum((
-     SELECT sum(members) FROM score_counts c
-     WHERE c.board = s.board AND c.shift = width.shift AND c.bucket > s.coins >> width.shift
-       AND c.bucket <= CASE width.shift WHEN ${WIDEST_SHIFT} THEN ${Number.MAX_SAFE_INTEGER}
-         ELSE (s.coins >> width.shift) | 15 END)), 0)::int FROM ${WIDTHS}) AS ahead`;
+     SELECT sum(members) FROM (
+       SELECT members FROM score_counts c
+       WHERE c.board = s.board AND c.shift = width.shift AND c.bucket > s.coins >> width.shift
+         AND c.bucket <= (s.coins >> width.shift) | 15
+       ORDER BY bucket LIMIT 15) above)), 0)::int FROM ${WIDTHS}) AS ahead`;
 
 /** A score for each seat, in their order. */
 export const getScores = (sql: Sql, seats: Seat[]): Promise<Score[]> =>
