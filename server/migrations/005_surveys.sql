@@ -69,15 +69,14 @@ CREATE TABLE survey_attempts (
   transaction_ref text,
   rating smallint,
   changed_at timestamptz NOT NULL,
-  tallied boolean NOT NULL DEFAULT true,
   -- What it has added to its survey's figures so far.
   counted_as jsonb,
   UNIQUE (member_id, survey_id)
-);
+) WITH (fillfactor = 80);
 
--- A partner's call rewrites every index that holds its attempt, so all that can be are partial.
+-- With room on its page and no index on its status, a confirmation changes an attempt without writing to any index.
 CREATE INDEX survey_attempts_member ON survey_attempts (member_id, seq, started_at);
-CREATE INDEX survey_attempts_unfinished ON survey_attempts (member_id, started_at)
-  WHERE status IN ('started', 'abandoned');
 CREATE INDEX survey_attempts_open ON survey_attempts (opened_at) WHERE opened_at IS NOT NULL;
-CREATE INDEX survey_attempts_untallied ON survey_attempts (seq) WHERE NOT tallied;
+
+-- Attempts that changed since their survey's figures did. A row is added and removed under its attempt's lock.
+CREATE TABLE untallied_attempts (attempt_id uuid PRIMARY KEY);

@@ -139,7 +139,7 @@ export const findLatestUnfinished = (
   sql.row(
     `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY}
      WHERE a.member_id = $1 AND a.started_at > $2 AND a.status IN ('started', 'abandoned')
-     ORDER BY a.started_at DESC LIMIT 1`,
+     ORDER BY a.seq DESC LIMIT 1`,
     [memberId, since],
   );
 
@@ -189,10 +189,11 @@ export const updateProgress = (
   now: Date,
 ): Promise<number> =>
   tx.run(
-    `UPDATE survey_attempts a SET status = p.status, opened_at = p."openedAt",
+    `WITH queued AS (INSERT INTO untallied_attempts SELECT unnest($2::uuid[]) ON CONFLICT DO NOTHING)
+     UPDATE survey_attempts a SET status = p.status, opened_at = p."openedAt",
        seconds_spent = p."secondsSpent", finished_at = p."finishedAt", finished_by = p."finishedBy",
        due_at = p."dueAt", partner_status = p."partnerStatus", partner_status_at = p."partnerStatusAt",
-       transaction_ref = p."transactionRef", rating = p.rating, changed_at = $3, tallied = false
+       transaction_ref = p."transactionRef", rating = p.rating, changed_at = $3
      FROM json_to_recordset($1) AS p (id uuid, status text, "openedAt" timestamptz, "secondsSpent" int,
        "finishedAt" timestamptz, "finishedBy" text, "dueAt" timestamptz, "partnerStatus" text,
        "partnerStatusAt" timestamptz, "transactionRef" text, rating int)
@@ -218,13 +219,16 @@ export const findAttemptsByClues = (
     `SELECT c.place, found.* FROM json_to_recordset($1)
        AS c (place int, "partnerId" text, "memberId" uuid, "attemptId" uuid, "itemId" text),
      LATERAL (
-       SELECT id, member_id, title, 1 AS preference FROM survey_attempts
-       WHERE id = c."attemptId" AND partner_id = c."partnerId"
-         AND member_id = coalesce(c."memberId", member_id)
+       WITH named AS (
+         SELECT id, member_id, title FROM survey_attempts
+         WHERE id = c."attemptId" AND partner_id = c."partnerId"
+           AND member_id = coalesce(c."memberId", member_id))
+       SELECT * FROM named
        UNION ALL
-       SELECT id, member_id, title, 2 FROM survey_attempts
+       SELECT id, member_id, title FROM survey_attempts
        WHERE member_id = c."memberId" AND partner_id = c."partnerId" AND item_id = c."itemId"
-       ORDER BY preference LIMIT 1
+         AND NOT EXISTS (SELECT FROM named)
+       LIMIT 1
      ) found`,
     [JSON.stringify(clues.map((clue, place) => ({ ...clue, place })))],
   );

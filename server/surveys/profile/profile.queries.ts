@@ -120,7 +120,8 @@ export const eraseRespondent = (
 ): Promise<number> =>
   tx.run(
     `WITH hidden AS (DELETE FROM hidden_surveys WHERE member_id = $1),
-       attempts AS (DELETE FROM survey_attempts WHERE member_id = $1)
+       attempts AS (DELETE FROM survey_attempts WHERE member_id = $1 RETURNING id),
+       unqueued AS (DELETE FROM untallied_attempts WHERE attempt_id IN (SELECT id FROM attempts))
      DELETE FROM survey_profiles WHERE member_id = $1`,
     [memberId],
   );

@@ -14,7 +14,8 @@ export interface Untallied extends Pick<
 export const lockUntallied = (tx: Transaction): Promise<Untallied[]> =>
   tx.rows(
     `SELECT id, survey_id, status, minutes, seconds_spent, rating, changed_at, counted_as
-     FROM survey_attempts WHERE NOT tallied ORDER BY seq LIMIT 500 FOR NO KEY UPDATE SKIP LOCKED`,
+     FROM survey_attempts WHERE id = ANY (ARRAY(SELECT attempt_id FROM untallied_attempts LIMIT 500))
+     ORDER BY seq FOR NO KEY UPDATE SKIP LOCKED`,
   );
 
 export const markTallied = (
@@ -23,7 +24,8 @@ export const markTallied = (
   shares: Measured[],
 ): Promise<number> =>
   tx.run(
-    `UPDATE survey_attempts a SET tallied = true, counted_as = t.share
+    `WITH unqueued AS (DELETE FROM untallied_attempts WHERE attempt_id = ANY ($1::uuid[]))
+     UPDATE survey_attempts a SET counted_as = t.share
      FROM unnest($1::uuid[], $2::jsonb[]) AS t (id, share) WHERE a.id = t.id`,
     [ids, shares],
   );
