@@ -20,7 +20,7 @@ export const countCharacters = (text: string): number => [...text].length;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const storableText = z
+const storableText = z
   .string()
   .refine(text => !UNSTORABLE.test(text), 'Holds a character that is not text');
 

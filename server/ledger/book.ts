@@ -81,8 +81,12 @@ export class Book {
     status: EntryStatus = 'confirmed',
     reason: ChangeReason = 'posted',
   ): Entry {
+    const { memberId, source, refId, coins } = posting;
     const entry: Entry = {
-      ...posting,
+      memberId,
+      source,
+      refId,
+      coins,
       title: posting.title ?? null,
       rewardKey: posting.rewardKey ?? null,
       id: randomUUID(),
@@ -91,7 +95,7 @@ export class Book {
       createdAt: this.now,
       confirmedAt: null,
     };
-    this.record(entry, null, { status, coins: posting.coins, reason });
+    this.record(entry, null, { status, coins, reason });
     return entry;
   }
 

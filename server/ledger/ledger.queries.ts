@@ -1,7 +1,7 @@
 import type { Sql, Transaction } from '../libs/database';
 import type { Entry, LockedWallet } from './book';
 
-export const ENTRY_COLUMNS = `id, member_id, source, ref_id, reward_key, title, coins, status,
+const ENTRY_COLUMNS = `id, member_id, source, ref_id, reward_key, title, coins, status,
   history, created_at, confirmed_at`;
 
 /** In id order, so that writers who need several wallets cannot deadlock. */

@@ -70,14 +70,10 @@ export const createRewards = (
   ledger: Ledger,
   subjects: Record<RewardKind, RewardSubject>,
 ): SettleRewards => {
-  const matchAll = async (
+  const askSubjects = async (
     tx: Transaction,
     calls: RewardCall[],
-  ): Promise<Matched[]> => {
-    const stored = await lockPartnerTransactions(tx, calls.map(refIdOf));
-    const transactions = new Map(
-      stored.map(transaction => [transaction.refId, transaction]),
-    );
+  ): Promise<Map<RewardCall, RewardMatch>> => {
     const matches = new Map<RewardCall, RewardMatch>();
     for (const [kind, subject] of Object.entries(subjects)) {
       const own = calls.filter(
@@ -89,6 +85,20 @@ export const createRewards = (
         );
       }
     }
+    return matches;
+  };
+
+  const matchAll = async (
+    tx: Transaction,
+    calls: RewardCall[],
+  ): Promise<Matched[]> => {
+    const [stored, matches] = await Promise.all([
+      lockPartnerTransactions(tx, calls.map(refIdOf)),
+      askSubjects(tx, calls),
+    ]);
+    const transactions = new Map(
+      stored.map(transaction => [transaction.refId, transaction]),
+    );
 
     return calls.map(call => {
       const refId = refIdOf(call);

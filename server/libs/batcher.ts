@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -32,9 +34,13 @@ export const createBatcher = <Item, Result>(
 
   const drain = async (): Promise<void> => {
     running += 1;
-    while (queue.length > 0) {
-      await settle(queue.splice(0, maxSize));
-    }
+    do {
+      // Lets in everything that this turn of the event loop brings.
+      await nextTurn();
+      if (queue.length > 0) {
+        await settle(queue.splice(0, maxSize));
+      }
+    } while (queue.length > 0);
     running -= 1;
   };
 

@@ -83,6 +83,10 @@ const executeOn = (client: pg.PoolClient): Execute => {
     if (values && !names.has(text)) {
       names.set(text, `s${++statementCount}`);
     }
+    // Statements sent in one tick share one write to the socket.
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
     return client.query({
       name: names.get(text),
       text,
@@ -104,6 +108,8 @@ export const openDatabase = (
     // A new connection has every statement to prepare again.
     idleTimeoutMillis: 600_000,
     pipeline: true,
+    // On large tables a short statement can look costly, and would be compiled at every run.
+    options: '-c jit=off',
     types,
   });
   // Without a listener on both, a dropped connection would end the process.
