@@ -2,6 +2,7 @@ import {
   findMemberByEmail,
   insertMember,
 } from '../server/accounts/members.queries';
+import { generateDisplayName } from '../server/accounts/display-name';
 import { changeMember } from '../server/accounts/members.service';
 import { orNotFound } from '../server/libs/refusal';
 import { devRoutes, type TestLogin } from './routes.contract';
@@ -13,9 +14,7 @@ export const makeTestLogin = (
 ): Promise<{ id: string; token: string }> =>
   core.db.transaction(async tx => {
     const { role, ...details } = devRoutes.testLogin.body.parse(login);
-    const displayName =
-      details.displayName ??
-      `Tester${core.vault.digest(details.email).slice(0, 4)}`;
+    const displayName = details.displayName ?? generateDisplayName();
     const found = orNotFound(
       (await insertMember(tx, { ...details, displayName }, core.clock.now())) ??
         (await findMemberByEmail(tx, details.email)),

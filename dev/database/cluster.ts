@@ -109,13 +109,15 @@ export const startCluster = async (
       await once(server, 'exit');
     }
   };
-  process.once('exit', () => server.kill('SIGINT'));
+  const haltAtExit = (): boolean => server.kill('SIGINT');
+  process.once('exit', haltAtExit);
   await launch();
 
   return {
     url: `postgres://sayworth:${fs.readFileSync(passwordFile, 'utf8')}@${LOOPBACK}:${port}/postgres`,
     crashAndRecover: () => halt('SIGQUIT').then(launch),
     stop: async () => {
+      process.off('exit', haltAtExit);
       await halt('SIGINT');
       if (!options.folder) {
         fs.rmSync(folder, { recursive: true, force: true });

@@ -26,6 +26,8 @@ export interface Bus {
 const CHANNEL = 'sayworth';
 const GAP = Symbol('gap');
 const RETRY_MS = 500;
+// After one NOTIFY, the next waits this long for more messages to share it.
+const GATHER_MS = 10;
 // NOTIFY takes under 8,000 bytes, the envelope included.
 const MAX_PAYLOAD_BYTES = 7800;
 
@@ -64,6 +66,9 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
       try {
         await notify(db, items);
         waiting.splice(0, items.length);
+        if (overflow < 0) {
+          await sleep(GATHER_MS);
+        }
       } catch (err) {
         log.warn({ err }, 'Could not reach the other processes');
         if (stopped) {

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { columnTypes, toRows } from './rows';
 
 /**
  * Rows come back with camelCase keys, timestamps as ISO text, dates as
@@ -35,35 +36,12 @@ type Execute = (
   values?: unknown[],
 ) => Promise<pg.QueryArrayResult<unknown[]>>;
 
-const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp: (text: string) => Date =
-  pg.types.getTypeParser(TIMESTAMPTZ);
-const types = new pg.TypeOverrides();
-types.setTypeParser(INT8, Number);
-types.setTypeParser(DATE, String);
-types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
-
-const camelCased: Record<string, string> = Object.create(null);
-const camelCase = (name: string): string =>
-  (camelCased[name] ??= name.replace(/_([a-z])/g, (_, letter: string) =>
-    letter.toUpperCase(),
-  ));
-
-const toObjects = <Row>(result: pg.QueryArrayResult<unknown[]>): Row[] => {
-  const keys = result.fields.map(field => camelCase(field.name));
-  return result.rows.map(values => {
-    const row: Record<string, unknown> = {};
-    keys.forEach((key, column) => (row[key] = values[column]));
-    return row as Row;
-  });
-};
-
 const sqlOver = (execute: Execute): Sql => ({
-  rows: async (text, values) => toObjects(await execute(text, values)),
+  rows: async (text, values) => toRows(text, await execute(text, values)),
   row: async <Row>(text: string, values?: unknown[]) =>
-    toObjects<Row>(await execute(text, values))[0],
+    toRows<Row>(text, await execute(text, values))[0],
   one: async <Row>(text: string, values?: unknown[]) => {
-    const [row] = toObjects<Row>(await execute(text, values));
+    const [row] = toRows<Row>(text, await execute(text, values));
     if (!row) {
       throw new Error(`Expected a row from: ${text}`);
     }
@@ -110,7 +88,7 @@ export const openDatabase = (
     pipeline: true,
     // On large tables a short statement can look costly, and would be compiled at every run.
     options: '-c jit=off',
-    types,
+    types: columnTypes,
   });
   // Without a listener on both, a dropped connection would end the process.
   const noteLoss = (err: Error): void =>

@@ -33,6 +33,8 @@ export interface Format {
   leftToRight(text: string): string;
 }
 
+const COINS_PER_CENT = COINS_PER_USD / 100;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 const createFormat = (language: Language): Format => {
@@ -122,7 +124,9 @@ const createFormat = (language: Language): Format => {
           Number(amount),
         ),
       ),
-    usd: coins => money(coins / COINS_PER_USD, 'USD'),
+    // Down to the cent, as a payout is, so that no sum looks larger than it pays.
+    usd: coins =>
+      money((coins - (coins % COINS_PER_CENT) || coins) / COINS_PER_USD, 'USD'),
     time,
     date,
     day,

@@ -1,0 +1,45 @@
+import pg from 'pg';
+
+const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp: (text: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+
+export const columnTypes = new pg.TypeOverrides();
+columnTypes.setTypeParser(INT8, Number);
+columnTypes.setTypeParser(DATE, String);
+columnTypes.setTypeParser(TIMESTAMPTZ, text =>
+  parseTimestamp(text).toISOString(),
+);
+
+interface Shape {
+  keys: string[];
+  blank: Record<string, unknown>;
+}
+
+// Copying a statement's blank row is faster than adding its keys one by one.
+const shapes = new Map<string, Shape>();
+
+const learnShape = (text: string, fields: pg.FieldDef[]): Shape => {
+  const keys = fields.map(({ name }) =>
+    name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase()),
+  );
+  const shape = {
+    keys,
+    blank: Object.fromEntries(keys.map(key => [key, null])),
+  };
+  shapes.set(text, shape);
+  return shape;
+};
+
+/** The rows of the statement `text`, with camelCase keys. */
+export const toRows = <Row>(
+  text: string,
+  { fields, rows }: pg.QueryArrayResult<unknown[]>,
+): Row[] => {
+  const { keys, blank } = shapes.get(text) ?? learnShape(text, fields);
+  return rows.map(values => {
+    const row = { ...blank };
+    keys.forEach((key, column) => (row[key] = values[column]));
+    return row as Row;
+  });
+};
