@@ -100,13 +100,11 @@ testOnPostgres(
         qualifications: [{ question: 'pets', anyOf: ['dog'] }],
       }),
     );
-    await expect
-      .poll(heard)
-      .toContainEqual(
-        expect.objectContaining({
-          arrivals: [expect.objectContaining({ id: 'dogs' })],
-        }),
-      );
+    await expect.poll(heard).toContainEqual(
+      expect.objectContaining({
+        arrivals: [expect.objectContaining({ id: 'dogs' })],
+      }),
+    );
     expect(await listed(member)).toMatchObject([
       { id: 'dogs', openQuestions: 1 },
     ]);
