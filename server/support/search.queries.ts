@@ -3,7 +3,7 @@ import type { Sql } from '../libs/database';
 import { QUEUE_COLUMNS, type QueueRow } from './queue.queries';
 
 const NEWEST_PAGE = `ORDER BY number DESC LIMIT ${PAGE_SIZE + 1}`;
-const SAMPLED_TICKETS = 200;
+const SAMPLE_EVERY = 13;
 const READ_BACK_TICKETS = 3000;
 
 export const searchByNumber = (
@@ -33,14 +33,16 @@ export const searchByEmail = (
 const MATCHES = 'words @@ (SELECT $2::tsquery)';
 
 /**
- * Words that turn up three times among the newest tickets are common. Reading back from
- * there fills their page sooner than the index, which would return much of the table.
+ * Words that turn up three times in a sample spread over the newest tickets are common. Reading
+ * back through those fills their page sooner than the index, which would return much of the table.
  * `OFFSET 0` keeps each branch on its own way in; the second runs only if it is needed.
  */
 const BY_WORDS = `WITH bounds AS MATERIALIZED (
     SELECT ARRAY(SELECT number FROM tickets WHERE member_id = $1) || $4::int AS left_out, coalesce(
-      (SELECT number - ${READ_BACK_TICKETS}
-       FROM (SELECT * FROM ticket_words WHERE number < $3 ORDER BY number DESC LIMIT ${SAMPLED_TICKETS}) w
+      (SELECT newest - ${READ_BACK_TICKETS}
+       FROM (SELECT max(number) AS newest FROM ticket_words WHERE number < $3) top, LATERAL (
+         SELECT words FROM ticket_words WHERE number = ANY (ARRAY(
+           SELECT generate_series(newest, newest - ${READ_BACK_TICKETS}, -${SAMPLE_EVERY}))) OFFSET 0) w
        WHERE ${MATCHES} OFFSET 2 LIMIT 1), $3) AS read_from)
   SELECT ${QUEUE_COLUMNS} FROM tickets t WHERE number = ANY (ARRAY(
     SELECT number FROM bounds, LATERAL (
