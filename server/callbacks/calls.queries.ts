@@ -1,3 +1,4 @@
+import { strayPrefixOf } from '../ledger/offer-keys';
 import type { Sql } from '../libs/database';
 import type { PartnerEvent } from '../partners/partner-call';
 import { HELD, REFUSED, type Verdict } from './verdicts';
@@ -95,8 +96,9 @@ export const findCallsOfReward = (
 ): Promise<LoggedCall[]> =>
   sql.rows(
     `SELECT ${LOGGED} FROM partner_calls
-     WHERE member_id = $1 AND reward_key = $2 ORDER BY id LIMIT 50`,
-    [memberId, rewardKey],
+     WHERE member_id = $1 AND (reward_key = $2 OR starts_with(reward_key, $3))
+     ORDER BY id LIMIT 50`,
+    [memberId, rewardKey, strayPrefixOf(rewardKey)],
   );
 
 export const deleteCallsOfMember = (

@@ -1,5 +1,6 @@
 import { cashbackOn } from '../../contract/ledger/rules';
 import type {
+  ChangeReason,
   EntryStatus,
   PartnerStatus,
   RewardKind,
@@ -36,6 +37,8 @@ export interface Surroundings {
   entries: Entry[];
   /** The least that a screen-out pays this member now. */
   screenOutFloor(): number;
+  /** Support's credits under other keys, for work that this transaction may be the report of. */
+  paidBySupport?: number;
 }
 
 const nextStatus = (
@@ -61,20 +64,25 @@ const moveCoins = (
   { refId, kind, rewardKey, status, coins }: PartnerTransaction,
   memberId: string,
   word: PartnerWord,
-  { book, title, entries, screenOutFloor }: Surroundings,
+  { book, title, entries, screenOutFloor, paidBySupport = 0 }: Surroundings,
 ): void => {
   const own = (source: Source): Entry | undefined =>
     entries.find(entry => entry.refId === refId && entry.source === source);
-  const put = (source: Source, to: EntryStatus, amount: number): void => {
+  const put = (
+    source: Source,
+    to: EntryStatus,
+    amount: number,
+    reason: ChangeReason = word.status,
+  ): void => {
     const entry = own(source);
     if (entry) {
-      book.move(entry, to, word.status, amount);
+      book.move(entry, to, reason, amount);
     } else if (amount > 0 || source === kind) {
       entries.push(
         book.add(
           { memberId, source, refId, rewardKey, title, coins: amount },
           to,
-          word.status,
+          reason,
         ),
       );
     }
@@ -83,7 +91,8 @@ const moveCoins = (
   if (status === 'pending') {
     put(kind, 'pending', unpaidPartOf(coins, entries));
   } else if (status === 'confirmed') {
-    const pay = unpaidPartOf(coins, entries);
+    const unpaid = unpaidPartOf(coins, entries);
+    const pay = Math.max(0, unpaid - paidBySupport);
     const earlier = own(kind);
     const isSecondCompletion =
       !earlier &&
@@ -98,7 +107,10 @@ const moveCoins = (
       earlier?.confirmedAt && earlier.coins === pay
         ? (own('cashback')?.coins ?? 0)
         : cashbackOn(pay, book.wallet(memberId).lifetimeCoins);
-    put(kind, 'confirmed', pay);
+    put(kind, 'confirmed', unpaid);
+    if (pay < unpaid) {
+      put(kind, 'confirmed', pay, 'paid_by_support');
+    }
     put('cashback', 'confirmed', cashback);
     shrinkPending(book, entries, pay, word.status);
   } else if (word.status === 'reinstated') {

@@ -4,17 +4,18 @@ import {
 } from '../../contract/ledger/schemas';
 import type { Book, Entry } from './book';
 
-/** What is left of a reward, given its entries: partner and support pay it once between them. */
-export const unpaidPartOf = (reward: number, entries: Entry[]): number => {
-  const paid = entries
+export const paidPartOf = (entries: Entry[]): number =>
+  entries
     .filter(
       ({ source, status }) =>
         status === 'confirmed' &&
         (source === 'support' || isPartnerReward(source)),
     )
     .reduce((sum, entry) => sum + entry.coins, 0);
-  return Math.max(0, reward - paid);
-};
+
+/** What is left of a reward, given its entries: partner and support pay it once between them. */
+export const unpaidPartOf = (reward: number, entries: Entry[]): number =>
+  Math.max(0, reward - paidPartOf(entries));
 
 /** A pending entry will pay only the difference, so coins just paid for its reward are no longer pending. */
 export const shrinkPending = (

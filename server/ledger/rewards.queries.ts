@@ -1,4 +1,5 @@
 import type { Sql, Transaction } from '../libs/database';
+import { CLICK_KEY_LENGTH } from './offer-keys';
 import type { PartnerTransaction } from './partner-transaction';
 
 /** Advisory locks also cover transactions that have no row yet. They come before any wallet's. */
@@ -33,6 +34,18 @@ export const savePartnerTransactions = (
        spent_call_ids = excluded.spent_call_ids`,
     [JSON.stringify(transactions)],
   );
+
+export const findRewardKeysOfClicks = async (
+  sql: Sql,
+  clickKeys: string[],
+): Promise<string[]> => {
+  const rows = await sql.rows<{ rewardKey: string }>(
+    `SELECT DISTINCT reward_key FROM ledger_entries
+     WHERE reward_key LIKE 'offer:%' AND left(reward_key, ${CLICK_KEY_LENGTH}) = ANY ($1)`,
+    [clickKeys],
+  );
+  return rows.map(row => row.rewardKey);
+};
 
 export const findScreenOutsSince = (
   sql: Sql,

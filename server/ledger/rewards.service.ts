@@ -2,9 +2,9 @@ import type { RewardKind } from '../../contract/ledger/schemas';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { limitsSection } from '../libs/limits';
-import type { Book, Entry } from './book';
-import { findEntriesOfRewards } from './ledger.queries';
+import type { Book } from './book';
 import type { Ledger } from './ledger.service';
+import { isStray } from './offer-keys';
 import {
   applyWord,
   isScreenOut,
@@ -16,6 +16,7 @@ import {
   savePartnerTransactions,
 } from './rewards.queries';
 import { countScreenOutsToday } from './screen-outs.service';
+import { loadRewards, paidElsewhere } from './stray-reports';
 
 /** A verified call from a partner. */
 export interface RewardCall extends PartnerWord {
@@ -128,14 +129,8 @@ export const createRewards = (
     matched: Matched[],
   ): Promise<RewardOutcome[]> => {
     const limits = config.get(limitsSection);
-    const entriesByReward = new Map(
-      matched.map(({ transaction }) => [transaction.rewardKey, [] as Entry[]]),
-    );
-    for (const entry of await findEntriesOfRewards(tx, [
-      ...entriesByReward.keys(),
-    ])) {
-      entriesByReward.get(entry.rewardKey ?? '')?.push(entry);
-    }
+    const keys = matched.map(({ transaction }) => transaction.rewardKey);
+    const rewards = await loadRewards(tx, keys, keys.filter(isStray));
     for (const { transaction } of matched) {
       if (transaction.memberId && !book.has(transaction.memberId)) {
         transaction.memberId = null;
@@ -165,13 +160,16 @@ export const createRewards = (
       if (!memberId && needsMember) {
         return { call, transaction, verdict: 'unmatched' };
       }
-      const entries = entriesByReward.get(rewardKey) ?? [];
+      const entries = rewards.get(rewardKey) ?? [];
       const screenOutFloor = (): number => takeScreenOutFloor(memberId ?? '');
       const changed = applyWord(transaction, call, {
         book,
         title,
         entries,
         screenOutFloor,
+        paidBySupport: isStray(rewardKey)
+          ? paidElsewhere(rewardKey, rewards)
+          : 0,
       });
       return {
         call,

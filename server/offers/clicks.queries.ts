@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { PAGE_SIZE } from '../../contract/common';
 import type { Language } from '../../contract/languages';
 import type { Caller } from '../libs/caller';
@@ -16,6 +17,17 @@ export interface Click extends Listing {
 const CLICKS = `SELECT id, seq, member_id, offer_id, item_id, partner, terms, language,
   started_at, last_opened_at FROM offer_clicks`;
 
+/** Derived, so that a partner's call can be filed under a click that is yet to be made. */
+export const clickIdFor = (
+  memberId: string,
+  partnerId: string,
+  itemId: string,
+): string =>
+  hash('sha256', `${memberId}:${partnerId}:${itemId}`).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    '$1-$2-$3-$4-$5',
+  );
+
 /** A member has one click for an offer. Opening it again keeps the first terms. */
 export const saveClick = (
   sql: Sql,
@@ -25,10 +37,19 @@ export const saveClick = (
 ): Promise<{ id: string }> =>
   sql.one(
     `INSERT INTO offer_clicks
-       (member_id, offer_id, item_id, partner, terms, language, started_at, last_opened_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $7)
+       (member_id, offer_id, item_id, partner, terms, language, started_at, last_opened_at, id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $7, $8)
      ON CONFLICT (member_id, offer_id) DO UPDATE SET last_opened_at = $7 RETURNING id`,
-    [member.id, offerId, itemId, partner, terms, member.language, now],
+    [
+      member.id,
+      offerId,
+      itemId,
+      partner,
+      terms,
+      member.language,
+      now,
+      clickIdFor(member.id, partner.id, itemId),
+    ],
   );
 
 export const findClick = (

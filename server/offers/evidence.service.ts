@@ -1,9 +1,10 @@
 import type { StepProgress } from '../../contract/offers/schemas';
 import { findEntriesOfRewards } from '../ledger/ledger.queries';
+import { stepRewardKey } from '../ledger/offer-keys';
 import type { Sql } from '../libs/database';
 import { findClick, type Click } from './clicks.queries';
 import { titleOfStep } from './matching.service';
-import { offerRewardKey, progressOf } from './progress.service';
+import { progressOf } from './progress.service';
 
 /** One step of one member's click, for support to judge a claim by. */
 export interface OfferStepEvidence extends Pick<
@@ -29,7 +30,7 @@ export const findOfferStep = async (
   if (!click || !step) {
     return undefined;
   }
-  const rewardKey = offerRewardKey(click.id, step.id);
+  const rewardKey = stepRewardKey(click.id, step.id);
   return {
     rewardKey,
     title: titleOfStep(click, step),

@@ -1,6 +1,7 @@
 import { idSchema, inLanguage } from '../../contract/common';
 import type { Entry } from '../ledger/book';
 import { findEntriesOfRewards } from '../ledger/ledger.queries';
+import { stepRewardKey, strayRewardKey } from '../ledger/offer-keys';
 import type {
   RewardCall,
   RewardMatch,
@@ -8,12 +9,12 @@ import type {
 } from '../ledger/rewards.service';
 import type { Sql } from '../libs/database';
 import {
+  clickIdFor,
   findCandidateClicks,
   queueForClicks,
   type Click,
 } from './clicks.queries';
 import type { Step } from './feed-item';
-import { offerRewardKey } from './progress.service';
 import { createStepChooser, stepsFitting } from './step-choice';
 
 const clickIdOf = (call: RewardCall): string | undefined =>
@@ -59,18 +60,30 @@ const findEntriesInDoubt = async (
   return findEntriesOfRewards(
     sql,
     doubts.flatMap(({ id, steps }) =>
-      steps.map(step => offerRewardKey(id, step.id)),
+      steps.map(step => stepRewardKey(id, step.id)),
     ),
   );
 };
 
-const matchOf = (call: RewardCall, click: Click, step?: Step): RewardMatch => {
-  // Calls under one key share one reward, so a step that we cannot name gets a key of its own.
-  const stepId = step?.id ?? (call.step || `#${call.transactionId}`);
+const matchOf = (call: RewardCall, click: Click, step?: Step): RewardMatch => ({
+  memberId: click.memberId,
+  rewardKey: step
+    ? stepRewardKey(click.id, step.id)
+    : strayRewardKey(click.id, call.step || `#${call.transactionId}`),
+  title: titleOfStep(click, step),
+});
+
+/** An offer done on the partner's offerwall may be started here later, and must not be paid again then. */
+const matchWithoutClick = (call: RewardCall): RewardMatch | undefined => {
+  const { memberId, partnerId, itemId, step, transactionId } = call;
+  if (!memberId || !itemId) {
+    return undefined;
+  }
+  const clickId = clickIdFor(memberId, partnerId, itemId);
   return {
-    memberId: click.memberId,
-    rewardKey: offerRewardKey(click.id, stepId),
-    title: titleOfStep(click, step),
+    memberId,
+    rewardKey: strayRewardKey(clickId, `${step}#${transactionId}`),
+    title: null,
   };
 };
 
@@ -90,10 +103,13 @@ export const offerRewards: RewardSubject = {
       await findEntriesInDoubt(sql, reports),
     );
     return new Map(
-      reports.map(({ call, click }) => [
-        call,
-        matchOf(call, click, chooseStep(call, click)),
-      ]),
+      calls.flatMap(call => {
+        const click = clickOf(call, clicks);
+        const match = click
+          ? matchOf(call, click, chooseStep(call, click))
+          : matchWithoutClick(call);
+        return match ? [[call, match]] : [];
+      }),
     );
   },
   // A step's progress is read from the ledger, so there is nothing more to keep.

@@ -1,12 +1,10 @@
 import { addHours } from 'date-fns';
 import type { OfferClick, StepProgress } from '../../contract/offers/schemas';
 import type { Entry } from '../ledger/book';
-import { findEntriesOfRewards } from '../ledger/ledger.queries';
+import { stepRewardKey } from '../ledger/offer-keys';
+import { loadRewards } from '../ledger/stray-reports';
 import type { Sql } from '../libs/database';
 import type { Click } from './clicks.queries';
-
-export const offerRewardKey = (clickId: string, step: string): string =>
-  `offer:${clickId}:${step}`;
 
 /** Read from the step's ledger entries alone, so that it can never disagree with the wallet. */
 export const progressOf = (click: Click, entries: Entry[]): StepProgress => {
@@ -38,19 +36,14 @@ export const progressOf = (click: Click, entries: Entry[]): StepProgress => {
 };
 
 const rewardKeysOf = (click: Click): string[] =>
-  click.terms.steps.map(step => offerRewardKey(click.id, step.id));
+  click.terms.steps.map(step => stepRewardKey(click.id, step.id));
 
 /** Reads the ledger once for all of `clicks`. Returns the function that presents any of them. */
 export const loadProgress = async (
   sql: Sql,
   clicks: Click[],
 ): Promise<(click: Click) => OfferClick> => {
-  const entries = new Map(
-    clicks.flatMap(rewardKeysOf).map(key => [key, [] as Entry[]]),
-  );
-  for (const entry of await findEntriesOfRewards(sql, [...entries.keys()])) {
-    entries.get(entry.rewardKey ?? '')?.push(entry);
-  }
+  const entries = await loadRewards(sql, clicks.flatMap(rewardKeysOf));
   return click => ({
     id: click.id,
     startedAt: click.startedAt,

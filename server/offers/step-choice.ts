@@ -1,8 +1,8 @@
 import type { Entry } from '../ledger/book';
+import { stepRewardKey } from '../ledger/offer-keys';
 import type { RewardCall } from '../ledger/rewards.service';
 import type { Click } from './clicks.queries';
 import type { Step } from './feed-item';
-import { offerRewardKey } from './progress.service';
 
 /** A call that names no step fits the only step there is, or else those of its amount. */
 export const stepsFitting = (call: RewardCall, { terms }: Click): Step[] =>
@@ -24,7 +24,7 @@ export const createStepChooser = (
     const steps = stepsFitting(call, click);
     const ownRefEnding = `:${call.transactionId}`;
     const under = (step: Step, source: Entry['source']): typeof placed => {
-      const rewardKey = offerRewardKey(click.id, step.id);
+      const rewardKey = stepRewardKey(click.id, step.id);
       return placed.filter(
         entry => entry.rewardKey === rewardKey && entry.source === source,
       );
@@ -43,7 +43,7 @@ export const createStepChooser = (
 
     if (chosen && (call.status === 'pending' || call.status === 'confirmed')) {
       placed.push({
-        rewardKey: offerRewardKey(click.id, chosen.id),
+        rewardKey: stepRewardKey(click.id, chosen.id),
         refId: ownRefEnding,
         source: 'offer',
         status: call.status,

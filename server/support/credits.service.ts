@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { CreditRoom } from '../../contract/support/evidence';
 import { creditFault } from '../../contract/support/rules';
-import { findEntriesOfRewards } from '../ledger/ledger.queries';
 import type { Ledger } from '../ledger/ledger.service';
 import { unpaidPartOf } from '../ledger/reward-cap';
+import { loadRewards, paidElsewhere } from '../ledger/stray-reports';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
 import { limitsSection } from '../libs/limits';
@@ -23,14 +23,16 @@ export const findCreditRoom = async (
   ticket: TicketState,
 ): Promise<CreditRoom> => {
   const limits = config.get(limitsSection);
-  const [entries, given] = await Promise.all([
-    findEntriesOfRewards(sql, [rewardKeyOf(ticket)]),
+  const key = rewardKeyOf(ticket);
+  const reward = ticket.rewardCoins ?? limits.unlinkedCreditCoins;
+  const [rewards, given] = await Promise.all([
+    loadRewards(sql, [key], [key]),
     sumCreditsOfAgent(sql, agentId, daysFrom(clock.now(), -1)),
   ]);
   return {
     ticket: unpaidPartOf(
-      ticket.rewardCoins ?? limits.unlinkedCreditCoins,
-      entries,
+      reward - paidElsewhere(key, rewards),
+      rewards.get(key) ?? [],
     ),
     today: Math.max(0, limits.agentCreditCoinsPerDay - given.coins),
   };

@@ -1,4 +1,7 @@
+import { offerRoutes } from '../../contract/offers/routes';
 import { offerDevRoutes } from '../../dev/partners/offers/routes.contract';
+import { takeOffer } from '../../dev/partners/offers/take-offer';
+import { creditTicket, openTicket } from './tickets';
 
 /** A feed item for Iceland, which no sample feed serves. */
 export const feedOffer = (title, more = {}) => ({
@@ -21,3 +24,34 @@ export const publishOffers = (server, items, partnerId = 'playhaven') =>
     params: { partnerId },
     body: items,
   });
+
+/** Starts the published offer "Castle", and gives what the partner and support can then do. */
+export const startCastle = async (server, member) => {
+  const taken = await takeOffer(server, member, 'Castle');
+  const detail = () => member.call(offerRoutes.detail, { params: taken.offer });
+  const claim = step =>
+    openTicket(member, {
+      category: 'missing_coins',
+      about: { kind: 'offerStep', id: taken.clickId, step },
+    });
+  return {
+    ...taken,
+    member,
+    detail,
+    claim,
+    credit: async (step, coins) =>
+      creditTicket(
+        await server.signIn({ role: 'agent' }),
+        await claim(step),
+        coins,
+      ),
+    statuses: async () =>
+      (await detail()).click.progress.map(step => step.status),
+    confirm: (coins, more) =>
+      server.earn(member, coins, {
+        kind: 'offer',
+        partnerId: 'playhaven',
+        ...more,
+      }),
+  };
+};
