@@ -8,7 +8,7 @@ import { withServer } from '../support/server';
 const server = withServer({ now: new Date('2031-03-04T12:00:00Z') });
 const openPhone = withPhones(server);
 
-test('the daily bonus pays 15, then 20 the next day, and only once a day', async () => {
+test('Streak continues: the daily bonus pays 15, then 20 the next day, and only once a day', async () => {
   const member = await server.signIn();
   expect(await member.call(accountRoutes.me)).toMatchObject({ streakDays: 0 });
   const page = await openPhone(member);

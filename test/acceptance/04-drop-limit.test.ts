@@ -7,7 +7,7 @@ import { withServer } from '../support/server';
 const server = withServer({ now: new Date('2031-03-04T12:00:00Z') });
 const openPhone = withPhones(server);
 
-test('a drop whose one place another member took says "Drop ended"', async () => {
+test('Drop limit: a drop whose one place another member took says "Drop ended"', async () => {
   await schedule(server, dropsSection, [
     {
       id: 'single',

@@ -7,7 +7,7 @@ import { requestWithdrawal } from '../support/wallet-screens';
 const server = withPayouts();
 const openPhone = withPhones(server);
 
-test('with 4,000 coins, withdrawing gives the minimum error and no request', async () => {
+test('Withdrawal balance check: 4,000 coins give the minimum error and no request', async () => {
   const member = await memberWith(server, 4000);
   const page = await openPhone(member);
   await requestWithdrawal(page, '4000');

@@ -15,7 +15,7 @@ import {
 const server = withPayouts();
 const openPhone = withPhones(server);
 
-test('6,000 of 8,000 coins leave at once, and come back when the provider fails', async () => {
+test('Withdrawal refund: 6,000 of 8,000 coins leave at once, and come back when the provider fails', async () => {
   const member = await memberWith(server, 8000);
   const page = await openPhone(member);
   await requestWithdrawal(page, '6000');

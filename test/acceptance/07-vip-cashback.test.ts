@@ -8,7 +8,7 @@ import { seeBalance } from '../support/wallet-screens';
 const server = withServer();
 const openPhone = withPhones(server);
 
-test('at 49,900 lifetime coins a 200-coin survey reaches tier 2, and the next earns 5%', async () => {
+test('VIP cashback: at 49,900 lifetime coins a 200-coin survey reaches tier 2, and the next earns 5%', async () => {
   const member = await server.signIn();
   await server.earn(member, 49_900);
   const page = await openPhone(member);

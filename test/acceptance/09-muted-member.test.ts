@@ -7,7 +7,7 @@ import { withServer } from '../support/server';
 const server = withServer();
 const openPhone = withPhones(server);
 
-test('a member muted for an hour has a disabled composer and a banner', async () => {
+test('Muted member: a mute of an hour disables the composer and shows a banner', async () => {
   const member = await server.signIn();
   const memberPhone = await openChat(await openPhone(member));
   const moderatorPhone = await openChat(

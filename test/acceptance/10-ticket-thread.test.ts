@@ -12,7 +12,7 @@ import {
 const server = withServer();
 const openApp = withPhones(server);
 
-test("a new member's ticket shows as answered, with the agent's reply in its thread", async () => {
+test("Ticket thread: a new member's ticket shows as answered, with the agent's reply in its thread", async () => {
   const phone = await openApp(await server.signIn());
   await openSupport(phone);
   await press(phone, 'New ticket');
@@ -30,5 +30,5 @@ test("a new member's ticket shows as answered, with the agent's reply in its thr
   await sendMessage(desk, 'Of course. Give me a moment.');
 
   await see(phone, 'Of course. Give me a moment.');
-  expect(await stageOf(phone)).toBe('Answered');
+  await expect.poll(() => stageOf(phone)).toBe('Answered');
 });

@@ -23,7 +23,7 @@ const seeCachedWallet = async page => {
   expect(await button(page, 'Gift cards').isDisabled()).toBe(true);
 };
 
-test('offline, the Wallet shows the cached balance under the bar, and Withdraw is disabled', async () => {
+test('Offline mode: the Wallet shows the cached balance under the bar, and Withdraw is disabled', async () => {
   const member = await memberWith(server, 8000);
   const page = await openAndCache(member);
   await page.context().setOffline(true);
