@@ -104,11 +104,16 @@ export const waitForPartner = (
   agent: Caller,
   days: number,
 ): void => {
-  if (edit.ticket.status === 'closed') {
+  const { ticket } = edit;
+  if (ticket.status === 'closed') {
     throw new Refusal('ticket_closed');
   }
+  // It leaves the queue until its date, unless a reply or a decision is owed.
+  if (ticket.unansweredMessages === 0 && !ticket.held) {
+    edit.moveTo('answered');
+  }
   const until = daysFrom(edit.now, days);
-  edit.ticket.followUpAt = until;
+  ticket.followUpAt = until;
   edit.addEvent({ kind: 'waiting', actorId: agent.id, until });
 };
 

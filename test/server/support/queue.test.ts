@@ -225,6 +225,11 @@ test('waiting for a partner stops the closing, and returns the ticket on its dat
     'followed_up',
   ]);
   expect(reminders(member)).toEqual([]);
+
+  await act(agent, agentRoutes.wait, ticket, { days: 3 });
+  expect(await queueOf(agent)).toEqual([]);
+  await server.advance({ days: 3 });
+  expect(await queueOf(agent)).toHaveLength(1);
 });
 
 test("an agent changes a member's country, which signs the member out", async () => {
