@@ -7,7 +7,7 @@ import type {
   Source,
 } from '../../contract/ledger/schemas';
 import type { Book, Entry } from './book';
-import { shrinkPending, unpaidPartOf } from './reward-cap';
+import { pendingPartOf, shrinkPending, unpaidPartOf } from './reward-cap';
 
 /** The state of one (partner, transaction, step). */
 export interface PartnerTransaction {
@@ -88,18 +88,22 @@ const moveCoins = (
     }
   };
 
+  const isCompleted = entries.some(
+    entry => entry.source === kind && entry.status === 'confirmed',
+  );
+
   if (status === 'pending') {
-    put(kind, 'pending', unpaidPartOf(coins, entries));
+    const pending = pendingPartOf(entries);
+    const due = unpaidPartOf(coins - pending, entries);
+    const isSecondReport = isCompleted || pending > 0;
+    if (due > 0 || !isSecondReport) {
+      put(kind, 'pending', due);
+    }
   } else if (status === 'confirmed') {
     const unpaid = unpaidPartOf(coins, entries);
     const pay = Math.max(0, unpaid - paidBySupport);
     const earlier = own(kind);
-    const isSecondCompletion =
-      !earlier &&
-      entries.some(
-        entry => entry.source === kind && entry.status === 'confirmed',
-      );
-    if (isSecondCompletion && pay === 0) {
+    if (isCompleted && !earlier && pay === 0) {
       return;
     }
     // A reinstatement gives back the cashback that was taken, whatever the tier is now.
@@ -107,9 +111,12 @@ const moveCoins = (
       earlier?.confirmedAt && earlier.coins === pay
         ? (own('cashback')?.coins ?? 0)
         : cashbackOn(pay, book.wallet(memberId).lifetimeCoins);
-    put(kind, 'confirmed', unpaid);
     if (pay < unpaid) {
+      // In two steps, so that the entry's history shows what was taken off.
+      put(kind, 'pending', unpaid);
       put(kind, 'confirmed', pay, 'paid_by_support');
+    } else {
+      put(kind, 'confirmed', pay);
     }
     put('cashback', 'confirmed', cashback);
     shrinkPending(book, entries, pay, word.status);
@@ -126,7 +133,10 @@ const moveCoins = (
       put(
         'screenout',
         'confirmed',
-        Math.max(word.coins, kind === 'survey' ? screenOutFloor() : 0),
+        Math.max(
+          word.coins,
+          kind === 'survey' && !isCompleted ? screenOutFloor() : 0,
+        ),
       );
     }
   }

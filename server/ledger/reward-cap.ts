@@ -4,14 +4,20 @@ import {
 } from '../../contract/ledger/schemas';
 import type { Book, Entry } from './book';
 
+const sumOf = (entries: Entry[]): number =>
+  entries.reduce((sum, entry) => sum + entry.coins, 0);
+
 export const paidPartOf = (entries: Entry[]): number =>
-  entries
-    .filter(
+  sumOf(
+    entries.filter(
       ({ source, status }) =>
         status === 'confirmed' &&
         (source === 'support' || isPartnerReward(source)),
-    )
-    .reduce((sum, entry) => sum + entry.coins, 0);
+    ),
+  );
+
+export const pendingPartOf = (entries: Entry[]): number =>
+  sumOf(entries.filter(entry => entry.status === 'pending'));
 
 /** What is left of a reward, given its entries: partner and support pay it once between them. */
 export const unpaidPartOf = (reward: number, entries: Entry[]): number =>

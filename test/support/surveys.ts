@@ -1,3 +1,4 @@
+import { outcomeOf } from '../../contract/surveys/attempts';
 import { surveyRoutes } from '../../contract/surveys/routes';
 import { panelRoutes } from '../../dev/partners/surveys/panels.contract';
 
@@ -34,6 +35,24 @@ export const answer = (member, question, given, consent?) =>
 
 export const attemptOf = (member, { id }) =>
   member.call(surveyRoutes.attempt, { params: { id } });
+
+export const outcomeFor = async (member, attempt) =>
+  outcomeOf(await attemptOf(member, attempt));
+
+/** The attempt's partner calls, about one transaction unless `more` names another. */
+export const panelSays = (
+  server,
+  member,
+  { id },
+  status,
+  coins = 500,
+  more = {},
+) =>
+  server.partnerSays(member, status, coins, {
+    attemptId: id,
+    transactionId: id,
+    ...more,
+  });
 
 /** Follows the finish link that an attempt's entry link carries. */
 export const comeBack = ({ url }) =>
