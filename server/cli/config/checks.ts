@@ -84,6 +84,24 @@ const checkFeedsCanPay = (partners: Partner[]): Finding[] =>
       : [],
   );
 
+/** A call that finds no attempt or click leaves it to be claimed, and so paid twice. */
+const checkCallsFindTheirWork = (partners: Partner[]): Finding[] =>
+  partners.flatMap((partner, index) =>
+    Object.entries(partner.callbacks?.endpoints ?? {})
+      .filter(([, { fields }]) => !fields.attempt && !fields.item)
+      .filter(([, endpoint]) =>
+        endpoint.rules.some(
+          ({ status, kind = endpoint.kind }) =>
+            status === 'confirmed' && partner[`${kind}s`],
+        ),
+      )
+      .map(([name]) => ({
+        path: ['partners', index, 'callbacks', 'endpoints', name, 'fields'],
+        message:
+          'Needs "attempt" or "item", to know what in the feed is paid for',
+      })),
+  );
+
 const checkIds = (name: string, value: unknown): Finding[] => {
   const seen = new Set<unknown>();
   const items: { id?: string }[] = Array.isArray(value) ? value : [];
@@ -136,6 +154,7 @@ export const checkConfig = (
     ...checkSecrets(partners, env),
     ...checkUrls(partners),
     ...checkFeedsCanPay(partners),
+    ...checkCallsFindTheirWork(partners),
     ...checkProviders(get),
     ...checkMarkets(get),
   ];

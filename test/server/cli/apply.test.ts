@@ -111,6 +111,20 @@ test.each([
   ["DATA_KEY is one of the service's own", partner('linkSecretEnv: DATA_KEY')],
   ['offers.url: Use https', partner('offers: { url: http://example.com }')],
   ['nobody would be paid', partner('offers: { url: https://example.com }')],
+  [
+    'paid.fields: Needs "attempt" or "item"',
+    partner(`offers: { url: https://example.com }
+    callbacks:
+      tokenEnv: STAND_IN_TOKEN
+      secretEnvs: [STAND_IN_SECRET]
+      endpoints:
+        paid:
+          kind: offer
+          fields: { transaction: query.tx, member: query.user }
+          signature: { from: query.sig, text: '{query.tx}', check: hmac, algorithm: sha256, encoding: hex }
+          rules: [{ status: confirmed }]
+          amount: { fixed: 100 }`),
+  ],
 ])('a file is refused whole: %s', async (message, content) => {
   const stored = () => server.core.db.rows('SELECT * FROM config_sections');
   const before = await stored();
