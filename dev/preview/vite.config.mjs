@@ -13,8 +13,12 @@ const twins = readdirSync(here('twins')).map(file => ({
 }));
 
 export default defineConfig({
-  plugins: [svgr({ include: '**/*.svg' }), rnw()],
-  resolve: { alias: twins },
+  plugins: [
+    svgr({ include: '**/*.svg' }),
+    rnw(),
+    // The aliases of a later plugin win, and rnw has one for react-native.
+    { name: 'twins', config: () => ({ resolve: { alias: twins } }) },
+  ],
   logLevel: 'error',
   cacheDir: here('../../.cache/vite'),
   build: {

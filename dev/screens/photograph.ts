@@ -29,6 +29,7 @@ const { values: flags } = parseArgs({
     width: { type: 'string', default: '390' },
     'large-text': { type: 'boolean' },
     axe: { type: 'boolean' },
+    fit: { type: 'boolean' },
   },
 });
 const languages = z.array(languageSchema).parse(flags.languages.split(','));
@@ -42,16 +43,6 @@ const problems: string[] = [];
 
 // Fewer would not repay the seeding of another service.
 const SCENES_PER_STUDIO = 16;
-
-// A phone at 130% text size. Icons keep their size, and so nearly do tab labels.
-const LARGE_TEXT = Array.from({ length: 53 }, (_, index) => index + 12)
-  .flatMap(size =>
-    ['font-size', 'line-height'].map(
-      property =>
-        `[style*="${property}: ${size}px"]:not([style*="MaterialDesignIcons"]) { ${property}: ${size * 1.3}px !important }`,
-    ),
-  )
-  .join('\n');
 
 const settle = async (page: Page, screen: string): Promise<void> => {
   await page.waitForTimeout(150);
@@ -101,9 +92,7 @@ const playScene = async (
     problems.push(`${scene.name}: ${error.message}`),
   );
   if (flags['large-text']) {
-    await page.addInitScript(
-      `document.adoptedStyleSheets = [new CSSStyleSheet()]; document.adoptedStyleSheets[0].replaceSync(${JSON.stringify(LARGE_TEXT)})`,
-    );
+    await page.addInitScript('sessionStorage.fontScale = 1.3');
     await page.reload();
   }
 
@@ -128,6 +117,12 @@ const playScene = async (
         await page.screenshot({ path: path.join(folder, pictureOf(screen)) });
         if (flags.axe) {
           await checkAccess(page, pictureOf(screen));
+        }
+        if (flags.fit) {
+          const misfits = await page.evaluate<string[]>('findMisfits()');
+          problems.push(
+            ...misfits.map(misfit => `${pictureOf(screen)}: ${misfit}`),
+          );
         }
       },
     });

@@ -1,0 +1,81 @@
+// react-native-web, plus what it leaves out: the system's text size, and text that shrinks to fit.
+import { useLayoutEffect, useRef } from 'react';
+import {
+  StyleSheet,
+  Text as WebText,
+  TextInput as WebTextInput,
+  useWindowDimensions as useWebDimensions,
+  type ScaledSize,
+  type TextInputProps,
+  type TextProps,
+  type TextStyle,
+} from 'react-native-web';
+
+export * from 'react-native-web';
+
+const fontScale = Number(sessionStorage.getItem('fontScale') ?? 1);
+// A phone shrinks further, but by then the words need changing.
+const SMALLEST_FIT = 0.65;
+
+export const useWindowDimensions = (): ScaledSize => ({
+  ...useWebDimensions(),
+  fontScale,
+});
+
+const scaledType = ({
+  style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+}: TextProps | TextInputProps): TextStyle => {
+  const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
+  const scale = allowFontScaling
+    ? Math.min(fontScale, maxFontSizeMultiplier || Infinity)
+    : 1;
+  return {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+};
+
+const shrinkToFit = (element: HTMLElement, fontSize: number): void => {
+  const words = document.createRange();
+  words.selectNodeContents(element);
+  for (let size = fontSize; size >= fontSize * SMALLEST_FIT; size -= 0.25) {
+    element.style.fontSize = `${size}px`;
+    const room = element.getBoundingClientRect().width;
+    if (words.getBoundingClientRect().width <= room + 0.01) {
+      return;
+    }
+  }
+};
+
+const FittedText: React.FC<TextProps> = props => {
+  const text = useRef<WebText & HTMLElement>(null);
+  const type = scaledType(props);
+  const fit = (): void => {
+    if (text.current && type.fontSize) {
+      shrinkToFit(text.current, type.fontSize);
+    }
+  };
+  useLayoutEffect(() => {
+    document.fonts.ready.then(fit);
+  });
+  return (
+    <WebText {...props} ref={text} onLayout={fit} style={[props.style, type]} />
+  );
+};
+
+export const Text: React.FC<TextProps> = props =>
+  props.adjustsFontSizeToFit ? (
+    <FittedText {...props} />
+  ) : (
+    <WebText {...props} style={[props.style, scaledType(props)]} />
+  );
+
+const ScaledInput: React.FC<TextInputProps> = props => (
+  <WebTextInput {...props} style={[props.style, scaledType(props)]} />
+);
+
+export const TextInput = Object.assign(ScaledInput, {
+  State: WebTextInput.State,
+});
