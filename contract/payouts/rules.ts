@@ -41,6 +41,14 @@ export const amountFault = (
   return coins > balance ? 'insufficient_balance' : undefined;
 };
 
+/** Rounds down, so that no sum looks larger than it pays. */
+export const moneyFor = (
+  coins: number,
+  perUsd: string,
+  decimals: number,
+): string =>
+  Big(coins).times(perUsd).div(COINS_PER_USD).toFixed(decimals, Big.roundDown);
+
 export interface Quote {
   feeCoins: number;
   fiatAmount: string;
@@ -63,10 +71,11 @@ export const quoteFor = (
       .toNumber();
   return {
     feeCoins,
-    fiatAmount: Big(Math.max(0, coins - feeCoins))
-      .times(perUsd)
-      .div(COINS_PER_USD)
-      .toFixed(method.decimals, Big.roundDown),
+    fiatAmount: moneyFor(
+      Math.max(0, coins - feeCoins),
+      perUsd,
+      method.decimals,
+    ),
   };
 };
 

@@ -19,6 +19,15 @@ test.each([
   });
 });
 
+test('in Portuguese, no coins are plural', async () => {
+  await speak('pt');
+
+  expect([0, 1].map(count => t('common.coins', { count }))).toEqual([
+    '0 moedas',
+    '1 moeda',
+  ]);
+});
+
 test('the app brings plural rules of its own for every language', () => {
   expect(String(Intl.PluralRules)).not.toContain('[native code]');
   expect(Intl.PluralRules.supportedLocalesOf(LANGUAGES)).toEqual(LANGUAGES);

@@ -50,8 +50,11 @@ describe.each([APP, SERVER])('$name', part => {
     test('has every key and plural form, and no other', () => {
       const forms = new Intl.PluralRules(language).resolvedOptions()
         .pluralCategories;
+      // i18next lets any language word zero apart.
+      const formsOf = key =>
+        `${key}_zero` in words ? new Set([...forms, 'zero']) : forms;
       const expected = keys.flatMap(key =>
-        key in english ? key : forms.map(form => `${key}_${form}`),
+        key in english ? key : [...formsOf(key)].map(form => `${key}_${form}`),
       );
       expect(
         Object.keys(words)

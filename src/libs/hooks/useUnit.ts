@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { COINS_PER_USD } from '../../../contract/ledger/rules';
 import { payoutRoutes } from '../../../contract/payouts/routes';
 import { isFresh } from '../../../contract/payouts/rules';
 import { queryFor } from '../../services/query.service';
@@ -33,11 +32,7 @@ export const useLocalMoney = (wanted: boolean): Unit['amount'] | undefined => {
   });
   const rate = data?.rate;
   return wanted && rate && isFresh(rate, serverNow())
-    ? coins =>
-        format.money(
-          (coins * Number(rate.perUsd)) / COINS_PER_USD,
-          data.currency,
-        )
+    ? coins => format.worth(coins, data.currency, rate.perUsd)
     : undefined;
 };
 

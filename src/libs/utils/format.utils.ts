@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getFixedT } from 'i18next';
 import { toAsciiDigits } from '../../../contract/digits';
 import { directionOf, type Language } from '../../../contract/languages';
-import { COINS_PER_USD } from '../../../contract/ledger/rules';
+import { moneyFor } from '../../../contract/payouts/rules';
 import { serverNow } from './server-time.utils';
 
 type Instant = string | Date;
@@ -16,6 +16,8 @@ export interface Format {
   money(amount: number | string, currency: string): string;
   /** An exchange rate, with the decimals that it is applied with. */
   rate(amount: string, currency: string): string;
+  /** What coins would pay in a currency. */
+  worth(coins: number, currency: string, perUsd: string): string;
   usd(coins: number): string;
   time(instant: Instant): string;
   date(instant: Instant): string;
@@ -33,7 +35,7 @@ export interface Format {
   leftToRight(text: string): string;
 }
 
-const COINS_PER_CENT = COINS_PER_USD / 100;
+const RATE_DECIMALS = 4;
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -56,21 +58,30 @@ const createFormat = (language: Language): Format => {
       ? `\u2066${text.replace(/[\u200f\u2066\u2069]/g, '')}\u2069`
       : text;
 
-  const currencies: Record<string, Format['number']> = {};
-  const money: Format['money'] = (amount, currency) => {
-    const value = Number(amount);
-    const usual = (currencies[currency] ??= numbers({
+  const currencies: Record<string, Intl.NumberFormat> = {};
+  const usualFormatOf = (currency: string): Intl.NumberFormat =>
+    (currencies[currency] ??= new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
     }));
-    // A few coins of cashback must not look like nothing.
-    const roundsAway =
-      value !== 0 && Math.abs(value) < 1 && usual(Math.abs(value)) === usual(0);
-    return leftToRight(
-      (roundsAway
-        ? numbers({ style: 'currency', currency, maximumSignificantDigits: 1 })
-        : usual)(value),
+  const money: Format['money'] = (amount, currency) =>
+    leftToRight(usualFormatOf(currency).format(Number(amount)));
+  const rate: Format['rate'] = (amount, currency) =>
+    leftToRight(
+      numbers({
+        style: 'currency',
+        currency,
+        maximumFractionDigits: RATE_DECIMALS,
+      })(Number(amount)),
     );
+  const worth: Format['worth'] = (coins, currency, perUsd) => {
+    const { maximumFractionDigits = 2 } =
+      usualFormatOf(currency).resolvedOptions();
+    const payable = moneyFor(coins, perUsd, maximumFractionDigits);
+    // A few coins of cashback must not look like nothing.
+    return coins !== 0 && Number(payable) === 0
+      ? rate(moneyFor(coins, perUsd, RATE_DECIMALS), currency)
+      : money(payable, currency);
   };
 
   const time = dates({ hour: 'numeric', minute: '2-digit' });
@@ -118,15 +129,9 @@ const createFormat = (language: Language): Format => {
     decimal: numbers({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     percent: numbers({ style: 'percent' }),
     money,
-    rate: (amount, currency) =>
-      leftToRight(
-        numbers({ style: 'currency', currency, maximumFractionDigits: 4 })(
-          Number(amount),
-        ),
-      ),
-    // Down to the cent, as a payout is, so that no sum looks larger than it pays.
-    usd: coins =>
-      money((coins - (coins % COINS_PER_CENT) || coins) / COINS_PER_USD, 'USD'),
+    rate,
+    worth,
+    usd: coins => worth(coins, 'USD', '1'),
     time,
     date,
     day,
