@@ -1,21 +1,16 @@
 import Coin from '../../assets/imgs/coin.svg';
 import { useUnit } from '../libs/hooks/useUnit';
-import { typeScale, type Tone, type TypeVariant } from '../libs/theme';
+import { typeScale, type TypeVariant } from '../libs/theme';
 import Label from './Label';
 import Row from './Row';
 
 interface AmountProps {
   coins: number;
   variant?: TypeVariant;
-  tone?: Tone;
 }
 
 /** A sum in the member's unit, behind the coin when that unit is coins. */
-const Amount: React.FC<AmountProps> = ({
-  coins,
-  variant = 'control',
-  tone,
-}) => {
+const Amount: React.FC<AmountProps> = ({ coins, variant = 'control' }) => {
   const unit = useUnit();
   const size = Math.max(16, Math.round(typeScale[variant].fontSize * 0.8));
   return (
@@ -29,7 +24,6 @@ const Amount: React.FC<AmountProps> = ({
       <Label
         variant={variant}
         weight="bold"
-        tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
         tabular={variant === 'balance'}

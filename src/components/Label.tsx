@@ -17,6 +17,9 @@ export interface LabelProps extends TextProps {
   ownDirection?: boolean;
 }
 
+/** iOS shrinks fitted text to nothing when its frame is rounded a hair below its line. */
+const LINE_SLACK = 0.05;
+
 const Label: React.FC<LabelProps> = ({
   variant = 'secondary',
   weight,
@@ -28,6 +31,8 @@ const Label: React.FC<LabelProps> = ({
   style,
   ...text
 }) => {
+  const { lineHeight = 0, ...font } = useTypeStyle(variant, weight);
+  const slack = text.adjustsFontSizeToFit ? LINE_SLACK : 0;
   const direction = useDirection();
   const writingDirection = ownDirection ? undefined : direction;
   return (
@@ -36,8 +41,12 @@ const Label: React.FC<LabelProps> = ({
       {...text}
       style={[
         styles.label,
-        useTypeStyle(variant, weight),
-        { color: useColors()[tone], writingDirection },
+        font,
+        {
+          color: useColors()[tone],
+          lineHeight: lineHeight - slack,
+          writingDirection,
+        },
         center && styles.center,
         fill && styles.fill,
         tabular && styles.tabular,

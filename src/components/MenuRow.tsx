@@ -18,6 +18,8 @@ export interface MenuRowProps extends Pick<
   tone?: Tone;
   /** Takes the chevron's place; null leaves it empty. */
   trailing?: React.ReactNode;
+  /** Given when the row is one of a set to choose from. */
+  chosen?: boolean;
   onPress?(): void;
 }
 
@@ -28,9 +30,11 @@ const MenuRow: React.FC<MenuRowProps> = ({
   value,
   tone,
   trailing,
+  chosen,
   onPress,
   ...access
 }) => {
+  const isChoice = chosen !== undefined;
   const style = [styles.row, { borderColor: useColors().hairline }];
   const content = (
     <>
@@ -50,7 +54,8 @@ const MenuRow: React.FC<MenuRowProps> = ({
           {value}
         </Label>
       ) : null}
-      {trailing === undefined && onPress ? (
+      {chosen && <Icon name="check-circle" tone="figure" />}
+      {trailing === undefined && onPress && !isChoice ? (
         <Icon name="chevron-right" tone="muted" />
       ) : (
         trailing
@@ -58,7 +63,13 @@ const MenuRow: React.FC<MenuRowProps> = ({
     </>
   );
   return onPress ? (
-    <Touchable {...access} onPress={() => onPress()} style={style}>
+    <Touchable
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={chosen}
+      {...access}
+      onPress={() => onPress()}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { TOUCH_TARGET, radius, space } from '../libs/theme';
 import type { ChoiceProps } from '../types/choice.types';
@@ -12,14 +12,7 @@ const Segments = <Value,>({
 }: ChoiceProps<Value>): React.ReactNode => {
   const colors = useColors();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      bounces={false}
-      showsHorizontalScrollIndicator={false}
-      style={[styles.bar, { borderColor: colors.hairline }]}
-      contentContainerStyle={styles.segments}
-    >
+    <View role="tablist" style={[styles.bar, { borderColor: colors.hairline }]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -33,8 +26,9 @@ const Segments = <Value,>({
             <Label
               weight={chosen ? 'semibold' : 'medium'}
               tone={chosen ? 'accent' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
-
               center
             >
               {option.label}
@@ -47,16 +41,15 @@ const Segments = <Value,>({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
-  segments: { flexGrow: 1 },
+  bar: { flexDirection: 'row', borderBottomWidth: 1 },
   segment: {
     flexGrow: 1,
-
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.s,

@@ -11,9 +11,15 @@ import Row from './Row';
 export interface SkeletonProps {
   rows?: number;
   rowHeight?: number;
+  /** Two upright tiles in each row, for a grid. */
+  tiles?: boolean;
 }
 
-const Skeleton: React.FC<SkeletonProps> = ({ rows = 4, rowHeight = 88 }) => {
+const Skeleton: React.FC<SkeletonProps> = ({
+  tiles,
+  rows = tiles ? 2 : 4,
+  rowHeight = 88,
+}) => {
   const { t } = useTranslation();
   const shade = { backgroundColor: useColors().track };
   const reducedMotion = useReducedMotion();
@@ -33,6 +39,19 @@ const Skeleton: React.FC<SkeletonProps> = ({ rows = 4, rowHeight = 88 }) => {
     return () => pulse.stop();
   }, [opacity, reducedMotion]);
 
+  const picture = <View style={[styles.picture, shade]} />;
+  const lines = (
+    <>
+      <View style={[styles.line, shade]} />
+      <View style={[styles.line, styles.short, shade]} />
+    </>
+  );
+  const tile = (
+    <Card style={styles.tile}>
+      {picture}
+      <Column gap="s">{lines}</Column>
+    </Card>
+  );
   return (
     <Animated.View
       accessible
@@ -41,23 +60,30 @@ const Skeleton: React.FC<SkeletonProps> = ({ rows = 4, rowHeight = 88 }) => {
       aria-label={t('common.loading')}
       style={[styles.rows, { opacity }]}
     >
-      {Array.from({ length: rows }, (_, index) => (
-        <Card key={index} style={{ minHeight: rowHeight }}>
-          <Row gap="m">
-            <View style={[styles.picture, shade]} />
-            <Column gap="s" fill>
-              <View style={[styles.line, shade]} />
-              <View style={[styles.line, styles.short, shade]} />
-            </Column>
+      {Array.from({ length: rows }, (_, index) =>
+        tiles ? (
+          <Row key={index} gap="m">
+            {tile}
+            {tile}
           </Row>
-        </Card>
-      ))}
+        ) : (
+          <Card key={index} style={{ minHeight: rowHeight }}>
+            <Row gap="m">
+              {picture}
+              <Column gap="s" fill>
+                {lines}
+              </Column>
+            </Row>
+          </Card>
+        ),
+      )}
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
   rows: { gap: space.m },
+  tile: { flex: 1, height: 180, justifyContent: 'space-between' },
   picture: { width: 44, height: 44, borderRadius: radius.m },
   line: { width: '70%', height: 12, borderRadius: radius.pill },
   short: { width: '40%' },
