@@ -4,8 +4,9 @@ import type { Page } from '../../contract/common';
 import Body from './Body';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
 import Loaded from './Loaded';
+import type { SkeletonProps } from './Skeleton';
 
-interface ShortListProps<Item> {
+interface ShortListProps<Item> extends SkeletonProps {
   query: UseQueryResult<Page<Item>>;
   empty: Omit<EmptyStateProps, 'action'>;
   /** Lays out the items, of which there is at least one. */
@@ -17,11 +18,12 @@ const ShortList = <Item,>({
   query,
   empty,
   children,
+  ...skeleton
 }: ShortListProps<Item>): React.ReactNode => {
   const { t } = useTranslation();
   return (
     <Body onRefresh={query.refetch}>
-      <Loaded query={query}>
+      <Loaded query={query} {...skeleton}>
         {({ items }) =>
           items.length > 0 ? (
             children(items)

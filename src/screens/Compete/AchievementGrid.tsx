@@ -20,6 +20,7 @@ const AchievementGrid: React.FC = () => {
   const unit = useUnit();
   return (
     <ShortList
+      tiles
       query={useApi(competeRoutes.achievements, {}, { keepOffline: true })}
       empty={{
         icon: 'medal-outline',
