@@ -10,6 +10,8 @@ export interface PhoneOptions {
   theme?: 'light' | 'dark';
   width?: number;
   timeZone?: string;
+  /** Runs before the app starts. */
+  prepare?(page: Page): Promise<void>;
 }
 
 export const launchBrowser = (): Promise<Browser> =>
@@ -39,6 +41,7 @@ export const openPhone = async (
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();
+  await options.prepare?.(page);
   await page.goto(`${url}/app.html${token ? `#token=${token}` : ''}`);
   return page;
 };

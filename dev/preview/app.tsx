@@ -5,10 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDirection, useLanguage } from '../../src/libs/hooks/useLanguage';
 import { beginSession } from '../../src/services/session.service';
 import DevApp from '../phone/DevApp';
-import { findMisfits } from './misfits';
-
-// For `npm run screens -- --fit`.
-Object.assign(window, { findMisfits });
+import './remote-control';
 
 const fontUrls = import.meta.glob<string>(
   [

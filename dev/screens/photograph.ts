@@ -86,15 +86,19 @@ const playScene = async (
     locale: language,
     theme,
     width: Number(flags.width),
+    prepare: async blank => {
+      if (flags['large-text']) {
+        await blank.addInitScript(
+          'if (window === top) sessionStorage.fontScale = 1.3',
+        );
+      }
+      await scene.prepare?.(blank, setting);
+    },
   });
   page.setDefaultTimeout(15_000);
   page.on('pageerror', error =>
     problems.push(`${scene.name}: ${error.message}`),
   );
-  if (flags['large-text']) {
-    await page.addInitScript('sessionStorage.fontScale = 1.3');
-    await page.reload();
-  }
 
   const t = appWording(language);
   const pictureOf = (screen: string): string =>
@@ -119,7 +123,7 @@ const playScene = async (
           await checkAccess(page, pictureOf(screen));
         }
         if (flags.fit) {
-          const misfits = await page.evaluate<string[]>('findMisfits()');
+          const misfits = await page.evaluate<string[]>('remote.findMisfits()');
           problems.push(
             ...misfits.map(misfit => `${pictureOf(screen)}: ${misfit}`),
           );

@@ -25,5 +25,7 @@ export interface Scene {
   name: string;
   /** The seeded member unless given; null starts at Welcome. */
   who?(setting: Setting): SignedIn | null | Promise<SignedIn>;
+  /** Runs before the app starts. */
+  prepare?(page: Page, setting: Setting): unknown;
   play(take: Take): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signInAs, type SignedIn } from '../api-client';
 import { sendCallbackFor } from '../partners/stand-in-partner';
-import { SAMPLE_MARKETS } from '../partners/surveys/sample-markets';
+import { studyTitle } from '../partners/surveys/sample-markets';
 import type { Scene, Take } from './scene';
 
 /** A scene for someone who answers in its language and has tried nothing yet, so that every take starts alike. */
@@ -38,7 +38,7 @@ export const openStudy = (
 ): Promise<void> =>
   page
     .getByRole('button', {
-      name: SAMPLE_MARKETS[language][1].split('|')[index],
+      name: studyTitle(language, index),
     })
     .last()
     .click();

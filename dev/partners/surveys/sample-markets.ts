@@ -74,3 +74,8 @@ export const SAMPLE_MARKETS: Record<
     '스트리밍 이용 습관|장보기|모바일 뱅킹|전기차|반려동물과의 생활|휴가 계획|재택근무|간식과 음료',
   ],
 };
+
+export const studyTitle = (
+  language: Language,
+  index: number,
+): string | undefined => SAMPLE_MARKETS[language][1].split('|')[index];

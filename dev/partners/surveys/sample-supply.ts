@@ -3,7 +3,7 @@ import type { Condition } from '../../../contract/surveys/matching';
 import type { Trait } from '../../../contract/surveys/questions';
 import type { Topic } from '../../../contract/surveys/topics';
 import type { PanelId, PanelSurvey } from './panels.contract';
-import { SAMPLE_MARKETS } from './sample-markets';
+import { SAMPLE_MARKETS, studyTitle } from './sample-markets';
 
 type Study = [
   id: string,
@@ -169,11 +169,7 @@ const surveyOf = (
 
 const worldwide = (index: number): PanelSurvey[] =>
   LANGUAGES.map(language =>
-    surveyOf(
-      WORLDWIDE[index] as Study,
-      language,
-      SAMPLE_MARKETS[language][1].split('|')[index],
-    ),
+    surveyOf(WORLDWIDE[index] as Study, language, studyTitle(language, index)),
   );
 
 export const STANDING_SUPPLY: PanelSurvey[] = [

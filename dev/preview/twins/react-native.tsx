@@ -40,12 +40,13 @@ const scaledType = ({
 const shrinkToFit = (element: HTMLElement, fontSize: number): void => {
   const words = document.createRange();
   words.selectNodeContents(element);
-  for (let size = fontSize; size >= fontSize * SMALLEST_FIT; size -= 0.25) {
-    element.style.fontSize = `${size}px`;
-    const room = element.getBoundingClientRect().width;
-    if (words.getBoundingClientRect().width <= room + 0.01) {
-      return;
-    }
+  Object.assign(element.style, { fontSize: `${fontSize}px`, width: '' });
+  const needed = words.getBoundingClientRect().width;
+  const room = element.getBoundingClientRect().width;
+  if (needed > room + 0.01) {
+    // The box keeps asking for its full width, as on a phone.
+    element.style.width = `${needed}px`;
+    element.style.fontSize = `${fontSize * Math.max(SMALLEST_FIT, (room - 0.5) / needed)}px`;
   }
 };
 

@@ -9,7 +9,8 @@ import { signInAs } from '../../api-client';
 import { sendCallbackFor } from '../../partners/stand-in-partner';
 import type { Stage } from '../../stage';
 import { addVirtualAuthenticator } from '../../virtual-authenticator';
-import type { Scene, Take } from '../scene';
+import type { Scene } from '../scene';
+import { shootSheet } from '../steps';
 
 const newAddress = (): string => `new${randomInt(1e5)}@sayworth.test`;
 
@@ -23,17 +24,6 @@ const codeSentTo = async (stage: Stage, email: string): Promise<string> => {
     }
     await sleep(50, undefined, { signal });
   }
-};
-
-/** Opens a sheet, photographs it and closes it. */
-const shootSheet = async (
-  { page, tap, shoot }: Take,
-  key: string,
-  screen: string,
-): Promise<void> => {
-  await tap(key);
-  await shoot(screen);
-  await page.keyboard.press('Escape');
 };
 
 const welcome: Scene = {
@@ -109,6 +99,11 @@ const settings: Scene = {
     const { page, t, tap, shoot } = take;
     await tap('common.settings');
     await shoot('settings');
+    await page
+      .getByText(t('accounts.settings.language'), { exact: true })
+      .click();
+    await shoot('settings-language');
+    await page.keyboard.press('Escape');
     await shootSheet(
       take,
       'accounts.settings.surveyLanguages',
@@ -130,21 +125,7 @@ const passkeys: Scene = {
     const { page, t, tap, shoot } = take;
     await addVirtualAuthenticator(page);
     await tap('common.settings');
-    await page.route(
-      '**/me/passkeys',
-      async route => {
-        await shoot('passkeys-loading');
-        await route.abort();
-        await page.context().setOffline(true);
-      },
-      { times: 1 },
-    );
     await tap('accounts.passkeys.title');
-    await page.getByText(t('common.loadFailed')).last().waitFor();
-    await shoot('passkeys-offline');
-    await page.context().setOffline(false);
-    await page.getByText(t('accounts.passkeys.none')).waitFor();
-    await shoot('passkeys-empty');
     await tap('accounts.passkeys.add');
     await page.getByLabel(t('accounts.passkeys.remove')).waitFor();
     await page

@@ -2,9 +2,9 @@ import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { limitsSection } from '../../../server/libs/limits';
 import type { SignedIn } from '../../api-client';
-import { shootReadStates } from '../read-states';
 import type { Scene, Setting, Take } from '../scene';
-import { memberOwedCoins, openTab, press, waitForText } from './support-props';
+import { openTab, press, waitForText } from '../steps';
+import { memberOwedCoins, owedSurveyTitle } from './member-owed-coins';
 
 /** Every take credits a claim, which over all languages would pass the daily cap. */
 export const uncappedAgent = async ({
@@ -84,11 +84,6 @@ const browseQueue = async (take: Take): Promise<void> => {
   await press(take, 'common.done');
   await openTab(take, 'agent.queue.mine');
   await shoot('agent-queue-empty');
-  await shootReadStates(take, {
-    screen: 'agent-queue',
-    reads: /\/agent\//,
-    open: () => openQueue(take),
-  });
 };
 
 const settleClaim = async (take: Take): Promise<void> => {
@@ -110,10 +105,7 @@ const settleClaim = async (take: Take): Promise<void> => {
   await openQueue(take);
   await press(take, 'agent.search.title');
   await shoot('agent-search-start');
-  await page.getByRole('textbox').fill('xylophone');
-  await waitForText(page, t('agent.search.none'));
-  await shoot('agent-search-empty');
-  await page.getByRole('textbox').fill('pet food');
+  await page.getByRole('textbox').fill(owedSurveyTitle(take));
   await waitForText(page, String(ticket.number));
   await shoot('agent-search');
 

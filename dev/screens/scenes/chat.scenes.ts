@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { chatRoutes } from '../../../contract/chat/routes';
 import { signInAs, type SignedIn } from '../../api-client';
 import { holdText } from '../hold';
-import { shootReadStates } from '../read-states';
 import type { Scene, Setting, Take } from '../scene';
-import { openTab } from './support-props';
+import { openTab } from '../steps';
 
 const openChat = async ({ tap }: Take): Promise<void> => {
   await tap('common.tabs.More');
@@ -42,9 +41,6 @@ export const chatScenes: Scene[] = [
       const { page, tap, shoot } = take;
       await openChat(take);
       await shoot('chat');
-      await tap('chat.blocks');
-      await shoot('chat-blocks-empty');
-      await tap('common.back');
       await holdMessage(take);
       await shoot('chat-message');
       await tap('chat.report');
@@ -53,10 +49,6 @@ export const chatScenes: Scene[] = [
       await page.keyboard.press('Escape');
       await page.getByRole('textbox').fill('Ha '.repeat(170));
       await shoot('chat-too-long');
-      await page.getByRole('textbox').clear();
-      await page.context().setOffline(true);
-      await page.getByRole('status').last().waitFor();
-      await shoot('chat-offline');
     },
   },
   {
@@ -96,25 +88,6 @@ export const chatScenes: Scene[] = [
       await take.shoot('chat-muted');
       await take.tap('chat.blocks');
       await take.shoot('chat-blocks');
-    },
-  },
-  {
-    name: 'chat-states',
-    who: ({ cast }) => cast.moderator,
-    play: async take => {
-      const empty = { items: [], nextCursor: null };
-      await shootReadStates(take, {
-        screen: 'chat',
-        reads: /\/chat\/rooms\//,
-        empty,
-        open: () => openChat(take),
-      });
-      await shootReadStates(take, {
-        screen: 'chat-reports',
-        reads: /\/chat\/reports$/,
-        empty,
-        open: () => openChat(take).then(() => take.tap('chat.moderation')),
-      });
     },
   },
 ];

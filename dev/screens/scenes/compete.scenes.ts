@@ -1,40 +1,16 @@
-import { shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
+import { goToTab } from '../steps';
 
-const NOTHING = {
-  items: [],
-  nextCursor: null,
-  me: { rank: null, coins: 0 },
-  resetsAt: null,
-};
-
-/** A segment as the seed fills it, then whatever `explore` finds from there, then its other states. */
+/** A segment as the seed fills it, then whatever `explore` finds from there. */
 const segmentScene = (
   segment: string,
   explore?: (take: Take) => Promise<void>,
 ): Scene => ({
   name: `compete-${segment}`,
   play: async take => {
-    const open = async (): Promise<void> => {
-      for (const key of [
-        'common.tabs.Compete',
-        `compete.segments.${segment}`,
-      ]) {
-        await take.page
-          .getByRole('tab', { name: take.t(key) })
-          .first()
-          .click();
-      }
-    };
-    await open();
+    await goToTab(take, 'Compete', segment);
     await take.shoot(segment);
     await explore?.(take);
-    await shootReadStates(take, {
-      screen: segment,
-      reads: new RegExp(`/${segment}(/\\w+)?$`),
-      empty: NOTHING,
-      open,
-    });
   },
 });
 

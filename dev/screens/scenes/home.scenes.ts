@@ -3,46 +3,41 @@ import { addMinutes } from 'date-fns';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import type { DisplayUnit } from '../../../contract/accounts/schemas';
 import { signInAs } from '../../api-client';
-import { answerWith, shootReadStates } from '../read-states';
 import type { Scene } from '../scene';
-
-const NO_ITEMS = { items: [], nextCursor: null };
+import { answerWith, goToTab, press } from '../steps';
 
 export const homeScenes: Scene[] = [
   {
     name: 'home',
     play: async take => {
       const { page, t, shoot } = take;
-      const open = (): Promise<void> =>
-        page.getByText(t('bonuses.balance')).waitFor();
-      await open();
+      await page.getByText(t('bonuses.balance')).waitFor();
       await shoot('home');
+      await goToTab(take, 'Earn', 'missions');
+      await shoot('missions');
 
-      await page.context().setOffline(true);
-      await page.getByRole('button', { disabled: true }).first().waitFor();
-      await shoot('home-offline');
-      await page.context().setOffline(false);
-
-      await shootReadStates(take, {
-        screen: 'home',
-        reads: /\/(daily|drops|missions)$/,
-        open,
-      });
+      const refusal = { code: 'drop_ended', message: 'Drop ended' };
+      await page.route(/\/claim$/, answerWith(take, refusal, 409));
+      await goToTab(take, 'Home');
+      await press(take, 'bonuses.claim');
+      await page.getByRole('alert').waitFor();
+      await shoot('home-refused');
     },
   },
   {
     name: 'home-first-day',
     who: ({ stage }) =>
       signInAs(stage.url, { email: `${randomUUID()}@sayworth.test` }),
-    play: async take => {
-      const { stage, page, t, tap, shoot } = take;
-      const nextStartsAt = addMinutes(stage.clock.now(), 134);
-      await page.route(
+    prepare: (page, setting) =>
+      page.route(
         /\/drops$/,
-        answerWith(take, { ...NO_ITEMS, nextStartsAt }),
-      );
-      await page.getByText(t('bonuses.balance')).waitFor();
-      await page.reload();
+        answerWith(setting, {
+          items: [],
+          nextCursor: null,
+          nextStartsAt: addMinutes(setting.stage.clock.now(), 134),
+        }),
+      ),
+    play: async ({ page, t, tap, shoot }) => {
       await tap('bonuses.claimAmount', { amount: 15 });
       await page.getByText(t('bonuses.claimed'), { exact: true }).waitFor();
       await page
@@ -53,7 +48,8 @@ export const homeScenes: Scene[] = [
   },
   {
     name: 'home-dollars',
-    play: async ({ cast, page, t, tap, shoot }) => {
+    play: async take => {
+      const { cast, page, t, shoot } = take;
       const show = (displayUnit: DisplayUnit): Promise<unknown> =>
         cast.member.call(accountRoutes.updateMe, { body: { displayUnit } });
       await page.getByText(t('bonuses.balance')).waitFor();
@@ -62,43 +58,18 @@ export const homeScenes: Scene[] = [
         await page.reload();
         await page.getByRole('img', { name: /\$|US/ }).first().waitFor();
         await shoot('home-dollars');
-        for (const [key, screen] of [
-          ['common.tabs.Compete', 'races'],
-          ['compete.segments.leaderboards', 'leaderboards'],
-          ['compete.segments.achievements', 'achievements'],
+        for (const [tab, segment] of [
+          ['Compete', 'races'],
+          ['Compete', 'leaderboards'],
+          ['Compete', 'achievements'],
+          ['Earn', 'missions'],
         ] as const) {
-          await page
-            .getByRole('tab', { name: t(key) })
-            .first()
-            .click();
-          await shoot(`${screen}-dollars`);
+          await goToTab(take, tab, segment);
+          await shoot(`${segment}-dollars`);
         }
-        await tap('common.tabs.Earn');
-        await page
-          .getByRole('tab', { name: t('common.earn.missions') })
-          .click();
-        await shoot('missions-dollars');
       } finally {
         await show('coins');
       }
-    },
-  },
-  {
-    name: 'missions',
-    play: async take => {
-      const open = async (): Promise<void> => {
-        for (const key of ['common.tabs.Earn', 'common.earn.missions']) {
-          await take.page.getByRole('tab', { name: take.t(key) }).click();
-        }
-      };
-      await open();
-      await take.shoot('missions');
-      await shootReadStates(take, {
-        screen: 'missions',
-        reads: /\/missions$/,
-        empty: NO_ITEMS,
-        open,
-      });
     },
   },
 ];

@@ -4,6 +4,7 @@ import { chatScenes } from './chat.scenes';
 import { competeScenes } from './compete.scenes';
 import { homeScenes } from './home.scenes';
 import { offerScenes } from './offers.scenes';
+import { statesScenes } from './states.scenes';
 import { supportScenes } from './support.scenes';
 import { surveyScenes } from './surveys.scenes';
 import { walletScenes } from './wallet.scenes';
@@ -18,4 +19,5 @@ export const SCENES: Scene[] = [
   ...walletScenes,
   ...supportScenes,
   ...chatScenes,
+  ...statesScenes,
 ];

@@ -2,10 +2,10 @@ import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
 import { orNotFound } from '../../../server/libs/refusal';
 import type { SignedIn } from '../../api-client';
-import { answerWith, shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
+import { answerWith, goTo, goToTab, press, waitForText } from '../steps';
 import { agentScenes, uncappedAgent } from './agent.scenes';
-import { memberOwedCoins, press, waitForText } from './support-props';
+import { memberOwedCoins, owedSurveyTitle } from './member-owed-coins';
 
 const openSupport = async ({ tap }: Take): Promise<void> => {
   await tap('common.tabs.More');
@@ -13,11 +13,8 @@ const openSupport = async ({ tap }: Take): Promise<void> => {
 };
 
 const shootClaim = async (take: Take): Promise<void> => {
-  const { page, t, tap, shoot } = take;
-  for (const tab of ['common.tabs.Earn', 'common.earn.surveys']) {
-    await page.getByRole('tab', { name: t(tab) }).click();
-  }
-  await tap('surveys.mine.title');
+  const { page, t, shoot } = take;
+  await goTo(take, 'MySurveys');
   await press(take, 'surveys.attempt.claim');
   await waitForText(page, t('support.form.sendClaim'));
   await shoot('new-ticket-claim');
@@ -31,12 +28,12 @@ const writeTicket = async (take: Take): Promise<void> => {
   await shoot('new-ticket-errors');
   await press(take, 'support.form.attachSurvey');
   await shoot('new-ticket-attach');
-  await page.getByRole('button', { name: 'Pet food brands' }).click();
+  await page.getByRole('button', { name: owedSurveyTitle(take) }).click();
   await tap('support.categories.missing_coins');
   await page.getByRole('textbox', { name: t('support.form.subject') }).fill(
     t('support.form.subjectAbout', {
       topic: t('support.categories.missing_coins'),
-      title: 'Pet food brands',
+      title: owedSurveyTitle(take),
     }),
   );
   await page
@@ -96,12 +93,8 @@ const ticketScene = (): Scene => {
     play: async take => {
       const { page, t, shoot } = take;
       await shootClaim(take);
-      await shootReadStates(take, {
-        screen: 'tickets',
-        reads: /\/tickets$/,
-        empty: { items: [], nextCursor: null },
-        open: () => openSupport(take),
-      });
+      await goToTab(take, 'More');
+      await openSupport(take);
       await writeTicket(take);
       await settle(take, member);
       await shoot('ticket');
@@ -134,7 +127,7 @@ export const supportScenes: Scene[] = [
       await page.context().setOffline(true);
       await press(take, 'common.send');
       await waitForText(page, t('support.unsent.waiting'));
-      await shoot('ticket-offline');
+      await shoot('ticket-unsent');
     },
   },
   ...agentScenes,

@@ -3,12 +3,10 @@ import { panelRoutes } from '../../partners/surveys/panels.contract';
 import { translate } from '../../partners/surveys/questionnaire-wording';
 import { devRoutes } from '../../routes.contract';
 import { fillSampleProfile } from '../../seed/surveys.seed';
-import { shootReadStates } from '../read-states';
 import type { Scene, Take } from '../scene';
 import {
   newcomerScene,
   openList,
-  openMySurveys,
   openStudy,
   shootOutcome,
 } from '../survey-steps';
@@ -26,13 +24,6 @@ const answerPanel = async (
   }
 };
 
-const openProfile = async ({ tap }: Take): Promise<void> => {
-  await tap('profile.better.title');
-  await tap('profile.title');
-};
-
-const NOTHING = { items: [], nextCursor: null };
-
 export const surveyScenes: Scene[] = [
   newcomerScene('surveys-member', async (take, member) => {
     const { page, tap, shoot } = take;
@@ -46,7 +37,8 @@ export const surveyScenes: Scene[] = [
     await shoot('surveys-alerts-rate');
     await page.getByRole('radio').first().click();
     await tap('common.back');
-    await openProfile(take);
+    await tap('profile.better.title');
+    await tap('profile.title');
     await shoot('surveys-profile');
     for (const question of ['postcode', 'income', 'pets', 'health']) {
       await tap(`profile.questions.${question}.name`);
@@ -100,9 +92,6 @@ export const surveyScenes: Scene[] = [
       .waitFor();
     await shoot('surveys-list-arrivals');
     await member.call(panelRoutes.restore);
-    await page.context().setOffline(true);
-    await page.getByRole('status').last().waitFor();
-    await shoot('surveys-list-offline');
   }),
   newcomerScene('surveys-attempts', async (take, member) => {
     const { page, t, tap, shoot } = take;
@@ -164,35 +153,5 @@ export const surveyScenes: Scene[] = [
       });
       await shootOutcome(take, status);
     }
-  }),
-  newcomerScene('surveys-states', async take => {
-    await shootReadStates(take, {
-      screen: 'surveys-profile',
-      reads: /\/me\/answers$/,
-      open: () => openList(take).then(() => openProfile(take)),
-    });
-    await shootReadStates(take, {
-      screen: 'surveys-alerts',
-      reads: /\/me\/survey-alerts$/,
-      open: () => openList(take).then(() => take.tap('surveys.alerts.title')),
-    });
-    await take.page.route('**/me/survey-matches', () => {});
-    await shootReadStates(take, {
-      screen: 'surveys-list',
-      reads: /\/surveys(\?|$)/,
-      empty: NOTHING,
-      open: () => openList(take),
-    });
-    await shootReadStates(take, {
-      screen: 'surveys-mine',
-      reads: /\/attempts(\?|$)/,
-      empty: NOTHING,
-      open: () => openMySurveys(take),
-    });
-    await shootReadStates(take, {
-      screen: 'surveys-sheet',
-      reads: /\/surveys\/[^/]+$/,
-      open: () => take.tap('surveys.card.details'),
-    });
   }),
 ];

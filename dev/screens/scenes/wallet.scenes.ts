@@ -1,54 +1,8 @@
 import { accountRoutes } from '../../../contract/accounts/routes';
 import { sendCallbackFor } from '../../partners/stand-in-partner';
-import type { Scene, Take } from '../scene';
-import {
-  cashOutScenes,
-  memberWith,
-  openFromWallet,
-  paidRequest,
-} from './cash-out.scenes';
-
-const WALLET_READS =
-  /\/(ledger|earnings|withdrawals|payout-methods|gift-cards)/;
-
-const LISTS = {
-  withdraw: 'payouts.withdraw',
-  'gift-cards': 'payouts.giftCards',
-  requests: 'payouts.requests',
-};
-
-const shootLists = async (take: Take, state: string): Promise<void> => {
-  for (const [screen, key] of Object.entries(LISTS)) {
-    await openFromWallet(take, key);
-    await take.shoot(`${screen}-${state}`);
-    await take.tap('common.back');
-  }
-};
-
-/** Each list of the wallet as it looks while loading, or when that fails. */
-const listStates = (state: 'loading' | 'error'): Scene => ({
-  name: `wallet-${state}`,
-  who: () => null,
-  play: async take => {
-    const { page, stage, cast, tap, shoot } = take;
-    await page.route(WALLET_READS, route =>
-      state === 'error'
-        ? route.fulfill({
-            status: 500,
-            headers: { 'x-server-time': String(Date.now()) },
-            json: {},
-          })
-        : undefined,
-    );
-    await cast.member.call(accountRoutes.updateMe, {
-      body: { language: take.language },
-    });
-    await page.goto(`${stage.url}/app.html?again#token=${cast.member.token}`);
-    await tap('common.tabs.Wallet');
-    await shoot(`wallet-${state}`);
-    await shootLists(take, state);
-  },
-});
+import type { Scene } from '../scene';
+import { goToTab } from '../steps';
+import { cashOutScenes, memberWith, paidRequest } from './cash-out.scenes';
 
 export const walletScenes: Scene[] = [
   {
@@ -79,18 +33,28 @@ export const walletScenes: Scene[] = [
     },
   },
   {
-    name: 'wallet-offline',
-    play: async ({ page, tap, shoot }) => {
-      await tap('common.tabs.Wallet');
-      await page.getByRole('slider').waitFor();
-      await page.context().setOffline(true);
-      await page.getByRole('status').last().waitFor();
-      await shoot('wallet-offline');
+    name: 'wallet-local',
+    who: async setting => {
+      const member = await memberWith(setting, 112_480, 'ID');
+      await member.call(accountRoutes.updateMe, {
+        body: { displayUnit: 'local' },
+      });
+      return member;
+    },
+    play: async take => {
+      await goToTab(take, 'Wallet');
+      await take.shoot('wallet-local');
+      await goToTab(take, 'Home');
+      await take.shoot('home-local');
+      await goToTab(take, 'Earn', 'offers');
+      await take.shoot('offers-local');
+      await goToTab(take, 'Compete', 'races');
+      await take.shoot('races-local');
     },
   },
   {
     name: 'wallet-empty',
-    who: setting => memberWith(setting, 0, 'FJ'),
+    who: setting => memberWith(setting, 0),
     play: async take => {
       await take.tap('common.tabs.Wallet');
       await take.page
@@ -98,7 +62,6 @@ export const walletScenes: Scene[] = [
         .last()
         .scrollIntoViewIfNeeded();
       await take.shoot('wallet-empty');
-      await shootLists(take, 'empty');
     },
   },
   {
@@ -138,7 +101,5 @@ export const walletScenes: Scene[] = [
       }
     },
   },
-  listStates('loading'),
-  listStates('error'),
   ...cashOutScenes,
 ];

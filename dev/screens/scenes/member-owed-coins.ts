@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { addHours, addMinutes, subDays } from 'date-fns';
-import type { Page } from 'playwright-core';
 import { finishPath } from '../../../contract/surveys/attempts';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { signInAs, type SignedIn } from '../../api-client';
 import { panelRoutes } from '../../partners/surveys/panels.contract';
-import type { Setting, Take } from '../scene';
+import { studyTitle } from '../../partners/surveys/sample-markets';
+import type { Setting } from '../scene';
+
+export const owedSurveyTitle = ({ language }: Setting): string =>
+  studyTitle(language, 4) ?? '';
 
 /** A new member who finished a survey three days ago, and has heard nothing. */
-export const memberOwedCoins = async ({
-  stage,
-  language,
-}: Setting): Promise<SignedIn & { attemptId: string }> => {
+export const memberOwedCoins = async (
+  setting: Setting,
+): Promise<SignedIn & { attemptId: string }> => {
+  const { stage, language } = setting;
   const { clock, url } = stage;
   const id = randomUUID().slice(0, 8);
   const present = clock.now();
@@ -35,7 +38,7 @@ export const memberOwedCoins = async ({
       {
         id,
         language,
-        title: 'Pet food brands',
+        title: owedSurveyTitle(setting),
         topic: 'pets',
         coins: 1100,
         minutes: 13,
@@ -50,23 +53,3 @@ export const memberOwedCoins = async ({
   clock.set(present);
   return { ...member, attemptId: attempt.id };
 };
-
-export const press = (
-  { page, t }: Take,
-  key: string,
-  values?: Record<string, unknown>,
-): Promise<void> =>
-  page
-    .getByRole('button', { name: t(key, values), exact: true })
-    .last()
-    .click();
-
-export const waitForText = (page: Page, text: string): Promise<void> =>
-  page.getByText(text).filter({ visible: true }).last().waitFor();
-
-/** For a tab whose name, in some language, is also part of a button's. */
-export const openTab = ({ page, t }: Take, key: string): Promise<void> =>
-  page
-    .getByRole('tab', { name: t(key) })
-    .last()
-    .click();
