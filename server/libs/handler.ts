@@ -9,6 +9,7 @@ export interface Client {
   userAgent: string;
   deviceId: string | null;
   deviceKind: DeviceKind;
+  idempotencyKey: string | undefined;
 }
 
 type Checked<R extends Route> = RouteRequest<R> & {

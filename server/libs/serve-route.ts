@@ -26,6 +26,7 @@ const clientOf = (request: Request): Client => ({
   userAgent: request.get('user-agent')?.slice(0, 400) ?? '',
   deviceId: shortHeader(request, DEVICE_ID_HEADER) ?? null,
   deviceKind: request.get(DEVICE_KIND_HEADER) === 'tablet' ? 'tablet' : 'phone',
+  idempotencyKey: shortHeader(request, IDEMPOTENCY_HEADER),
 });
 
 const checkAccess = (route: Route, caller: Caller): void => {
@@ -81,7 +82,7 @@ export const serveRoute = (
       });
     };
 
-    const key = isWrite && shortHeader(request, IDEMPOTENCY_HEADER);
+    const key = isWrite && checked.client.idempotencyKey;
     const content = [route.method, route.path, input];
     response.json(
       await (key
