@@ -5,7 +5,7 @@ import {
   type Ranked,
   type SurveyOrder,
 } from '../../../contract/surveys/ranking';
-import { inSlices } from '../breathing';
+import { inSlices } from '../../libs/slices';
 import { matchOf, type Listing, type Match, type Seeker } from './listing';
 import { Sieve } from './sieve';
 

@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { subDays } from 'date-fns';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
+import { inSlices } from '../../libs/slices';
 import { pollFeed } from '../../partners/feed.service';
-import { inSlices } from '../breathing';
 import { feedItemSchema } from './feed-item';
 import { panelsWith, type Survey } from './survey';
 import {

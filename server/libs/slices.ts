@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const SLICE = 500;
 
@@ -10,7 +10,7 @@ export const inSlices = async <Item>(
   for (let offset = 0; offset < items.length; offset += SLICE) {
     await work(items.slice(offset, offset + SLICE), offset);
     if (items.length > SLICE) {
-      await breathe();
+      await nextTurn();
     }
   }
 };
