@@ -74,6 +74,13 @@ export const storeRates = async (
       problem: 'It is in the future',
     });
   }
+  // A table that lists its own base at another rate is against some other currency.
+  if ((table.rates[table.base] ?? '1') !== '1') {
+    throw new Refusal('invalid_input', {
+      field: 'base',
+      problem: `The rate of ${table.base} is not 1, so name the currency that these rates are against`,
+    });
+  }
   const { USD: dollar, ...others } = { ...table.rates, [table.base]: '1' };
   if (!dollar) {
     throw new Refusal('invalid_input', {

@@ -1,12 +1,17 @@
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { isFresh } from '../../../contract/payouts/rules';
-import { currencySchema, giftSchema } from '../../../contract/payouts/schemas';
-import { Problem } from '../../libs/problem';
+import {
+  currencySchema,
+  giftSchema,
+  type Rate,
+} from '../../../contract/payouts/schemas';
+import { Problem, problemsIn } from '../../libs/problem';
 import {
   giftCardsSection,
   positiveDecimalSchema,
 } from '../../payouts/payouts.config';
+import { freshRates } from '../../payouts/rates.service';
 import { withChange, type Change } from '../context';
 import { dateCell, decimalCell, exactCell } from '../files/cells';
 import { readCsv } from '../files/csv-file';
@@ -14,6 +19,7 @@ import { refuseFile } from '../files/text-file';
 import { counted, print, withProgress } from '../output';
 
 const CODES_PER_STATEMENT = 1000;
+const LARGEST_USUAL_MOVE = 0.1;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 const symbolOf = (currency: string): string =>
@@ -65,9 +71,29 @@ const importGiftCodes = async (
   return summary;
 };
 
+/** A slipped point, or a table the wrong way round, would be paid out. */
+const refuseJumps = (
+  before: Map<string, Rate>,
+  after: Map<string, Rate>,
+): void => {
+  const jumps = [...after].flatMap(([currency, { perUsd }]) => {
+    const last = before.get(currency)?.perUsd ?? perUsd;
+    return Math.abs(Number(perUsd) / Number(last) - 1) > LARGEST_USUAL_MOVE
+      ? `1 USD would go from ${last} to ${perUsd} ${currency}`
+      : [];
+  });
+  if (jumps.length > 0) {
+    throw problemsIn(
+      'Nothing has changed. If these rates are right, add --allow-jumps:',
+      jumps,
+    );
+  }
+};
+
 const importRates = async (
   { app, core, record }: Change,
   file: string,
+  allowJumps: boolean,
 ): Promise<string> => {
   const currency = z
     .string()
@@ -99,7 +125,13 @@ const importRates = async (
     throw refuseFile(file, faults);
   }
 
+  const inUse = (): Promise<Map<string, Rate>> =>
+    freshRates(core.db, [...CURRENCIES], core.clock.now());
+  const before = await inUse();
   const stored = await app.payouts.storeRates({ base, date, rates });
+  if (!allowJumps) {
+    refuseJumps(before, await inUse());
+  }
   const lines = Object.entries(rates).map(
     ([code, rate]) => `1 ${base} = ${rate} ${code}`,
   );
@@ -131,7 +163,8 @@ export const addImportCommands = (program: Command): void => {
     .command('rates')
     .description('store a day’s exchange rates; newer ones are kept')
     .argument('<file>', 'columns: currency, rate, and optionally base and date')
-    .action((file: string) =>
-      withChange(change => importRates(change, file)).then(print),
+    .option('--allow-jumps', 'take a rate that has moved by over 10%')
+    .action((file: string, { allowJumps = false }: { allowJumps?: boolean }) =>
+      withChange(change => importRates(change, file, allowJumps)).then(print),
     );
 };

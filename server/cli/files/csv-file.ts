@@ -66,6 +66,20 @@ const findHeader = (
     )
     .find(({ names }) => required.every(name => names.includes(name)));
 
+const findHeaderFaults = (names: string[], columns: string[]): string[] =>
+  columns.flatMap(column => {
+    if (names.includes(column)) {
+      return names.indexOf(column) === names.lastIndexOf(column)
+        ? []
+        : `Two columns are "${column}"`;
+    }
+    // Passing over "Card PIN" would stock cards that nobody can use.
+    const near = names.find(name => name.split(/[\W_]/).includes(column));
+    return near
+      ? `Name the column "${near}" just "${column}", or remove it`
+      : [];
+  });
+
 /**
  * Reads the columns that the schema names, in any order and letter case. An
  * empty cell is `undefined`. One faulty row refuses the file.
@@ -87,9 +101,10 @@ export const readCsv = async <Schema extends z.ZodObject>(
   const schema = schemaFor(delimiter);
   const columns = Object.keys(schema.shape);
   const width = names.findLastIndex(Boolean) + 1;
-  const faults: Fault[] = columns
-    .filter(name => names.indexOf(name) !== names.lastIndexOf(name))
-    .map(name => ({ line: index + 1, message: `Two columns are "${name}"` }));
+  const faults: Fault[] = findHeaderFaults(names, columns).map(message => ({
+    line: index + 1,
+    message,
+  }));
 
   const readRow = (line: number, cells: string[]): Row<Schema>[] => {
     const input = columns.map(

@@ -8,7 +8,8 @@ const { sayworth, fileWith } = commandFor(server);
 
 const importCodes = content =>
   sayworth('import', 'gift-codes', 'books', fileWith(content));
-const importRates = content => sayworth('import', 'rates', fileWith(content));
+const importRates = (content, ...flags) =>
+  sayworth('import', 'rates', fileWith(content), ...flags);
 
 const stock = async () =>
   (await server.core.db.rows('SELECT * FROM gift_codes ORDER BY id')).map(
@@ -74,6 +75,7 @@ test.each([
   ['line 4: Not UTF-8', Buffer.from(`${CLEAN}5,ÄÖ`, 'latin1')],
   ['line 2: currency: The card is in USD', 'value,code,currency\n5,ZZ,eur'],
   ['line 1: Two columns are "code"', 'value,code,Code\n5,A,B'],
+  ['Name the column "card pin" just "pin"', 'value,code,Card PIN\n5,A,1'],
   ['line 1: Needs a header with the columns', '5,AB-12'],
   ['line 1: No rows follow the header', 'value,code\n'],
 ])('gift codes are refused whole: %s', async (message, content) => {
@@ -106,6 +108,8 @@ test.each([
   ['line 3: EUR already has another rate', 'currency,rate\nEUR,1\nEUR,2'],
   ['line 2: currency: Write a currency code', 'currency,rate\nEUT,1'],
   ['line 2: rate: Must be more than 0', 'currency,rate\nEUR,0'],
+  ['The rate of USD is not 1', 'currency,rate\nUSD,1.08\nJPY,162'],
+  ['just "base"', 'currency,rate,base_currency\nJPY,162,EUR'],
   ['in the future', 'currency,rate,date\nEUR,1,2999-01-01'],
 ])('rates are refused whole: %s', async (message, content) => {
   expect(await importRates(content)).toEqual({
@@ -113,4 +117,18 @@ test.each([
     text: expect.stringContaining(message),
   });
   expect(await rates()).toEqual([]);
+});
+
+test('a rate that jumps is taken only when that is asked for', async () => {
+  await importRates('currency,rate\nEUR,0.9');
+  await importRates('currency,rate\nEUR,0.92');
+
+  expect(await importRates('currency,rate\nEUR,92\nJPY,150')).toEqual({
+    code: 1,
+    text: expect.stringContaining('from 0.92 to 92 EUR'),
+  });
+  expect(await rates()).toMatchObject([{ perUsd: '0.92' }]);
+
+  await importRates('currency,rate\nEUR,92', '--allow-jumps');
+  expect(await rates()).toMatchObject([{ perUsd: '92' }]);
 });
