@@ -12,9 +12,12 @@ export type OwnEvent = z.input<typeof eventSchema>;
 
 type WebhookCall = Pick<RawCall, 'headers' | 'body'>;
 
+// 24 bytes in base64. A short key could be guessed.
+const LONG_ENOUGH = /[a-z\d+/]{32}/i;
+
 export const isWebhookSecret = (secret: string): boolean => {
   try {
-    return Boolean(new Webhook(secret));
+    return LONG_ENOUGH.test(secret) && Boolean(new Webhook(secret));
   } catch {
     return false;
   }

@@ -25,6 +25,9 @@ export const beginPoll = (
     [partnerId, name, now, unlessSince],
   );
 
+export const makePollsDue = (sql: Sql): Promise<number> =>
+  sql.run(`UPDATE partner_polls SET started_at = 'epoch'`);
+
 /** Returns 0 if a later poll is already stored. */
 export const notePollSuccess = (
   sql: Sql,

@@ -11,6 +11,7 @@ import {
   replayCall,
 } from '../../callbacks/replay.service';
 import { fromStored } from '../../callbacks/stored-call';
+import type { Verdict } from '../../callbacks/verdicts';
 import type { Core } from '../../libs/core';
 import { partnersSection } from '../../partners/partners.config';
 import { memberWithEmail, partnerWithId, wholeNumber } from '../arguments';
@@ -29,6 +30,13 @@ interface ReplayFlags extends CallFilter {
   member?: string;
   approve?: boolean;
 }
+
+// A replay remembers no flag, so a call that is held twice over needs both at once.
+const FLAG_TO_ADD: Partial<Record<Verdict, string>> = {
+  unmatched: '--member EMAIL',
+  over_cap: '--approve',
+  reused_signature: '--approve',
+};
 
 const callId = wholeNumber(Number.MAX_SAFE_INTEGER);
 const callIds = (text: string, ids: number[] = []): number[] => [
@@ -98,7 +106,9 @@ const replay = async (
         `callbacks replay${approve ? ' --approve' : ''}${memberId ? ` --member ${memberId}` : ''}`,
         verdict === before ? [] : [line],
       );
-      return problem ? `${line} (${problem})` : line;
+      const flag = FLAG_TO_ADD[verdict];
+      const remark = flag ? `to credit it, also give ${flag}` : problem;
+      return remark ? `${line} (${remark})` : line;
     });
     print(outcome);
   }

@@ -3,6 +3,7 @@ import { stringify } from 'yaml';
 import type { Config } from '../../libs/config';
 import { Problem } from '../../libs/problem';
 import { partnersSection } from '../../partners/partners.config';
+import { makePollsDue } from '../../partners/polls.queries';
 import { describeChanges } from '../config/changes';
 import { readConfigFile } from '../config/config-file';
 import { withApp, withChange, type Change } from '../context';
@@ -46,6 +47,10 @@ const apply = async (
   if (!dryRun) {
     for (const { section } of changed) {
       await core.config.set(tx, section, wanted(section));
+    }
+    // A mended feed should not wait out its interval.
+    if (changed.some(({ section }) => section === partnersSection)) {
+      await makePollsDue(tx);
     }
     await record('apply', lines);
   }

@@ -22,6 +22,9 @@ const PATTERN_HINTS: [z.ZodString, string][] = [
 ];
 
 const explain: z.core.$ZodErrorMap = issue => {
+  if (issue.code === 'invalid_format' && issue.format === 'datetime') {
+    return 'Write a time like 2030-01-31T18:00:00Z or 2030-01-31T19:00:00+01:00';
+  }
   if (issue.code === 'invalid_format') {
     return PATTERN_HINTS.find(([schema]) =>
       schema.def.checks?.some(check => check === issue.inst),

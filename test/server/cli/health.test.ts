@@ -7,7 +7,7 @@ import { withServer } from '../../support/server';
 import { commandFor, rowWith } from './command';
 
 const server = withServer();
-const { sayworth } = commandFor(server);
+const { sayworth, fileWith } = commandFor(server);
 
 const finishSurvey = async () => {
   const member = await server.signIn();
@@ -74,4 +74,20 @@ test('a partner’s health adds up its polls, attempts, calls and claims', async
   expect(rowWith(partner, await sayworth('partner', 'health')).join()).toBe(
     `${partner},25%,2 hours,2,1,1,1,0`,
   );
+});
+
+test('a changed feed is polled without waiting out its interval', async () => {
+  await server.advance({ hours: 1 });
+  const partner = server.core.config
+    .get(partnersSection)
+    .find(({ offers }) => offers);
+  const offers = { url: `${server.url}/nowhere`, everyMinutes: 60 };
+  await sayworth(
+    'apply',
+    fileWith(JSON.stringify({ partners: [{ ...partner, offers }] })),
+  );
+  await server.core.config.load();
+  await server.advance({ minutes: 1 });
+
+  expect((await sayworth('partner', 'health')).text).toContain('code 404');
 });

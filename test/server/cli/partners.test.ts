@@ -107,6 +107,19 @@ test('an unmatched call can be given to a member', async () => {
   expect(await coins()).toBe(700);
 });
 
+test('a call that is held twice over says which flag it still needs', async () => {
+  const { callId, member, coins } = await afterCall('status=1&usd=1', {
+    user: 'USER_ID',
+    maxCoins: 500,
+  });
+  const approve = (...more) =>
+    sayworth('callbacks', 'replay', callId, '--approve', ...more);
+
+  expect((await approve()).text).toContain('also give --member EMAIL');
+  await approve('--member', member.email);
+  expect(await coins()).toBe(700);
+});
+
 test('a dismissed call credits nothing, and a wrong id dismisses none', async () => {
   const partner = await afterCall('status=7');
   await sayworth('callbacks', 'dismiss', partner.callId, 999_999);
