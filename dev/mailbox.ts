@@ -1,5 +1,5 @@
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { listenOnLoopback } from './loopback';
 import type { ReceivedMail } from './routes.contract';
 
@@ -12,7 +12,9 @@ export interface Mailbox {
   stop(): Promise<void>;
 }
 
-export const startMailbox = async (): Promise<Mailbox> => {
+export const startMailbox = async (
+  options: SMTPServerOptions = {},
+): Promise<Mailbox> => {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -34,6 +36,7 @@ export const startMailbox = async (): Promise<Mailbox> => {
         done();
       }, done);
     },
+    ...options,
   });
   // A sender that hangs up mid-message is not the mailbox's problem.
   smtp.on('error', () => {});

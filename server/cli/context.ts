@@ -1,6 +1,4 @@
-import { existsSync } from 'node:fs';
 import { hostname } from 'node:os';
-import { parseEnv } from 'node:util';
 import type { App } from '../app';
 import { systemClock } from '../libs/clock';
 import type { Core } from '../libs/core';
@@ -12,11 +10,9 @@ import {
   type Environment,
   type Settings,
 } from '../libs/settings';
-import { readText } from './files/text-file';
+import { SETTINGS_FILE, loadEnvironment } from './environment';
 import { claimDataKey } from './queries/data-key.queries';
 import { insertLogEntry } from './queries/log.queries';
-
-export const SETTINGS_FILE = 'sayworth.env';
 
 export interface Context {
   env: Environment;
@@ -32,14 +28,6 @@ export interface Change extends AppContext {
   /** Adds to the operator's log, unless there are no details. */
   record(action: string, details: string[]): Promise<void>;
 }
-
-/** The settings file, overridden by the real environment. */
-export const loadEnvironment = async (): Promise<Environment> => {
-  const file =
-    process.env.SAYWORTH_ENV_FILE ||
-    (existsSync(SETTINGS_FILE) && SETTINGS_FILE);
-  return { ...(file && parseEnv(await readText(file, 1))), ...process.env };
-};
 
 export const pendingMigrations = (settings: Settings): Promise<string[]> =>
   findPendingMigrations(settings.DATABASE_URL).catch(

@@ -7,19 +7,21 @@ import { addConfigCommands } from './commands/config.command';
 import { addImportCommands } from './commands/import.command';
 import { addInitCommand } from './commands/init.command';
 import { addLogCommand } from './commands/log.command';
+import { addMailCommand } from './commands/mail.command';
 import { addMigrateCommand } from './commands/migrate.command';
 import { addOpenApiCommand } from './commands/openapi.command';
 import { addPartnerCommands } from './commands/partner.command';
 import { addPayoutsCommands } from './commands/payouts.command';
 import { addRolesCommands } from './commands/roles.command';
 import { addServeCommand } from './commands/serve.command';
-import { SETTINGS_FILE } from './context';
+import { SETTINGS_FILE } from './environment';
 import { EXIT, EXIT_HELP } from './exit-codes';
 import { version } from './manifest';
 import { note } from './output';
 
 const COMMANDS = [
   addInitCommand,
+  addMailCommand,
   addMigrateCommand,
   addConfigCommands,
   addServeCommand,

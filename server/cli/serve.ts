@@ -6,7 +6,8 @@ import { Problem, problemsIn } from '../libs/problem';
 import { createPublicServer } from '../libs/public-server';
 import { partnersSection } from '../partners/partners.config';
 import { checkSecrets } from './config/checks';
-import { loadEnvironment, type AppContext } from './context';
+import type { AppContext } from './context';
+import { loadEnvironment } from './environment';
 
 const listen = async (
   server: Server,

@@ -1,19 +1,11 @@
 import { addSeconds } from 'date-fns';
-import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
-import { isLoopback } from './addresses';
 import type { Clock } from './clock';
 import type { Database, Transaction } from './database';
 import type { Job, Jobs } from './jobs';
 import type { Settings } from './settings';
+import { SMTP_CONNECTIONS, openSmtp, type Message } from './smtp';
 import type { Vault } from './vault';
-
-/** Plain text, so nothing that a person wrote can become markup. */
-interface Message {
-  to: string;
-  subject: string;
-  text: string;
-}
 
 interface Letter extends Message {
   /** Null before an account exists. */
@@ -47,8 +39,6 @@ interface Needs {
 }
 
 const JOB = 'send-mail';
-const CONNECTIONS = 5;
-const SMTP_TIMEOUT_MS = 10_000;
 const LEASE_SECONDS = 120;
 const LONGEST_WAIT_SECONDS = 900;
 
@@ -69,23 +59,14 @@ export const createMail = ({
   settings,
   log,
 }: Needs): Mail => {
-  const transport = createTransport({
-    url: settings.SMTP_URL,
-    // Without it, a server that offers no STARTTLS would get codes in the clear.
-    requireTLS: !isLoopback(new URL(settings.SMTP_URL).hostname),
-    pool: true,
-    maxConnections: CONNECTIONS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const smtp = openSmtp(settings);
 
   const lease = (now: Date): Promise<Queued[]> =>
     db.rows(
       `UPDATE mail_outbox SET tries = tries + 1, next_try_at = $2
        WHERE id = ANY (ARRAY(
          SELECT id FROM mail_outbox WHERE next_try_at <= $1
-         ORDER BY next_try_at LIMIT ${CONNECTIONS} FOR UPDATE SKIP LOCKED))
+         ORDER BY next_try_at LIMIT ${SMTP_CONNECTIONS} FOR UPDATE SKIP LOCKED))
        RETURNING id, sealed_message, tries`,
       [now, addSeconds(now, LEASE_SECONDS)],
     );
@@ -97,9 +78,8 @@ export const createMail = ({
     tries,
   }: Queued): Promise<boolean> => {
     try {
-      await transport.sendMail({
+      await smtp.send({
         ...(JSON.parse(vault.open(sealedMessage)) as Message),
-        from: { name: 'Sayworth', address: settings.MAIL_FROM },
         // Lets a mailbox drop the second copy after a crash between sending and deleting.
         messageId: `<${id}@${new URL(settings.PUBLIC_URL).hostname}>`,
       });
@@ -107,7 +87,7 @@ export const createMail = ({
       // The error's message may hold the address.
       log.warn(
         { id, tries, code: (error as { code?: string }).code },
-        'Mail not sent',
+        'Mail not sent; sayworth test-mail shows why',
       );
       if (!isUnknownRecipient(error)) {
         const wait = Math.min(2 ** tries, LONGEST_WAIT_SECONDS);
@@ -148,6 +128,6 @@ export const createMail = ({
       (await db.one<{ count: number }>('SELECT count(*) FROM mail_outbox'))
         .count,
     job: { name: JOB, run: sendDue },
-    close: () => transport.close(),
+    close: smtp.close,
   };
 };

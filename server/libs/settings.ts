@@ -5,13 +5,20 @@ import {
   isLoopback,
   isPlainRemoteUrl,
 } from './addresses';
-import { problemsIn } from './problem';
+import { Problem, problemsIn } from './problem';
 
 const secret = z.string().min(32, 'Needs 32 random characters or more');
-const port = z.coerce.number().int().min(0).max(65_535);
+const port = z.coerce.number('Give a port number').int().min(0).max(65_535);
 const webUrl = z
-  .url({ protocol: /^https?$/ })
+  .url({ protocol: /^https?$/, error: 'Write it like https://example.com' })
   .refine(url => !isPlainRemoteUrl(url), NEEDS_HTTPS);
+// After one of these signs, a part of the password would be taken for the host.
+const loginUrl = z.string().refine(url => !/\/\/[^/?#]+[/?#].*@/.test(url), {
+  abort: true,
+  error:
+    'In a name or password, write / as %2F, ? as %3F, # as %23 and @ as %40',
+});
+const email = z.email('Write a bare address, like hello@example.com');
 const list = z
   .string()
   .default('')
@@ -19,10 +26,15 @@ const list = z
 
 const settingsSchema = z
   .object({
-    DATABASE_URL: z
-      .string()
-      .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
-    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    DATABASE_URL: loginUrl.regex(
+      /^postgres(ql)?:\/\//,
+      'Must start with postgres://',
+    ),
+    DATABASE_POOL_SIZE: z.coerce
+      .number('Give a number, 2 or more')
+      .int()
+      .min(2)
+      .default(10),
     PUBLIC_URL: webUrl.transform(url => url.replace(/\/+$/, '')),
     HOST: z.string().default('127.0.0.1'),
     PORT: port.default(4000),
@@ -33,14 +45,38 @@ const settingsSchema = z
     METRICS_PORT: port.optional(),
     TOKEN_SECRET: secret,
     DATA_KEY: secret,
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-    MAIL_FROM: z.email(),
-    SUPPORT_EMAIL: z.email(),
+    SMTP_URL: loginUrl.pipe(
+      z.url({
+        protocol: /^smtps?$/,
+        hostname: /./,
+        error: 'Write it like smtps://user:password@mail.example.com',
+      }),
+    ),
+    MAIL_FROM: email,
+    SUPPORT_EMAIL: email,
     PRIVACY_URL: webUrl,
     TERMS_URL: webUrl,
-    APPLE_APP_IDS: list,
+    APPLE_APP_IDS: list.pipe(
+      z.array(
+        z
+          .string()
+          .regex(
+            /^[A-Z\d]{10}\.[\w.-]+$/,
+            'Write the team id first, like AB12CD34EF.com.sayworth',
+          ),
+      ),
+    ),
     ANDROID_PACKAGE: z.string().default('com.sayworth'),
-    ANDROID_CERT_SHA256: list,
+    ANDROID_CERT_SHA256: list.pipe(
+      z.array(
+        z
+          .string()
+          .regex(
+            /^([\da-f]{2}:?){32}$/i,
+            'Needs a SHA-256 fingerprint: 32 bytes in hex',
+          ),
+      ),
+    ),
     RATES_URL: webUrl.optional(),
     JOB_SCHEDULES: z.stringbool().default(true),
     LOG_LEVEL: z
@@ -92,7 +128,7 @@ export const readSettings = (env: Environment): Settings => {
     secretNamed: name => {
       const value = env[name];
       if (!value) {
-        throw new Error(`The environment variable ${name} is not set`);
+        throw new Problem(`The environment variable ${name} is not set`);
       }
       return value;
     },

@@ -17,7 +17,10 @@ const onCluster = async statement => {
 };
 
 /** A throw-away database, migrated unless `empty`. */
-export const createDatabase = async ({ empty = false } = {}) => {
+export const createDatabase = async ({
+  empty = false,
+  encoding = 'UTF8',
+} = {}) => {
   if (!clusterUrl) {
     const database = await startPglite();
     await (empty || migrate(database.url));
@@ -25,7 +28,7 @@ export const createDatabase = async ({ empty = false } = {}) => {
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await onCluster(
-    `CREATE DATABASE ${name} TEMPLATE ${empty ? 'template0' : 'template1'}`,
+    `CREATE DATABASE ${name} TEMPLATE ${empty ? 'template0' : 'template1'} ENCODING ${encoding}`,
   );
   return {
     url: new URL(`/${name}`, clusterUrl).href,

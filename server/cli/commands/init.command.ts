@@ -3,7 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
 import { Problem } from '../../libs/problem';
-import { SETTINGS_FILE } from '../context';
+import { SETTINGS_FILE } from '../environment';
 import { print } from '../output';
 
 const CONFIG_FILE = 'sayworth.yaml';
@@ -28,6 +28,7 @@ const init = (): void => {
   }
   print(`
 Fill in ${SETTINGS_FILE}, then run:
+  sayworth test-mail YOUR_EMAIL
   sayworth migrate
   sayworth apply ${CONFIG_FILE}
   sayworth serve`);

@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 import { migrate } from '../../libs/migrate';
 import { readSettings } from '../../libs/settings';
-import { loadEnvironment, pendingMigrations } from '../context';
+import { pendingMigrations } from '../context';
+import { loadEnvironment } from '../environment';
 import { note, print } from '../output';
 
 export const addMigrateCommand = (program: Command): Command =>

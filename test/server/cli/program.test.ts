@@ -1,15 +1,16 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import { routesBySubject } from '../../../contract/routes';
-import { testOnPostgres } from '../../support/database';
+import { createDatabase, testOnPostgres } from '../../support/database';
 import { withServer } from '../../support/server';
 import { commandFor, rowWith } from './command';
 
 const server = withServer();
 const { sayworth } = commandFor(server);
+let otherSettings;
 const elsewhere = commandFor({
   get env() {
-    return { ...server.env, DATA_KEY: 'k'.repeat(32) };
+    return { ...server.env, ...otherSettings };
   },
 });
 
@@ -50,12 +51,31 @@ testOnPostgres(
 );
 
 test('a database refuses any DATA_KEY but its first', async () => {
+  otherSettings = { DATA_KEY: 'k'.repeat(32) };
+
   expect((await sayworth('audit')).code).toBe(0);
   expect(await elsewhere.sayworth('audit')).toEqual({
     code: 1,
     text: expect.stringContaining('another DATA_KEY'),
   });
 });
+
+testOnPostgres(
+  'a database that cannot hold every script is refused',
+  async () => {
+    const { url, stop } = await createDatabase({
+      empty: true,
+      encoding: 'LATIN1',
+    });
+    onTestFinished(stop);
+    otherSettings = { DATABASE_URL: url };
+
+    expect(await elsewhere.sayworth('migrate')).toEqual({
+      code: 1,
+      text: expect.stringContaining('the database is in LATIN1'),
+    });
+  },
+);
 
 test('the OpenAPI document has every route of the contract', async () => {
   const { paths } = JSON.parse((await sayworth('openapi')).text);

@@ -18,7 +18,10 @@ test('mail waits, and is not sent in the clear', async () => {
 
   await expect
     .poll(() => warn.mock.calls[0])
-    .toEqual([expect.objectContaining({ code: 'ETLS' }), 'Mail not sent']);
+    .toEqual([
+      expect.objectContaining({ code: 'ETLS' }),
+      expect.stringContaining('Mail not sent'),
+    ]);
   expect(server.mailbox.received).toEqual([]);
   expect(await server.core.mail.countWaiting()).toBe(1);
 });

@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import path from 'node:path';
@@ -16,6 +15,7 @@ import {
 } from '../../../dev/partners/stand-in-partner';
 import { ROOT } from '../../../dev/paths';
 import { partnersSection } from '../../../server/partners/partners.config';
+import { issueCertificate } from '../../support/certificate';
 import { createDatabase, testOnPostgres } from '../../support/database';
 import { withServer } from '../../support/server';
 import { startServing } from '../../support/serving';
@@ -65,20 +65,10 @@ testOnPostgres('it starts only with its migrations and secrets', async () => {
 });
 
 testOnPostgres('it serves TLS, and takes a renewed certificate', async () => {
-  const issue = () => {
-    execFileSync(
-      'openssl',
-      'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem'.split(
-        ' ',
-      ),
-      { cwd: folder, stdio: 'ignore' },
-    );
-    return readFileSync(path.join(folder, 'cert.pem'));
-  };
-  const first = issue();
+  const { cert: first, certFile, keyFile } = issueCertificate(folder);
   const { port, url, child } = await serve({
-    TLS_CERT_FILE: path.join(folder, 'cert.pem'),
-    TLS_KEY_FILE: path.join(folder, 'key.pem'),
+    TLS_CERT_FILE: certFile,
+    TLS_KEY_FILE: keyFile,
   });
   const secureUrl = `https://127.0.0.1:${port}`;
   const headersTrusting = async ca =>
@@ -93,7 +83,7 @@ testOnPostgres('it serves TLS, and takes a renewed certificate', async () => {
   (await openSocket(secureUrl, { ca: first })).terminate();
   await expect(fetch(`${url}/health`)).rejects.toThrow();
 
-  const second = issue();
+  const second = issueCertificate(folder).cert;
   child.kill('SIGHUP');
   await expect.poll(() => headersTrusting(second)).toHaveProperty('date');
 });

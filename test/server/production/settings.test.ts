@@ -14,14 +14,33 @@ test.each([
   [{ DATA_KEY: '' }, 'DATA_KEY: Not set'],
   [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET: Needs 32'],
   [{ PORT: 'eighty' }, 'PORT: '],
-  [{ PUBLIC_URL: 'api.example.com' }, 'PUBLIC_URL: Invalid URL'],
+  [{ PUBLIC_URL: 'api.example.com' }, 'PUBLIC_URL: Write it like'],
   [{ PUBLIC_URL: 'http://api.example.com' }, 'PUBLIC_URL: Use https'],
   [{ PUBLIC_URL: 'https://api.example.com' }, 'Name the proxy'],
+  [
+    { SMTP_URL: 'smtps://a@example.com:12/b@host' },
+    'SMTP_URL: In a name or password',
+  ],
+  [{ SMTP_URL: 'smtp:587' }, 'SMTP_URL: Write it like'],
+  [
+    { DATABASE_URL: 'postgres://a:b#c@host/db' },
+    'DATABASE_URL: In a name or password',
+  ],
+  [{ APPLE_APP_IDS: 'com.sayworth' }, 'APPLE_APP_IDS: Write the team id'],
+  [{ ANDROID_CERT_SHA256: 'AB'.repeat(20) }, 'Needs a SHA-256 fingerprint'],
   [{ HOST: '0.0.0.0' }, 'Name the proxy'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES: Give an IP address'],
   [{ TLS_CERT_FILE: 'cert.pem' }, 'TLS_KEY_FILE: Set it together'],
 ])('%o is refused', (more, message) => {
   expect(() => settingsWith(more)).toThrow(message);
+});
+
+test.each([
+  'postgres://a%40b:c%2Fd@host:5432/db?sslmode=verify-full',
+  'postgres:///db?host=/run/postgresql',
+  'postgres://a@/db?host=/run/postgresql',
+])('the database %s is taken', DATABASE_URL => {
+  expect(settingsWith({ DATABASE_URL })).toMatchObject({ DATABASE_URL });
 });
 
 test.each([
