@@ -3,11 +3,12 @@ import { addMinutes } from 'date-fns';
 import { CODE_LENGTH } from '../../contract/accounts/rules';
 import type { Language } from '../../contract/languages';
 import type { Core } from '../libs/core';
+import type { Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
 import { translatorFor } from '../libs/translate';
 import type { Vault } from '../libs/vault';
 import {
-  deleteCode,
+  isSpentBy,
   saveCode,
   tryCode,
   type CodeDigests,
@@ -51,24 +52,21 @@ export const sendCode = (
     ]);
   });
 
-/** Uses the code up, or refuses. */
+/** Uses the code up. A refusal is returned, since throwing it would take the counted try back. */
 export const spendCode = async (
-  { db, vault, clock }: Core,
-  email: string,
-  code: string,
-): Promise<void> => {
+  { vault, clock }: Core,
+  tx: Transaction,
+  { email, code }: { email: string; code: string },
+  requestId: string,
+): Promise<'spent' | 'retried' | Refusal> => {
   const digests = digestsOf(vault, email, code);
-  // The refusal comes after the commit, or it would take the counted try back.
-  const attempt = await db.transaction(async tx => {
-    const tried = await tryCode(tx, digests, MAX_TRIES, clock.now());
-    if (tried?.matches) {
-      await deleteCode(tx, digests.address);
-    }
-    return tried;
-  });
-  if (!attempt?.matches) {
-    throw new Refusal(attempt?.triesLeft ? 'wrong_code' : 'code_expired', {
-      field: 'code',
-    });
+  const tried = await tryCode(tx, digests, requestId, MAX_TRIES, clock.now());
+  if (tried?.matches) {
+    return 'spent';
   }
+  return (await isSpentBy(tx, digests, requestId, clock.now()))
+    ? 'retried'
+    : new Refusal(tried?.triesLeft ? 'wrong_code' : 'code_expired', {
+        field: 'code',
+      });
 };

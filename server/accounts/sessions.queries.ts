@@ -4,18 +4,19 @@ import type { Sql } from '../libs/database';
 /** Also notes the device, if the call named one. */
 export const insertSession = (
   sql: Sql,
+  id: string,
   memberId: string,
   deviceId: string | null,
   now: Date,
   expiresAt: Date,
-): Promise<{ id: string }> =>
-  sql.one(
+): Promise<number> =>
+  sql.run(
     `WITH device AS (
        INSERT INTO devices (member_id, device_id, last_seen_at)
        SELECT $1::uuid, $2::text, $3 WHERE $2 IS NOT NULL
        ON CONFLICT (member_id, device_id) DO UPDATE SET last_seen_at = excluded.last_seen_at)
-     INSERT INTO sessions (member_id, expires_at) VALUES ($1, $4) RETURNING id`,
-    [memberId, deviceId, now, expiresAt],
+     INSERT INTO sessions (id, member_id, expires_at) VALUES ($5, $1, $4)`,
+    [memberId, deviceId, now, expiresAt, id],
   );
 
 export const extendSession = (
@@ -31,7 +32,7 @@ export const extendSession = (
 export const findCaller = (
   sql: Sql,
   sessionId: string,
-): Promise<Caller | undefined> =>
+): Promise<Omit<Caller, 'tokenExpiresAt'> | undefined> =>
   sql.row(
     `SELECT m.id, s.id AS session_id, m.role, m.country, m.language, m.time_zone,
        m.display_name, m.deletion_requested_at IS NOT NULL AS locked

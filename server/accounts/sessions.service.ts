@@ -1,4 +1,4 @@
-import { subtle } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -15,15 +15,18 @@ import {
   insertSession,
 } from './sessions.queries';
 
+type Holder = Pick<Caller, 'id' | 'sessionId' | 'role' | 'country'>;
+
 export interface Sessions extends Authenticator {
   /** Signs a member in, and returns the token. */
   issue(
     sql: Sql,
     member: Pick<Member, 'id' | 'role' | 'country'>,
     deviceId: string | null,
+    sessionId?: string,
   ): Promise<string>;
   /** A new token for the same session: the old one lasts until it expires, and signing out ends both. */
-  renew(sql: Sql, caller: Caller): Promise<string>;
+  renew(sql: Sql, holder: Holder): Promise<string>;
   /** Ends one of the member's sessions, or all of them. */
   end(tx: Transaction, memberId: string, sessionId?: string): Promise<void>;
   /** Call after changing anything that a `Caller` holds. */
@@ -39,7 +42,6 @@ interface Claims {
 
 interface Verified {
   caller: Caller;
-  expiresAtMs: number;
   checkedAt: number;
 }
 
@@ -90,20 +92,18 @@ export const createSessions = ({
     ) {
       throw new Refusal('signed_out');
     }
-    return { caller, checkedAt, expiresAtMs: claims.exp * 1000 };
+    return {
+      caller: { ...caller, tokenExpiresAt: claims.exp * 1000 },
+      checkedAt,
+    };
   };
 
-  const stillHolds = ({ caller, checkedAt, expiresAtMs }: Verified): boolean =>
+  const stillHolds = ({ caller, checkedAt }: Verified): boolean =>
     checkedAt > (changedAt.get(caller.id) ?? 0) &&
-    expiresAtMs > clock.now().getTime();
+    caller.tokenExpiresAt > clock.now().getTime();
 
   const sign = async (
-    {
-      id,
-      sessionId,
-      role,
-      country,
-    }: Pick<Caller, 'id' | 'sessionId' | 'role' | 'country'>,
+    { id, sessionId, role, country }: Holder,
     expiresAt: Date,
   ): Promise<string> =>
     new SignJWT({ role, country })
@@ -124,16 +124,21 @@ export const createSessions = ({
       return known.caller;
     },
     onChange: changes.listen,
-    issue: async (sql, { id, role, country }, deviceId) => {
+    issue: async (
+      sql,
+      { id, role, country },
+      deviceId,
+      sessionId = randomUUID(),
+    ) => {
       const now = clock.now();
       const expiresAt = addHours(now, TOKEN_HOURS);
-      const session = await insertSession(sql, id, deviceId, now, expiresAt);
-      return sign({ id, role, country, sessionId: session.id }, expiresAt);
+      await insertSession(sql, sessionId, id, deviceId, now, expiresAt);
+      return sign({ id, role, country, sessionId }, expiresAt);
     },
-    renew: async (sql, caller) => {
+    renew: async (sql, holder) => {
       const expiresAt = addHours(clock.now(), TOKEN_HOURS);
-      await extendSession(sql, caller.sessionId, expiresAt);
-      return sign(caller, expiresAt);
+      await extendSession(sql, holder.sessionId, expiresAt);
+      return sign(holder, expiresAt);
     },
     end: async (tx, memberId, sessionId) => {
       await deleteSessions(tx, memberId, sessionId);

@@ -35,10 +35,10 @@ export const signInHandlers = (core: Core, sessions: Sessions): Handler[] => [
     },
   ),
   handle(accountRoutes.signIn, ({ body, client }) =>
-    signIn(core, sessions, body, client.deviceId),
+    signIn(core, sessions, body, client),
   ),
   handle(accountRoutes.signUp, async ({ body, client }) => ({
-    token: await signUp(core, sessions, body, client.deviceId),
+    token: await signUp(core, sessions, body, client),
   })),
   handle(accountRoutes.renewToken, async ({ tx, caller }) => ({
     token: await sessions.renew(tx, caller),

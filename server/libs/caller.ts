@@ -5,6 +5,8 @@ import type { Language } from '../../contract/languages';
 export interface Caller {
   id: string;
   sessionId: string;
+  /** In epoch milliseconds. */
+  tokenExpiresAt: number;
   role: Role;
   country: string;
   language: Language;

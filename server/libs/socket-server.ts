@@ -34,7 +34,7 @@ const tokenOf = ({ headers }: IncomingMessage): string | undefined =>
 /** Accepts sockets on `server`. Returns the function that closes them all. */
 export const serveSockets = (
   server: Server,
-  { hub, bus }: Core,
+  { hub, bus, clock }: Core,
   authenticator: Authenticator,
 ): (() => void) => {
   const peers = new Map<Connection, Peer>();
@@ -87,11 +87,16 @@ export const serveSockets = (
     const connection: Connection = {
       caller,
       room: null,
-      // A reader this far behind reconnects and refetches instead of filling memory.
-      send: json =>
-        socket.bufferedAmount > MAX_UNSENT_BYTES
-          ? socket.terminate()
-          : socket.send(json),
+      send: json => {
+        if (caller.tokenExpiresAt <= clock.now().getTime()) {
+          socket.close(CLOSE_SIGNED_OUT);
+        } else if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
+          // A reader this far behind reconnects and refetches instead of filling memory.
+          socket.terminate();
+        } else {
+          socket.send(json);
+        }
+      },
     };
     peers.set(connection, peer);
     hub.seat(connection);

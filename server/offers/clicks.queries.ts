@@ -1,8 +1,8 @@
-import { hash } from 'node:crypto';
 import { PAGE_SIZE } from '../../contract/common';
 import type { Language } from '../../contract/languages';
 import type { Caller } from '../libs/caller';
 import type { Sql } from '../libs/database';
+import { derivedId } from '../libs/derived-id';
 import type { Listing } from './listing';
 
 export interface Click extends Listing {
@@ -22,11 +22,7 @@ export const clickIdFor = (
   memberId: string,
   partnerId: string,
   itemId: string,
-): string =>
-  hash('sha256', `${memberId}:${partnerId}:${itemId}`).replace(
-    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
-    '$1-$2-$3-$4-$5',
-  );
+): string => derivedId(`${memberId}:${partnerId}:${itemId}`);
 
 /** A member has one click for an offer. Opening it again keeps the first terms. */
 export const saveClick = (

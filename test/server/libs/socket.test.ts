@@ -29,6 +29,16 @@ test('the handshake needs a real token', async () => {
   await expect(server.listen({ token: 'forged' })).rejects.toThrow('401');
 });
 
+test('a socket hears nothing once its token has expired', async () => {
+  const member = await server.signIn();
+  const { socket, ofType } = await server.listen(member);
+  const closing = closeCodeOf(socket);
+  await server.advance({ days: 31 });
+  await server.earn(member, 5);
+  expect(await closing).toBe(CLOSE_SIGNED_OUT);
+  expect(ofType('balance')).toEqual([]);
+});
+
 test.each([
   ['text that is not JSON', 'hello', 1008],
   ['null', 'null', 1008],
