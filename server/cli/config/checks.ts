@@ -47,7 +47,7 @@ const faultOfSecret = (
   return (
     use.signsWebhooks &&
     !isWebhookSecret(secret) &&
-    `${name} must be base64, with or without "whsec_" before it`
+    `${name} must be base64 of 24 bytes or more, with or without "whsec_" before it`
   );
 };
 
