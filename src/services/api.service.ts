@@ -1,4 +1,8 @@
-import axios, { isCancel, type AxiosResponse } from 'axios';
+import axios, {
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { nanoid } from 'nanoid/non-secure';
 import Config from 'react-native-config';
 import { getUniqueId, isTablet } from 'react-native-device-info';
@@ -25,11 +29,7 @@ export const API_URL = Config.API_URL ?? '';
 
 const TIMEOUT_MS = 15_000;
 
-const http = axios.create({
-  baseURL: API_URL,
-
-  validateStatus: null,
-});
+const http = axios.create({ baseURL: API_URL, validateStatus: null });
 
 http.interceptors.response.use(
   response => {
@@ -52,17 +52,22 @@ http.interceptors.response.use(
 );
 
 // Android reports axios's own timeout as a lost network.
-const deadline = (ms: number = TIMEOUT_MS): AbortSignal => {
-  const controller = new AbortController();
-  setTimeout(() => controller.abort(), ms);
-  return controller.signal;
+const sendInTime = (
+  request: AxiosRequestConfig,
+  timeoutMs: number = TIMEOUT_MS,
+): Promise<AxiosResponse> => {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), timeoutMs);
+  return http
+    .request({ ...request, signal: deadline.signal })
+    .finally(() => clearTimeout(timer));
 };
 
 /** Asks whether the API answers. The connection store hears the result. */
 export const probeApi = (): Promise<unknown> =>
-  http
-    .get('/health', { signal: deadline() })
-    .catch(() => useConnectionStore.setState({ apiAnswers: false }));
+  sendInTime({ url: '/health' }).catch(() =>
+    useConnectionStore.setState({ apiAnswers: false }),
+  );
 
 // A write keeps its key until the server has answered, so no retry or double tap acts twice.
 const unansweredWrites = new Map<
@@ -81,6 +86,11 @@ const keyFor = (target: string, body: string): string => {
   const key = isRetry ? earlier.key : nanoid();
   unansweredWrites.set(target, { body, key, at });
   return key;
+};
+
+/** For a write that is seen to have acted, though its answer never came. The same write is then a new wish. */
+export const markAnswered = (route: Route, { params }: LooseInput): void => {
+  unansweredWrites.delete(`${route.method} ${fillPath(route, params)}`);
 };
 
 const errorOf = ({ status, data }: AxiosResponse): ApiError => {
@@ -109,12 +119,11 @@ export const callApi = async <R extends Route>(
   const url = fillPath(route, params);
   const target = `${route.method} ${url}`;
 
-  const response = await http.request({
+  const request = {
     method: route.method,
     url,
     params: query,
     data: body,
-    signal: deadline(options.timeoutMs),
     headers: {
       authorization: token && `Bearer ${token}`,
       [DEVICE_ID_HEADER]: await getUniqueId(),
@@ -124,7 +133,8 @@ export const callApi = async <R extends Route>(
           ? null
           : (options.idempotencyKey ?? keyFor(target, JSON.stringify(body))),
     },
-  });
+  };
+  const response = await sendInTime(request, options.timeoutMs);
 
   if (response.status < 500) {
     unansweredWrites.delete(target);
