@@ -58,10 +58,13 @@ const showInSystem = async ({
     name: 'Sayworth',
     importance: AndroidImportance.HIGH,
   });
+  const place = JSON.stringify(destination);
   await notifee.displayNotification({
+    // News that comes by both the socket and the gateway makes one notification.
+    id: `${title} ${place}`,
     title: asText(title),
     body: asText(body),
-    data: { destination: JSON.stringify(destination) },
+    data: { destination: place },
     android: {
       channelId,
       smallIcon: 'ic_notification',
@@ -90,8 +93,8 @@ notifee.onBackgroundEvent(openIfPressed);
 let launchHandled = false;
 
 /**
- * Shows the gateway's messages as notifications. Without a gateway or the
- * permission, the same news shows inside the app. Returns the function that stops it.
+ * Shows the socket's news and the gateway's messages as notifications, or inside the app
+ * without a gateway or the permission. Returns the function that stops it.
  */
 export const deliverNotices = (
   memberId: string,
@@ -105,15 +108,14 @@ export const deliverNotices = (
       .getInitialNotification()
       .then(initial => open(initial?.notification));
   }
+  const show = async (message: PushMessage): Promise<void> =>
+    gateway && (await systemWillShow())
+      ? showInSystem(message)
+      : showInApp(message);
   const stops = [
-    gateway?.onMessage(showInSystem),
+    onServerEvent(event => noticesOf(event).forEach(show)),
+    gateway?.onMessage(show),
     notifee.onForegroundEvent(openIfPressed),
-    onServerEvent(async event => {
-      const notices = noticesOf(event);
-      if (notices.length > 0 && !(gateway && (await systemWillShow()))) {
-        notices.forEach(showInApp);
-      }
-    }),
     () => notifee.cancelAllNotifications(),
   ];
   return () => stops.forEach(stop => stop?.());
