@@ -41,7 +41,9 @@ const Dialog: React.FC<DialogProps> = ({
           <Button key={action.label} {...action} />
         ))}
         <Button
-          look="outline"
+          look={
+            actions.every(({ look }) => look === 'outline') ? 'main' : 'outline'
+          }
           label={closeLabel ?? t('common.cancel')}
           onPress={onClose}
         />

@@ -8,6 +8,7 @@ import {
   Modal,
   Platform,
   Pressable,
+  ScrollView,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
@@ -15,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useColors } from '../libs/hooks/useColors';
+import { useIsCovered } from '../libs/hooks/useIsCovered';
 import { useDirection } from '../libs/hooks/useLanguage';
 import { useReducedMotion } from '../libs/hooks/useReducedMotion';
 import { space } from '../libs/theme';
@@ -29,8 +31,12 @@ interface OverlayProps {
   children: React.ReactNode;
 }
 
-/** The scrim and panel under sheets and dialogs. It is open while it is rendered. */
-const Overlay: React.FC<OverlayProps> = ({
+// React Native has this, but its TypeScript types leave it out.
+const { Context: OuterScroll } = ScrollView as typeof ScrollView & {
+  Context: React.Context<null>;
+};
+
+const OpenOverlay: React.FC<OverlayProps> = ({
   label,
   place,
   onClose,
@@ -91,14 +97,16 @@ const Overlay: React.FC<OverlayProps> = ({
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* The overlay covers the app's own toasts. */}
       <Toasts />
     </>
   );
 
   // iOS presents one Modal at a time, and freezes when two open or close together.
   return Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{layers}</FullWindowOverlay>
+    <FullWindowOverlay>
+      {/* As in a Modal, a list in here is not part of the screen's scrolling. */}
+      <OuterScroll value={null}>{layers}</OuterScroll>
+    </FullWindowOverlay>
   ) : (
     <Modal
       transparent
@@ -111,6 +119,10 @@ const Overlay: React.FC<OverlayProps> = ({
     </Modal>
   );
 };
+
+/** The scrim and panel under sheets and dialogs. It is open while it is rendered and its screen is on show. */
+const Overlay: React.FC<OverlayProps> = overlay =>
+  !useIsCovered() && <OpenOverlay {...overlay} />;
 
 const styles = StyleSheet.create({
   bottom: { flex: 1, justifyContent: 'flex-end' },

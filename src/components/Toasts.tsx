@@ -1,11 +1,17 @@
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import {
+  addToastLayer,
+  dismissToast,
+  useToastStore,
+  type ToastContent,
+} from '../libs/stores/toast.store';
 import { palettes, space, type Tone } from '../libs/theme';
-import type { ToastContent } from '../services/toast.service';
 import Card from './Card';
 import Column from './Column';
 import Icon, { type IconName } from './Icon';
@@ -56,9 +62,28 @@ const config: ToastConfig = { sayworth: renderToast, success: () => null };
 // Below the top bar, so that Back and the screen's action stay in reach.
 const TOP_OFFSET = 60;
 
-const Toasts: React.FC = () => (
-  <Toast config={config} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />
-);
+/** The toast moves to whichever of these is on top, so no sheet covers it or closes with it. */
+const Toasts: React.FC = () => {
+  const layer = useId();
+  const topOffset = useSafeAreaInsets().top + TOP_OFFSET;
+  const shown = useToastStore(({ current, layers }) =>
+    layers.at(-1) === layer ? current : undefined,
+  );
+
+  useEffect(() => addToastLayer(layer), [layer]);
+  useEffect(() => {
+    if (shown) {
+      Toast.show({
+        type: 'sayworth',
+        props: shown,
+        visibilityTime: shown.endsAt - Date.now(),
+        onHide: dismissToast,
+      });
+    }
+  }, [shown]);
+
+  return shown && <Toast config={config} topOffset={topOffset} />;
+};
 
 const styles = StyleSheet.create({
   frame: { width: '100%', paddingHorizontal: space.l },

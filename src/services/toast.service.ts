@@ -1,25 +1,16 @@
 import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { useToastStore, type ToastContent } from '../libs/stores/toast.store';
 import { asApiError, describeError } from '../libs/utils/api-error.utils';
 
-export interface ToastContent {
-  kind: 'success' | 'error' | 'info';
-  title: string;
-  body?: string;
-  action?: { label: string; run(): void };
-}
-
-const SHEET_CLOSING_MS = 50;
-
 export const toast = (content: ToastContent): void => {
-  AccessibilityInfo.announceForAccessibility(content.title);
-  const visibilityTime = content.action ? 7000 : 3500;
-  // A sheet that is closing would take the toast with it.
-  setTimeout(
-    () => Toast.show({ type: 'sayworth', props: content, visibilityTime }),
-    SHEET_CLOSING_MS,
+  const { title, body, action } = content;
+  AccessibilityInfo.announceForAccessibility(
+    body ? `${title}\n${body}` : title,
   );
+  useToastStore.setState({
+    current: { ...content, endsAt: Date.now() + (action ? 7000 : 3500) },
+  });
 };
 
 export const toastSuccess = (title: string): void =>

@@ -15,6 +15,7 @@ import { localPush } from '../../../dev/phone/local-push';
 import { devRoutes } from '../../../dev/routes.contract';
 import App from '../../../src/App';
 import { useSessionStore } from '../../../src/libs/stores/session.store';
+import { dismissToast } from '../../../src/libs/stores/toast.store';
 import { rootNavigation } from '../../../src/services/navigation.service';
 import { queryClient } from '../../../src/services/query.service';
 import { beginSession } from '../../../src/services/session.service';
@@ -61,6 +62,7 @@ afterEach(async () => {
   await cleanupAsync();
   network.gate = undefined;
   useSessionStore.setState({ token: null });
+  dismissToast();
   await Promise.all([accountStorage.clear(), deviceStorage.clear()]);
   expect([...new Set(complaints)]).toEqual([]);
 });
@@ -92,8 +94,8 @@ export const settle = () =>
   });
 
 /** Starts the app as the phone last left it. */
-export const launch = async () => {
-  await renderAsync(<App push={localPush} />);
+export const launch = async (ports = { push: localPush }) => {
+  await renderAsync(<App {...ports} />);
   await waitFor(() => expect(rootNavigation.isReady()).toBe(true));
 };
 
