@@ -6,6 +6,7 @@ import { useColors } from '../libs/hooks/useColors';
 import { useDirection } from '../libs/hooks/useLanguage';
 import { radius, space, type Tone } from '../libs/theme';
 import Column from './Column';
+import FieldError from './FieldError';
 import Label from './Label';
 
 interface CodeBoxesProps {
@@ -88,11 +89,7 @@ const CodeBoxes: React.FC<CodeBoxesProps> = ({
           ]}
         />
       </View>
-      {error ? (
-        <Label role="alert" variant="note" tone="bad" center>
-          {error}
-        </Label>
-      ) : null}
+      <FieldError error={error} center />
     </Column>
   );
 };

@@ -5,6 +5,7 @@ import { useDirection } from '../libs/hooks/useLanguage';
 import { useTypeStyle } from '../libs/hooks/useTypeStyle';
 import { radius, space } from '../libs/theme';
 import Column from './Column';
+import FieldError from './FieldError';
 import Label from './Label';
 
 export interface FieldProps extends TextInputProps {
@@ -38,6 +39,8 @@ const Field: React.FC<FieldProps> = ({
         aria-label={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.brand}
+        // iOS moves a multiline field clear of the keyboard only if it grows instead of scrolling.
+        scrollEnabled={input.multiline ? false : undefined}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={event => {
@@ -53,15 +56,11 @@ const Field: React.FC<FieldProps> = ({
             backgroundColor: colors.card,
             borderColor: error ? colors.bad : restingEdge,
           },
-          input.multiline && styles.multiline,
+          input.multiline ? styles.multiline : styles.oneLine,
           style,
         ]}
       />
-      {error ? (
-        <Label role="alert" variant="note" tone="bad">
-          {error}
-        </Label>
-      ) : null}
+      <FieldError error={error} />
       {hint && !error ? (
         <Label variant="note" tone="muted">
           {hint}
@@ -74,14 +73,15 @@ const Field: React.FC<FieldProps> = ({
 const styles = StyleSheet.create({
   input: {
     paddingHorizontal: space.l,
-    paddingVertical: 14,
     borderRadius: radius.m,
     borderWidth: 1.5,
   },
   // Unlike Text, an input does not mirror its alignment.
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right' },
-  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  // With a line height, iOS sets typed text too low and cuts a long one at a dash.
+  oneLine: { minHeight: 52, paddingVertical: space.s, lineHeight: undefined },
+  multiline: { paddingVertical: 14, minHeight: 140, textAlignVertical: 'top' },
 });
 
 export default Field;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { accountRoutes } from '../../contract/accounts/routes';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { useColors } from '../libs/hooks/useColors';
 import { useFormat } from '../libs/hooks/useFormat';
 import { useIsLive } from '../libs/stores/connection.store';
@@ -14,16 +15,14 @@ const OfflineBar: React.FC = () => {
   const { t } = useTranslation();
   const colors = useColors();
   const format = useFormat();
-  if (useIsLive()) {
+  const isLive = useIsLive();
+  useAnnouncement(!isLive && t('common.offline'));
+  if (isLive) {
     return null;
   }
   const updatedAt = cachedAt(accountRoutes.me, {});
   return (
-    <Row
-      role="status"
-      aria-live="polite"
-      style={[styles.bar, { backgroundColor: colors.button }]}
-    >
+    <Row role="status" style={[styles.bar, { backgroundColor: colors.button }]}>
       <Icon name="cloud-off-outline" size={16} tone="onButton" />
       <Label variant="note" weight="medium" tone="onButton">
         {updatedAt

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { radius, space } from '../libs/theme';
 import Column from './Column';
+import FieldError from './FieldError';
 import Icon, { type IconName } from './Icon';
 import Label from './Label';
 import Touchable from './Touchable';
@@ -27,7 +28,6 @@ const SelectField: React.FC<SelectFieldProps> = ({
   onPress,
 }) => {
   const { card, bad } = useColors();
-  const note = error ?? hint;
   return (
     <Column gap="xs">
       <Label variant="note" weight="semibold">
@@ -51,13 +51,10 @@ const SelectField: React.FC<SelectFieldProps> = ({
         </Label>
         <Icon name={icon} size={20} tone="muted" />
       </Touchable>
-      {note ? (
-        <Label
-          role={error ? 'alert' : undefined}
-          variant="note"
-          tone={error ? 'bad' : 'muted'}
-        >
-          {note}
+      <FieldError error={error} />
+      {hint && !error ? (
+        <Label variant="note" tone="muted">
+          {hint}
         </Label>
       ) : null}
     </Column>

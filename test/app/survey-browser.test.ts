@@ -45,6 +45,7 @@ test('the survey browser opens only web addresses, and is given only the entry l
     urls.filter(url => mayLoad({ url, isTopFrame }));
   expect(allowed(true)).toEqual(urls.slice(0, 1));
   expect(allowed(false)).toEqual(urls.slice(0, 2));
+  expect(allowed(undefined)).toEqual(urls.slice(0, 2));
 });
 
 test.each(['renderProcessGone', 'contentProcessDidTerminate'])(

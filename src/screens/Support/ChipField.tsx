@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
 import Column from '../../components/Column';
+import FieldError from '../../components/FieldError';
 import Label from '../../components/Label';
 import { space } from '../../libs/theme';
 import type { ChoiceProps } from '../../types/choice.types';
@@ -32,11 +33,7 @@ const ChipField = <Value,>({
         />
       ))}
     </View>
-    {error ? (
-      <Label role="alert" variant="note" tone="bad">
-        {error}
-      </Label>
-    ) : null}
+    <FieldError error={error} />
   </Column>
 );
 

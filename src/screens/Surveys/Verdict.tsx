@@ -2,6 +2,7 @@ import Column from '../../components/Column';
 import Disc from '../../components/Disc';
 import type { IconName } from '../../components/Icon';
 import Label from '../../components/Label';
+import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import type { Tone } from '../../libs/theme';
 
 const MOODS = {
@@ -21,16 +22,19 @@ interface VerdictProps {
 }
 
 /** Says how something turned out. */
-const Verdict: React.FC<VerdictProps> = ({ icon, mood, title, message }) => (
-  <Column gap="s" align="center" aria-live="polite">
-    <Disc icon={icon} size={72} {...MOODS[mood]} />
-    <Label role="heading" variant="heading" center>
-      {title}
-    </Label>
-    <Label tone="muted" center>
-      {message}
-    </Label>
-  </Column>
-);
+const Verdict: React.FC<VerdictProps> = ({ icon, mood, title, message }) => {
+  useAnnouncement(title);
+  return (
+    <Column gap="s" align="center">
+      <Disc icon={icon} size={72} {...MOODS[mood]} />
+      <Label role="heading" variant="heading" center>
+        {title}
+      </Label>
+      <Label tone="muted" center>
+        {message}
+      </Label>
+    </Column>
+  );
+};
 
 export default Verdict;

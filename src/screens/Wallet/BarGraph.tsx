@@ -42,7 +42,8 @@ const BarGraph: React.FC<BarGraphProps> = ({
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver cannot adjust a `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={last}

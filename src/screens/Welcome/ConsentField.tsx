@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import FieldError from '../../components/FieldError';
 import Icon from '../../components/Icon';
 import Label from '../../components/Label';
 import Points from '../../components/Points';
@@ -57,11 +58,7 @@ const ConsentField: React.FC<Pick<NewcomerForm, 'control'>> = ({ control }) => {
           <Label fill>{t('accounts.signUp.consent')}</Label>
         </Row>
       </Touchable>
-      {error && (
-        <Label role="alert" variant="note" tone="bad">
-          {t('accounts.signUp.consentMissing')}
-        </Label>
-      )}
+      <FieldError error={error && t('accounts.signUp.consentMissing')} />
     </Column>
   );
 };

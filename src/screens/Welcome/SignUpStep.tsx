@@ -54,7 +54,11 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
   );
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.form}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
       <CountryField control={control} />
       <BirthDateField control={control} />
       <ConsentField control={control} />

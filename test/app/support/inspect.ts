@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native/pure';
-import { FlatList, Modal, ScrollView } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { REPLY_VARIABLES } from '../../../contract/support/rules';
+import Overlay from '../../../src/components/Overlay';
 import english from '../../../src/libs/i18n/locales/en.json';
 
 // A saved reply shows the agent the blanks that are left to fill.
@@ -24,6 +25,12 @@ const faultyTexts = () =>
 
 const ancestry = node => (node ? [node, ...ancestry(node.parent)] : []);
 
+const placeOf = node =>
+  ancestry(node)
+    .flatMap(({ type }) => type.name || [])
+    .slice(0, 16)
+    .join(' < ');
+
 /** React Native objects to a list inside a scroll view, but Jest's scroll view hides that. */
 const nestedLists = () =>
   screen
@@ -31,17 +38,46 @@ const nestedLists = () =>
     .map(ancestry)
     .filter(
       line =>
-        line.find(({ type }) => type === ScrollView || type === Modal)?.type ===
-        ScrollView,
+        line.find(({ type }) => type === ScrollView || type === Overlay)
+          ?.type === ScrollView,
     )
-    .map(line => ({
-      nestedList: line
-        .flatMap(({ type }) => type.name || [])
-        .slice(0, 16)
-        .join(' < '),
-    }));
+    .map(([list]) => ({ nestedList: placeOf(list) }));
 
-export const faultsOnShow = () => [...faultyTexts(), ...nestedLists()];
+/** A scroll view spends the first tap on closing the keyboard, also a tap in a sheet that it renders. */
+const swallowedTaps = () =>
+  screen
+    .UNSAFE_queryAllByType(TextInput)
+    .flatMap(ancestry)
+    .filter(
+      ({ type, props }) =>
+        type === ScrollView && !props.keyboardShouldPersistTaps,
+    )
+    .map(scroller => ({ swallowsTaps: placeOf(scroller) }));
+
+const isHost = ({ type }) => typeof type === 'string';
+const styleOf = ({ props }) => StyleSheet.flatten(props.style) ?? {};
+
+/** On a phone, an absolute view's 100% leaves out its parent's padding. */
+const shortFills = () =>
+  screen.UNSAFE_root.findAll(
+    node =>
+      isHost(node) &&
+      styleOf(node).position === 'absolute' &&
+      styleOf(node).width === '100%',
+  )
+    .filter(node =>
+      Object.keys(styleOf(ancestry(node.parent).find(isHost))).some(name =>
+        name.startsWith('padding'),
+      ),
+    )
+    .map(node => ({ shortFill: placeOf(node) }));
+
+export const faultsOnShow = () => [
+  ...faultyTexts(),
+  ...nestedLists(),
+  ...swallowedTaps(),
+  ...shortFills(),
+];
 
 /** Equal for the rows of one list, and different for controls that run different code. */
 export const kindOf = control =>

@@ -48,11 +48,16 @@ const SurveyPage: React.FC<SurveyPageProps> = ({ entryUrl, onLoaded, ref }) => {
     url,
     isTopFrame,
   }) => {
-    if (isTopFrame === false) {
-      return isWebAddress(url) || EMBEDDED.test(url);
+    // Android does not say which frame is asking.
+    if (EMBEDDED.test(url)) {
+      return !isTopFrame;
     }
     // A release refuses plain HTTP, so one such hop in a partner's redirects would end the survey.
-    if (/^http:/i.test(url) && API_URL.startsWith('https:')) {
+    if (
+      isTopFrame !== false &&
+      /^http:/i.test(url) &&
+      API_URL.startsWith('https:')
+    ) {
       const secure = url.replace(/^http/i, 'https');
       if (secure === visit.uri) {
         die();

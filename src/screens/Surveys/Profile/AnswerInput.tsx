@@ -8,6 +8,7 @@ import {
 import ChoiceTiles from '../../../components/ChoiceTiles';
 import Column from '../../../components/Column';
 import Field from '../../../components/Field';
+import FieldError from '../../../components/FieldError';
 import Label from '../../../components/Label';
 import { useAnswerText } from './useAnswerText';
 
@@ -83,11 +84,7 @@ const AnswerInput: React.FC<AnswerInputProps> = ({
           onChange(multiple ? toggled(chosen, option) : [option])
         }
       />
-      {invalid && (
-        <Label role="alert" variant="note" tone="bad">
-          {t('profile.form.chooseOne')}
-        </Label>
-      )}
+      <FieldError error={invalid && t('profile.form.chooseOne')} />
     </Column>
   );
 };
