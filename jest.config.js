@@ -27,6 +27,4 @@ module.exports = {
   globalSetup: '<rootDir>/test/app/support/server.setup.ts',
   globalTeardown: '<rootDir>/test/app/support/server.teardown.ts',
   testTimeout: 120_000,
-  // An app never exits, and may leave a timer or socket open after its last test.
-  forceExit: true,
 };
