@@ -19,7 +19,7 @@ const permission = async (): Promise<object> => ({
       : AuthorizationStatus.AUTHORIZED,
 });
 
-const cancelAllNotifications = async (): Promise<void> =>
+const removeBanners = (): void =>
   document
     .querySelectorAll('[data-notification]')
     .forEach(banner => banner.remove());
@@ -27,7 +27,7 @@ const cancelAllNotifications = async (): Promise<void> =>
 export default {
   requestPermission: permission,
   getNotificationSettings: permission,
-  cancelAllNotifications,
+  cancelAllNotifications: async (): Promise<void> => removeBanners(),
   createChannel: async ({ id }: { id: string }): Promise<string> => id,
   getInitialNotification: async (): Promise<null> => null,
   onBackgroundEvent: (): void => {},
@@ -39,7 +39,7 @@ export default {
     if (sessionStorage.notifications === 'denied') {
       return;
     }
-    await cancelAllNotifications();
+    removeBanners();
     const banner = document.body.appendChild(document.createElement('button'));
     banner.dataset.notification = '';
     banner.style.cssText = BANNER_STYLE;
