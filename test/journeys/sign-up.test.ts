@@ -152,3 +152,23 @@ test('on a slow line that loses the answer to signing up, the newcomer still get
   await seeTab(page, 'Home');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+test('a sign-in whose answer was lost is retried with the same code', async () => {
+  const { email } = await server.signIn();
+  const page = await openApp();
+  const lost = new Promise(resolve =>
+    page.route(
+      '**/auth/sign-in',
+      async route => {
+        resolve((await route.fetch()).status());
+        await route.abort();
+      },
+      { times: 1 },
+    ),
+  );
+  await signInByEmail(server, page, email);
+  expect(await lost).toBe(200);
+
+  await tap(page, /^Continue$/);
+  await seeTab(page, 'Home');
+});
