@@ -115,10 +115,17 @@ export const createMail = ({
 
   return {
     queue: async (tx, { memberId, expiresAt, ...message }) => {
-      await tx.run(
-        `INSERT INTO mail_outbox (member_id, sealed_message, next_try_at, expires_at)
-         VALUES ($1, $2, $3, $4)`,
-        [memberId, vault.seal(JSON.stringify(message)), clock.now(), expiresAt],
+      tx.pipeline(
+        tx.run(
+          `INSERT INTO mail_outbox (member_id, sealed_message, next_try_at, expires_at)
+           VALUES ($1, $2, $3, $4)`,
+          [
+            memberId,
+            vault.seal(JSON.stringify(message)),
+            clock.now(),
+            expiresAt,
+          ],
+        ),
       );
       tx.afterCommit(() => jobs.wake(JOB));
     },
