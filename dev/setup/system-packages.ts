@@ -1,24 +1,33 @@
 import { execSync, spawnSync } from 'node:child_process';
 import { findChromium, findPostgres, findProgram, isRoot } from './programs';
 
-const hasCjkFonts = (): boolean =>
-  process.platform !== 'linux' ||
-  Boolean(spawnSync('fc-list', [':lang=ja']).stdout?.length);
+interface Need {
+  isPresent(): unknown;
+  apt: string;
+  brew?: string;
+}
 
-const NEEDS = [
+/** For the scripts that the app has no font of its own for. macOS has them all. */
+const fontFor = (language: string, apt: string): Need => ({
+  isPresent: () =>
+    process.platform !== 'linux' ||
+    spawnSync('fc-list', [`:lang=${language}`]).stdout?.length,
+  apt: `fontconfig ${apt}`,
+});
+
+const NEEDS: Need[] = [
   { isPresent: findPostgres, apt: 'postgresql', brew: 'postgresql@17' },
   { isPresent: findChromium, apt: 'chromium', brew: 'google-chrome' },
-  {
-    isPresent: hasCjkFonts,
-    apt: 'fonts-noto-cjk fonts-noto-color-emoji',
-    brew: '',
-  },
+  { isPresent: () => findProgram('openssl'), apt: 'openssl', brew: 'openssl' },
+  fontFor('ja', 'fonts-noto-cjk'),
+  fontFor('ko', 'fonts-noto-cjk'),
+  fontFor('und-zsye', 'fonts-noto-color-emoji'),
 ];
 
-const installCommand = (missing: typeof NEEDS): string | undefined => {
+const installCommand = (missing: Need[]): string | undefined => {
   if (findProgram('apt-get')) {
     const apt = `${isRoot ? '' : 'sudo -n '}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
-    return `${apt} update; ${apt} install -y ${missing.map(need => need.apt).join(' ')}`;
+    return `${apt} update; ${apt} install -y --no-install-recommends ${missing.map(need => need.apt).join(' ')}`;
   }
   return (
     findProgram('brew') &&
