@@ -12,9 +12,10 @@ export const listenOnLoopback = async (
   return (server.address() as AddressInfo).port;
 };
 
-export const findFreePort = async (): Promise<number> => {
+/** Rejects if the port that is `wanted` is taken. */
+export const findFreePort = async (wanted?: number): Promise<number> => {
   const probe = createServer();
-  const port = await listenOnLoopback(probe);
+  const port = await listenOnLoopback(probe, wanted);
   await once(probe.close(), 'close');
   return port;
 };

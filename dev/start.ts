@@ -1,11 +1,14 @@
 import { hash } from 'node:crypto';
-import { mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { migrate } from '../server/libs/migrate';
+import { Problem } from '../server/libs/problem';
 import { buildPreview } from './build-preview';
 import { startCluster, type LocalDatabase } from './database/cluster';
+import { lockFolder } from './database/folder-lock';
 import { startPglite } from './database/memory';
+import { findFreePort } from './loopback';
 import { ROOT } from './paths';
 import { seedOnce } from './seed';
 import { findPostgres, isRoot } from './setup/programs';
@@ -19,12 +22,14 @@ const { values: flags } = parseArgs({
 const dataFolder = isRoot
   ? `/var/tmp/sayworth-${hash('sha1', ROOT).slice(0, 12)}`
   : path.join(ROOT, '.cache/database');
+// Without this mark, the last start was cut short and left half a seed.
+const seededMark = path.join(dataFolder, 'seeded');
 
 const startDatabase = (): Promise<LocalDatabase> => {
   if (flags.memory) {
     return startPglite();
   }
-  if (flags.reset) {
+  if (flags.reset || !existsSync(seededMark)) {
     rmSync(dataFolder, { recursive: true, force: true });
   }
   mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
@@ -49,6 +54,19 @@ const shutDown = async (exitCode: number): Promise<void> => {
 };
 
 const main = async (): Promise<void> => {
+  const wanted = process.env.PORT || '4000';
+  if (!flags.memory) {
+    await lockFolder(
+      dataFolder,
+      `Sayworth is already running from this folder, on port ${wanted} as process ${process.pid}.`,
+    );
+  }
+  const port = await findFreePort(Number(wanted)).catch(() => {
+    throw new Problem(
+      `Port ${wanted} is not free. Choose another, as in: PORT=4001 npm start`,
+    );
+  });
+
   console.log('Starting the database and building the preview…');
   const database = await startDatabase();
   running.push(database);
@@ -56,11 +74,14 @@ const main = async (): Promise<void> => {
 
   const world = await startWorld({
     databaseUrl: database.url,
-    port: Number(process.env.PORT ?? 4000),
+    port,
     lively: true,
   });
   running.push(world);
   await seedOnce(world);
+  if (!flags.memory) {
+    writeFileSync(seededMark, '');
+  }
   world.open();
   console.log(`\nSayworth is running. Open ${world.url}\nCtrl-C stops it.`);
 };
@@ -68,6 +89,6 @@ const main = async (): Promise<void> => {
 process.on('SIGINT', () => shutDown(0));
 process.on('SIGTERM', () => shutDown(0));
 main().catch((error: unknown) => {
-  console.error(error);
+  console.error(error instanceof Problem ? error.message : error);
   return shutDown(1);
 });

@@ -23,6 +23,10 @@ interface ClusterOptions {
   settings?: Record<string, string | number>;
 }
 
+// Stops a program when its input closes, as it does even if this process is killed.
+const UNTIL_INPUT_CLOSES =
+  'exec 3<&0; (read _ <&3; kill -INT $$) & exec "$0" "$@"';
+
 const idOfNobody = (flag: '-u' | '-g'): number =>
   Number(execFileSync('id', [flag, 'nobody']));
 
@@ -98,10 +102,18 @@ export const startCluster = async (
 
   let server: ChildProcess;
   const launch = (): Promise<void> => {
-    server = spawn(path.join(bin, 'postgres'), ['-D', data, ...flags], {
-      ...asOwner,
-      stdio: ['ignore', 'ignore', 'pipe'],
-    });
+    server = spawn(
+      'sh',
+      [
+        '-c',
+        UNTIL_INPUT_CLOSES,
+        path.join(bin, 'postgres'),
+        '-D',
+        data,
+        ...flags,
+      ],
+      { ...asOwner, stdio: ['pipe', 'ignore', 'pipe'] },
+    );
     return waitUntilReady(server);
   };
   const halt = async (signal: NodeJS.Signals): Promise<void> => {
@@ -109,15 +121,12 @@ export const startCluster = async (
       await once(server, 'exit');
     }
   };
-  const haltAtExit = (): boolean => server.kill('SIGINT');
-  process.once('exit', haltAtExit);
   await launch();
 
   return {
     url: `postgres://sayworth:${fs.readFileSync(passwordFile, 'utf8')}@${LOOPBACK}:${port}/postgres`,
     crashAndRecover: () => halt('SIGQUIT').then(launch),
     stop: async () => {
-      process.off('exit', haltAtExit);
       await halt('SIGINT');
       if (!options.folder) {
         fs.rmSync(folder, { recursive: true, force: true });
