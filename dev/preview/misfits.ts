@@ -20,11 +20,7 @@ const splitWordIn = (text: Text): string | undefined => {
     range.setStart(text, index);
     range.setEnd(text, index + word.length);
     const lines = [...range.getClientRects()].filter(line => line.width > 0);
-    const afterSoftHyphen = text.data[index - 1] === '\u00ad';
-    return (
-      !afterSoftHyphen &&
-      lines.some(line => line.top > (lines[0]?.top ?? 0) + 8)
-    );
+    return lines.some(line => line.top > (lines[0]?.top ?? 0) + 8);
   })?.[0];
 };
 
@@ -39,7 +35,7 @@ const faultOf = (text: Text, label: HTMLElement): string | undefined => {
       label.scrollHeight > label.clientHeight + 12);
   const split = isOurWording && !text.data.includes('@') && splitWordIn(text);
 
-  if (UNTRANSLATED.test(text.data)) {
+  if (isOurWording && UNTRANSLATED.test(text.data)) {
     return 'is not wording';
   }
   if (isOurWording && isCut) {

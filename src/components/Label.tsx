@@ -20,6 +20,9 @@ export interface LabelProps extends TextProps {
 /** iOS shrinks fitted text to nothing when its frame is rounded a hair below its line. */
 const LINE_SLACK = 0.05;
 
+const ONE_LONG_WORD = /^[a-zà-žа-яё]{9,}$/i;
+const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 const Label: React.FC<LabelProps> = ({
   variant = 'secondary',
   weight,
@@ -29,8 +32,15 @@ const Label: React.FC<LabelProps> = ({
   tabular,
   ownDirection,
   style,
-  ...text
+  ...given
 }) => {
+  // A word too long for its place would otherwise be split at any letter.
+  const text =
+    typeof given.children === 'string' &&
+    !ownDirection &&
+    ONE_LONG_WORD.test(given.children)
+      ? { ...given, ...SHRINK_TO_FIT }
+      : given;
   const { lineHeight = 0, ...font } = useTypeStyle(variant, weight);
   const slack = text.adjustsFontSizeToFit ? LINE_SLACK : 0;
   const direction = useDirection();

@@ -4,6 +4,7 @@ import { space, type Tone } from '../libs/theme';
 import Column from './Column';
 import Icon, { type IconName } from './Icon';
 import Label from './Label';
+import Row from './Row';
 import Touchable, { type TouchableProps } from './Touchable';
 
 export interface MenuRowProps extends Pick<
@@ -40,20 +41,18 @@ const MenuRow: React.FC<MenuRowProps> = ({
     <>
       {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
       <Column fill>
-        <Label variant="control" weight="medium" tone={tone}>
-          {label}
-        </Label>
+        <Row spread wrap style={styles.heading}>
+          <Label variant="control" weight="medium" tone={tone}>
+            {label}
+          </Label>
+          {value ? <Label tone="muted">{value}</Label> : null}
+        </Row>
         {detail ? (
           <Label variant="note" tone="muted">
             {detail}
           </Label>
         ) : null}
       </Column>
-      {value ? (
-        <Label tone="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Label>
-      ) : null}
       {chosen && <Icon name="check-circle" tone="figure" />}
       {trailing === undefined && onPress && !isChoice ? (
         <Icon name="chevron-right" tone="muted" />
@@ -86,7 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     borderBottomWidth: 1,
   },
-  value: { maxWidth: '45%' },
+  heading: { rowGap: 2 },
 });
 
 export default MenuRow;

@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   tab: {
     flex: 1,
     minHeight: 56,
+    paddingHorizontal: 2,
     gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',

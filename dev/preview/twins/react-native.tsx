@@ -15,7 +15,7 @@ export * from 'react-native-web';
 
 const fontScale = Number(sessionStorage.getItem('fontScale') ?? 1);
 // A phone shrinks further, but by then the words need changing.
-const SMALLEST_FIT = 0.65;
+const SMALLEST_FONT = 9;
 
 export const useWindowDimensions = (): ScaledSize => ({
   ...useWebDimensions(),
@@ -46,7 +46,7 @@ const shrinkToFit = (element: HTMLElement, fontSize: number): void => {
   if (needed > room + 0.01) {
     // The box keeps asking for its full width, as on a phone.
     element.style.width = `${needed}px`;
-    element.style.fontSize = `${fontSize * Math.max(SMALLEST_FIT, (room - 0.5) / needed)}px`;
+    element.style.fontSize = `${Math.max(SMALLEST_FONT, (fontSize * (room - 0.5)) / needed)}px`;
   }
 };
 
@@ -62,7 +62,12 @@ const FittedText: React.FC<TextProps> = props => {
     document.fonts.ready.then(fit);
   });
   return (
-    <WebText {...props} ref={text} onLayout={fit} style={[props.style, type]} />
+    <WebText
+      {...props}
+      ref={text}
+      onLayout={fit}
+      style={[styles.text, props.style, type]}
+    />
   );
 };
 
@@ -70,7 +75,7 @@ export const Text: React.FC<TextProps> = props =>
   props.adjustsFontSizeToFit ? (
     <FittedText {...props} />
   ) : (
-    <WebText {...props} style={[props.style, scaledType(props)]} />
+    <WebText {...props} style={[styles.text, props.style, scaledType(props)]} />
   );
 
 const ScaledInput: React.FC<TextInputProps> = props => (
@@ -80,3 +85,6 @@ const ScaledInput: React.FC<TextInputProps> = props => (
 export const TextInput = Object.assign(ScaledInput, {
   State: WebTextInput.State,
 });
+
+// A phone squeezes text below the width of its longest word.
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });

@@ -56,7 +56,13 @@ const LeaderPodium: React.FC<LeaderPodiumProps> = ({
                 ground={isMe ? 'brand' : 'white'}
                 tone="onBrand"
               />
-              <Label variant="note" weight="semibold" numberOfLines={1}>
+              <Label
+                variant="note"
+                weight="semibold"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                ownDirection
+              >
                 {shownName}
               </Label>
             </>

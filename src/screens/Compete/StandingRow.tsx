@@ -43,14 +43,15 @@ const StandingRow: React.FC<StandingRowProps> = ({
         name={shownName}
         {...(isMe && { ground: 'brand', tone: 'onBrand' })}
       />
-      <Label
-        fill
-        weight={isMe ? 'semibold' : 'regular'}
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {shownName}
-      </Label>
+      <Row fill style={styles.name}>
+        <Label
+          weight={isMe ? 'semibold' : 'regular'}
+          numberOfLines={1}
+          ownDirection
+        >
+          {shownName}
+        </Label>
+      </Row>
       <Column align="end">
         <Label variant="control">{unit.amount(coins)}</Label>
         {prize !== undefined && (

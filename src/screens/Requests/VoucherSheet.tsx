@@ -46,7 +46,12 @@ const VoucherSheet: React.FC<VoucherSheetProps> = ({
               <Label variant="note" tone="muted" center>
                 {t(`payouts.gift.${part}`)}
               </Label>
-              <Label variant="figure" tone="accent" center>
+              <Label
+                variant="figure"
+                tone="accent"
+                maxFontSizeMultiplier={1}
+                center
+              >
                 {format.leftToRight(gift[part])}
               </Label>
             </Column>

@@ -24,7 +24,7 @@ const SumRow: React.FC<SumRowProps> = ({
   <Touchable onPress={() => onPress()} style={styles.row}>
     {picture}
     <Column fill>
-      <Label variant="control" numberOfLines={2}>
+      <Label variant="control" numberOfLines={3}>
         {title}
       </Label>
       <Label variant="note" tone="muted">
