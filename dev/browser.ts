@@ -10,8 +10,10 @@ export interface PhoneOptions {
   theme?: 'light' | 'dark';
   width?: number;
   timeZone?: string;
+  /** The system's text size. */
+  fontScale?: number;
   /** Runs before the app starts. */
-  prepare?(page: Page): Promise<void>;
+  prepare?(page: Page): unknown;
 }
 
 export const launchBrowser = (): Promise<Browser> =>
@@ -41,6 +43,7 @@ export const openPhone = async (
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();
+  await page.addInitScript(`window.fontScale = ${options.fontScale ?? 1}`);
   await options.prepare?.(page);
   await page.goto(`${url}/app.html${token ? `#token=${token}` : ''}`);
   return page;

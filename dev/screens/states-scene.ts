@@ -1,4 +1,5 @@
 import type { Route } from 'playwright-core';
+import { settle } from './checks';
 import type { Scene, Take } from './scene';
 import { answerWith } from './steps';
 
@@ -39,6 +40,7 @@ export const statesScene = (
         await page.unroute(reads);
       }
       await refetch();
+      await settle(page);
       await page.context().setOffline(true);
       await refetch();
       await shoot(`${screen}-offline`);

@@ -13,7 +13,7 @@ import {
 
 export * from 'react-native-web';
 
-const fontScale = Number(sessionStorage.getItem('fontScale') ?? 1);
+const { fontScale = 1 } = window as { fontScale?: number };
 // A phone shrinks further, but by then the words need changing.
 const SMALLEST_FONT = 9;
 

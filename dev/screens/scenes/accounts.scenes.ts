@@ -48,6 +48,14 @@ const welcome: Scene = {
     await tap('accounts.welcome.email');
     await page.getByRole('textbox').fill(email);
     await shoot('welcome-email');
+    await page.context().setOffline(true);
+    await tap('accounts.email.send');
+    await page.getByRole('alert').last().waitFor();
+    await shoot('welcome-offline');
+    await page.context().setOffline(false);
+    await page.reload();
+    await tap('accounts.welcome.email');
+    await page.getByRole('textbox').fill(email);
     await tap('accounts.email.send');
     const code = await codeSentTo(stage, email);
     const boxes = page.getByLabel(t('accounts.code.label'));

@@ -13,11 +13,11 @@ export const SCENES: Scene[] = [
   // First, before other scenes' throw-away members reach the leaderboards.
   ...homeScenes,
   ...competeScenes,
+  ...statesScenes,
   ...accountScenes,
   ...surveyScenes,
   ...offerScenes,
   ...walletScenes,
   ...supportScenes,
   ...chatScenes,
-  ...statesScenes,
 ];

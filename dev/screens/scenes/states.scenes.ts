@@ -10,7 +10,7 @@ import { supportRoutes } from '../../../contract/support/routes';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import type { Scene } from '../scene';
 import { statesScene, type Place } from '../states-scene';
-import { goTo, goToTab } from '../steps';
+import { goTo, goToTab, openTab } from '../steps';
 
 type Open = Place['open'];
 
@@ -60,7 +60,7 @@ const PLACES: Record<Role, Record<string, Place>> = {
     },
     'surveys-mine': {
       open: screen('MySurveys'),
-      reads: /\/attempts(\?|$)/,
+      reads: /\/(attempts|survey-pay)(\?|$)/,
       empty,
     },
     'surveys-result': {
@@ -152,6 +152,10 @@ const PLACES: Record<Role, Record<string, Place>> = {
       open: thenTap(agentTicket, 'agent.tabs.member'),
       reads: /\/agent\/.*\/(member|ledger)$/,
     },
+    'agent-country': {
+      open: thenTap(agentTicket, 'agent.tabs.member', 'agent.member.country'),
+      reads: /\/countries/,
+    },
     'agent-saved-replies': {
       open: thenTap(agentTicket, 'agent.saved.title'),
       reads: /\/saved-replies$/,
@@ -168,7 +172,10 @@ const PLACES: Record<Role, Record<string, Place>> = {
       empty,
     },
     'chat-mutes': {
-      open: thenTap(screen('ChatReports'), 'chat.segments.muted'),
+      open: take =>
+        goTo(take, 'ChatReports').then(() =>
+          openTab(take, 'chat.segments.muted'),
+        ),
       reads: /\/chat\/mutes$/,
       empty,
     },
