@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ActionRow from '../../src/components/ActionRow';
 import Badge from '../../src/components/Badge';
 import Button from '../../src/components/Button';
-import Column from '../../src/components/Column';
 import IconTile from '../../src/components/IconTile';
 import Label from '../../src/components/Label';
-import Row from '../../src/components/Row';
 import { iconOfOffer } from '../../src/screens/Offers/offer-icons';
 import { callApi } from '../../src/services/api.service';
 import { toastError } from '../../src/services/toast.service';
@@ -29,21 +28,29 @@ const LocalWallTask: React.FC<LocalWallTaskProps> = ({ task, alias }) => {
       body: { alias },
     }).then(() => setDone(true), toastError);
   return (
-    <Row gap="m">
-      <IconTile
-        icon={iconOfOffer({ ...task, topic: null })}
-        color={WALL_PARTNER.brandColor}
-      />
-      <Column fill>
-        <Label variant="control">{task.title}</Label>
-        <Label tone="muted">{t('common.coins', { count: task.coins })}</Label>
-      </Column>
-      {done ? (
-        <Badge look="good" label={t('offers.completed')} />
-      ) : (
-        <Button small needsNetwork label={t('offers.start')} onPress={doTask} />
-      )}
-    </Row>
+    <ActionRow
+      title={task.title}
+      leading={
+        <IconTile
+          icon={iconOfOffer({ ...task, topic: null })}
+          color={WALL_PARTNER.brandColor}
+        />
+      }
+      action={
+        done ? (
+          <Badge look="good" label={t('offers.completed')} />
+        ) : (
+          <Button
+            small
+            needsNetwork
+            label={t('offers.start')}
+            onPress={doTask}
+          />
+        )
+      }
+    >
+      <Label tone="muted">{t('common.coins', { count: task.coins })}</Label>
+    </ActionRow>
   );
 };
 

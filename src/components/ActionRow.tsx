@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '../libs/hooks/useFontScale';
 import { TOUCH_TARGET } from '../libs/theme';
 import Column from './Column';
 import Label from './Label';
@@ -15,6 +16,8 @@ interface ActionRowProps {
   children: React.ReactNode;
 }
 
+const ROOM_FOR_TEXT = 150;
+
 /** A card's title and notes, with an action at the end that drops below them when there is no room. */
 const ActionRow: React.FC<ActionRowProps> = ({
   title,
@@ -23,6 +26,7 @@ const ActionRow: React.FC<ActionRowProps> = ({
   onPress,
   children,
 }) => {
+  const style = [styles.text, { flexBasis: ROOM_FOR_TEXT * useFontScale() }];
   const text = (
     <Row gap="m">
       {leading}
@@ -35,11 +39,11 @@ const ActionRow: React.FC<ActionRowProps> = ({
   return (
     <Row wrap>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.text}>
+        <Touchable onPress={() => onPress()} style={style}>
           {text}
         </Touchable>
       ) : (
-        <Column style={styles.text}>{text}</Column>
+        <Column style={style}>{text}</Column>
       )}
       {action ? <Column style={styles.action}>{action}</Column> : null}
     </Row>
@@ -48,7 +52,6 @@ const ActionRow: React.FC<ActionRowProps> = ({
 
 const styles = StyleSheet.create({
   text: {
-    flexBasis: 150,
     // Takes nearly all the spare room, so the action widens only on a line of its own.
     flexGrow: 1000,
     minHeight: TOUCH_TARGET,

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Coin from '../../assets/imgs/coin.svg';
 import { useUnit } from '../libs/hooks/useUnit';
 import { typeScale, type TypeVariant } from '../libs/theme';
@@ -17,6 +18,7 @@ const Amount: React.FC<AmountProps> = ({ coins, variant = 'control' }) => {
     <Row
       accessible
       role="img"
+      style={styles.amount}
       aria-label={unit.worded(coins)}
       gap={variant === 'balance' ? 's' : 'xs'}
     >
@@ -33,5 +35,7 @@ const Amount: React.FC<AmountProps> = ({ coins, variant = 'control' }) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({ amount: { maxWidth: '100%' } });
 
 export default Amount;

@@ -5,6 +5,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useFontScale } from '../libs/hooks/useFontScale';
 import { useIsOnline } from '../libs/stores/connection.store';
 import { TOUCH_TARGET, radius, space, type Tone } from '../libs/theme';
 import Icon, { type IconName } from './Icon';
@@ -26,7 +27,7 @@ export interface ButtonProps {
   look?: keyof typeof LOOKS;
   icon?: IconName;
   small?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row equally with its neighbours. In a row that wraps, large text stacks them. */
   fill?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -34,6 +35,8 @@ export interface ButtonProps {
   needsNetwork?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+const ROOM_FOR_LABEL = 112;
 
 const Button: React.FC<ButtonProps> = ({
   label,
@@ -49,6 +52,7 @@ const Button: React.FC<ButtonProps> = ({
 }) => {
   const colors = useColors();
   const isOnline = useIsOnline();
+  const flexBasis = ROOM_FOR_LABEL * useFontScale();
   const unavailable = disabled || (needsNetwork && !isOnline);
   const { ground, edge, text } = LOOKS[look];
   return (
@@ -61,7 +65,7 @@ const Button: React.FC<ButtonProps> = ({
         styles.button,
         { backgroundColor: colors[ground], borderColor: colors[edge] },
         small && styles.small,
-        fill && styles.fill,
+        fill && [styles.fill, { flexBasis }],
         unavailable && styles.unavailable,
         style,
       ]}
@@ -98,7 +102,12 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   small: { minHeight: TOUCH_TARGET, paddingVertical: space.xs },
-  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: space.s },
+  fill: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.s,
+  },
   content: { justifyContent: 'center' },
   unavailable: { opacity: 0.4 },
   hidden: { opacity: 0 },

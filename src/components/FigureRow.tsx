@@ -41,7 +41,7 @@ const FigureRow: React.FC<FigureRowProps> = ({ figures }) => {
           >
             {value}
           </Label>
-          <Label variant="note" tone="muted" center>
+          <Label variant="note" tone="muted" maxFontSizeMultiplier={1.2} center>
             {label}
           </Label>
         </View>
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '27%',
+    minWidth: '31%',
     paddingHorizontal: space.xs,
   },
   ruled: { borderStartWidth: 1 },

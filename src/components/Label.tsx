@@ -1,8 +1,14 @@
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
+import { useFontScale } from '../libs/hooks/useFontScale';
 import { useDirection } from '../libs/hooks/useLanguage';
 import { useTypeStyle } from '../libs/hooks/useTypeStyle';
-import type { Tone, TypeVariant, Weight } from '../libs/theme';
+import {
+  MAX_FONT_SCALE,
+  type Tone,
+  type TypeVariant,
+  type Weight,
+} from '../libs/theme';
 
 export interface LabelProps extends TextProps {
   variant?: TypeVariant;
@@ -20,7 +26,8 @@ export interface LabelProps extends TextProps {
 /** iOS shrinks fitted text to nothing when its frame is rounded a hair below its line. */
 const LINE_SLACK = 0.05;
 
-const ONE_LONG_WORD = /^[a-zà-žа-яё]{9,}$/i;
+const ONE_WORD = /^[a-zà-žа-яё]+$/i;
+const LETTERS_THAT_FIT_ANYWHERE = 9;
 const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const Label: React.FC<LabelProps> = ({
@@ -34,20 +41,21 @@ const Label: React.FC<LabelProps> = ({
   style,
   ...given
 }) => {
+  const fontScale = useFontScale();
+  const isLongWord =
+    typeof given.children === 'string' &&
+    given.children.length * fontScale > LETTERS_THAT_FIT_ANYWHERE &&
+    ONE_WORD.test(given.children);
   // A word too long for its place would otherwise be split at any letter.
   const text =
-    typeof given.children === 'string' &&
-    !ownDirection &&
-    ONE_LONG_WORD.test(given.children)
-      ? { ...given, ...SHRINK_TO_FIT }
-      : given;
+    isLongWord && !ownDirection ? { ...given, ...SHRINK_TO_FIT } : given;
   const { lineHeight = 0, ...font } = useTypeStyle(variant, weight);
   const slack = text.adjustsFontSizeToFit ? LINE_SLACK : 0;
   const direction = useDirection();
   const writingDirection = ownDirection ? undefined : direction;
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...text}
       style={[
         styles.label,

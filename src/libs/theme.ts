@@ -60,6 +60,7 @@ export type Space = keyof typeof space;
 export const radius = { s: 8, m: 12, l: 16, xl: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
+export const MAX_FONT_SCALE = 1.6;
 
 export const FONT_WEIGHTS = {
   regular: 'Regular',

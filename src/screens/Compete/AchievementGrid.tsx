@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { competeRoutes } from '../../../contract/compete/routes';
 import type { Achievement } from '../../../contract/compete/schemas';
 import FigureRow from '../../components/FigureRow';
 import ShortList from '../../components/ShortList';
 import { useApi } from '../../libs/hooks/useApi';
+import { useFontScale } from '../../libs/hooks/useFontScale';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { space } from '../../libs/theme';
@@ -14,10 +15,13 @@ import AchievementTile from './AchievementTile';
 const urgencyOf = ({ status, progress, threshold }: Achievement): number =>
   status === 'claimed' ? -1 : progress / threshold;
 
+const ROOM_FOR_TWO = 290;
+
 const AchievementGrid: React.FC = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const unit = useUnit();
+  const fitsTwo = useWindowDimensions().width >= ROOM_FOR_TWO * useFontScale();
   return (
     <ShortList
       tiles
@@ -59,7 +63,10 @@ const AchievementGrid: React.FC = () => {
               {[...all]
                 .sort((a, b) => urgencyOf(b) - urgencyOf(a))
                 .map(achievement => (
-                  <View key={achievement.id} style={styles.cell}>
+                  <View
+                    key={achievement.id}
+                    style={[styles.cell, fitsTwo && styles.half]}
+                  >
                     <AchievementTile achievement={achievement} />
                   </View>
                 ))}
@@ -77,7 +84,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     marginHorizontal: -space.m / 2,
   },
-  cell: { width: '50%', padding: space.m / 2 },
+  cell: { width: '100%', padding: space.m / 2 },
+  half: { width: '50%' },
 });
 
 export default AchievementGrid;

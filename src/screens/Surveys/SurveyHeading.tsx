@@ -4,6 +4,7 @@ import Column from '../../components/Column';
 import IconTile from '../../components/IconTile';
 import Label from '../../components/Label';
 import Row from '../../components/Row';
+import { useFontScale } from '../../libs/hooks/useFontScale';
 import { TOPIC_ICONS } from './topic-icons';
 import { useSurveyText } from './useSurveyText';
 
@@ -15,6 +16,8 @@ interface SurveyHeadingProps {
   /** Drops below the note when there is no room beside it. */
   afterNote?: React.ReactNode;
 }
+
+const ROOM_FOR_TITLE = 120;
 
 const SurveyHeading: React.FC<SurveyHeadingProps> = ({
   survey,
@@ -31,7 +34,7 @@ const SurveyHeading: React.FC<SurveyHeadingProps> = ({
           role={large ? 'heading' : undefined}
           variant={large ? 'heading' : 'control'}
           numberOfLines={3}
-          style={styles.title}
+          style={[styles.title, { flexBasis: ROOM_FOR_TITLE * useFontScale() }]}
         >
           {useSurveyText().title(survey)}
         </Label>
@@ -49,7 +52,7 @@ const SurveyHeading: React.FC<SurveyHeadingProps> = ({
 
 const styles = StyleSheet.create({
   line: { rowGap: 2 },
-  title: { flexBasis: 110, flexGrow: 1 },
+  title: { flexGrow: 1 },
 });
 
 export default SurveyHeading;

@@ -14,6 +14,8 @@ const EntrySum: React.FC<EntrySumProps> = ({ entry, variant }) => (
   <Label
     variant={variant}
     tone={toneOf(entry)}
+    numberOfLines={1}
+    adjustsFontSizeToFit
     style={entry.status === 'reversed' && styles.struck}
   >
     {useUnit().signed(entry.coins)}

@@ -31,7 +31,9 @@ const SumRow: React.FC<SumRowProps> = ({
         {notes.filter(Boolean).join(' · ')}
       </Label>
     </Column>
-    <Column align="end">{children}</Column>
+    <Column align="end" style={styles.sum}>
+      {children}
+    </Column>
   </Touchable>
 );
 
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     paddingVertical: 6,
   },
+  sum: { maxWidth: '40%' },
 });
 
 export default SumRow;

@@ -124,7 +124,7 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
             onPress={submit}
           />
         )}
-        <Row>
+        <Row wrap>
           <Button
             fill
             small
