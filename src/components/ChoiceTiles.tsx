@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { radius, space } from '../libs/theme';
 import type { Option } from '../types/choice.types';
@@ -17,6 +17,10 @@ interface ChoiceTilesProps<Value> {
   multiple?: boolean;
 }
 
+const AVERAGE_LETTER = 8.6;
+/** The margins, borders and padding of two tiles side by side. */
+const ROOM_AROUND_WORDS = 92;
+
 const ChoiceTiles = <Value,>({
   options,
   chosen,
@@ -24,6 +28,12 @@ const ChoiceTiles = <Value,>({
   multiple,
 }: ChoiceTilesProps<Value>): React.ReactNode => {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const lettersInHalf =
+    (width - ROOM_AROUND_WORDS) / 2 / (AVERAGE_LETTER * fontScale);
+  const fitsTwo = options.every(({ label }) =>
+    label.split(/[ -]/).every(word => word.length <= lettersInHalf),
+  );
   return (
     <View role={multiple ? 'group' : 'radiogroup'} style={styles.grid}>
       {options.map(({ value, label, detail, icon, disabled }) => {
@@ -40,6 +50,7 @@ const ChoiceTiles = <Value,>({
               isChosen
                 ? { borderColor: colors.brand, backgroundColor: colors.tint }
                 : { borderColor: colors.hairline },
+              fitsTwo && styles.half,
               icon && styles.fromTop,
               disabled && styles.disabled,
             ]}
@@ -71,7 +82,7 @@ const styles = StyleSheet.create({
     rowGap: space.m,
   },
   tile: {
-    width: '48.3%',
+    width: '100%',
     minHeight: 52,
     gap: 2,
     alignItems: 'flex-start',
@@ -81,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
     borderWidth: 2,
   },
+  half: { width: '48.3%' },
   fromTop: { justifyContent: 'flex-start', paddingVertical: space.m },
   text: { maxWidth: '100%' },
   disabled: { opacity: 0.4 },

@@ -14,7 +14,7 @@ import { withServer } from '../support/server';
 
 const server = withServer();
 const openApp = withPhones(server);
-beforeAll(() => seedOnce(server), 120_000);
+beforeAll(() => seedOnce(server));
 
 const TABS = [
   ['Home'],
@@ -65,10 +65,10 @@ test('words that cannot fit are reported', async () => {
   await page.getByRole('link').waitFor();
 
   expect(await findMisfits(page)).toContainEqual(
-    expect.stringContaining('splits "Umfragen"'),
+    expect.stringContaining('splits "Passende"'),
   );
 });
 
 test('axe finds nothing serious on the main screens', async () => {
   expect(await faultsOnMainScreens('en', {}, findAccessFaults)).toEqual([]);
-});
+}, 180_000);
