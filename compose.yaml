@@ -1,5 +1,5 @@
 # One server and its PostgreSQL, behind a proxy on the host. The steps are in docs/deploying.md.
-# This file and the Dockerfile have not been run.
+# No container engine has run this file or the Dockerfile.
 name: sayworth
 
 x-sayworth: &sayworth

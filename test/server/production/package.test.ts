@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import fs from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import { parseEnv, promisify } from 'node:util';
+import { promisify } from 'node:util';
 import { expect, onTestFinished } from 'vitest';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import { bonusRoutes } from '../../../contract/bonuses/routes';
@@ -98,7 +98,9 @@ testOnPostgres(
     const { database, spare, mailbox, feedUrl } = await startOutsideWorld();
 
     await run(`npm pack '${ROOT}'`);
-    await run(step('1. Install')[0]);
+    shell.env.PATH = (await run(`${step('1. Install')[0]}printf %s "$PATH"`))
+      .split('\n')
+      .at(-1);
     const installed = fs.readdirSync(inFolder('node_modules/sayworth/dist'));
     expect(installed).toEqual(['contract', 'server']);
     expect(fs.readdirSync(inFolder('node_modules/sayworth'))).not.toContain(
@@ -108,12 +110,15 @@ testOnPostgres(
       'react-native',
     );
 
-    const [secrets] = step('3. Add a partner', 'ini');
     fs.appendFileSync(
       inFolder('sayworth.env'),
-      `${step('2. Fill in the settings', 'ini')[0]}${secrets}` +
+      `${step('2. Fill in the settings', 'ini')[0]}PANEL_SECRET=theirs\n` +
         `DATABASE_URL=${database.url}\nSMTP_URL=${mailbox.url}\nPORT=0\n`,
     );
+    await run(step('2. Fill in the settings')[0]);
+    expect(mailbox.received).toMatchObject([{ to: 'you@example.com' }]);
+
+    await run(step('3. Add a partner')[0]);
     fs.appendFileSync(
       inFolder('sayworth.yaml'),
       step('3. Add a partner', 'yaml')[0].replace(
@@ -159,7 +164,7 @@ testOnPostgres(
       tx: '71',
       status: '1',
       usd: '6.00',
-      hash: hash('md5', `71-${parseEnv(secrets).PANEL_SECRET}`),
+      hash: hash('md5', '71-theirs'),
     });
     await fetch(`${url}${callbackPath}?${completion}`);
     expect((await member(accountRoutes.me)).balance.confirmed).toBe(6000);
