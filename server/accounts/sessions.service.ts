@@ -20,7 +20,7 @@ type Holder = Pick<Caller, 'id' | 'sessionId' | 'role' | 'country'>;
 export interface Sessions extends Authenticator {
   /** Signs a member in, and returns the token. */
   issue(
-    sql: Sql,
+    tx: Transaction,
     member: Pick<Member, 'id' | 'role' | 'country'>,
     deviceId: string | null,
     sessionId?: string,
@@ -125,15 +125,16 @@ export const createSessions = ({
     },
     onChange: changes.listen,
     issue: async (
-      sql,
+      tx,
       { id, role, country },
       deviceId,
       sessionId = randomUUID(),
     ) => {
       const now = clock.now();
       const expiresAt = addHours(now, TOKEN_HOURS);
-      await insertSession(sql, sessionId, id, deviceId, now, expiresAt);
-      return sign({ id, role, country, sessionId }, expiresAt);
+      const token = await sign({ id, role, country, sessionId }, expiresAt);
+      tx.pipeline(insertSession(tx, sessionId, id, deviceId, now, expiresAt));
+      return token;
     },
     renew: async (sql, holder) => {
       const expiresAt = addHours(clock.now(), TOKEN_HOURS);
