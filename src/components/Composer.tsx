@@ -84,9 +84,8 @@ const Composer: React.FC<ComposerProps> = ({
           tone="onButton"
           ground="button"
           label={t('common.send')}
-          disabled={
-            disabled || busy || tooLong || (length === 0 && !hasAttachment)
-          }
+          busy={busy}
+          disabled={disabled || tooLong || (length === 0 && !hasAttachment)}
           onPress={onSend}
         />
       </Row>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '../libs/hooks/useColors';
 import { TOUCH_TARGET, radius, type Tone } from '../libs/theme';
 import Icon, { type IconName } from './Icon';
@@ -12,6 +12,7 @@ export interface IconButtonProps {
   tone?: Tone;
   ground?: Tone;
   size?: number;
+  busy?: boolean;
   disabled?: boolean;
 }
 
@@ -22,21 +23,30 @@ const IconButton: React.FC<IconButtonProps> = ({
   tone = 'muted',
   ground = 'clear',
   size,
+  busy,
   disabled,
-}) => (
-  <Touchable
-    aria-label={label}
-    disabled={disabled}
-    onPress={() => onPress()}
-    style={[
-      styles.button,
-      { backgroundColor: useColors()[ground] },
-      disabled && styles.disabled,
-    ]}
-  >
-    <Icon name={icon} tone={tone} size={size} />
-  </Touchable>
-);
+}) => {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: colors[ground] },
+        disabled && !busy && styles.disabled,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        <Icon name={icon} tone={tone} size={size} />
+      )}
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   button: {

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import type { Page } from '../../contract/common';
 import type { PagedQuery } from '../libs/hooks/useApi';
 import { usePullToRefresh } from '../libs/hooks/usePullToRefresh';
+import { useIsOnline } from '../libs/stores/connection.store';
 import { space } from '../libs/theme';
+import { dropLaterPages } from '../services/cached-lists.service';
 import Button from './Button';
 import Column from './Column';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
@@ -27,6 +29,9 @@ interface PagedListProps<Item> extends Pick<
   onRefresh?(): Promise<unknown>;
   ref?: React.Ref<FlatList<Item>>;
 }
+
+// Fills the screen, so that a filter in the header stays under the thumb while its list loads.
+const SKELETON_ROWS = 8;
 
 /** A virtualised list with its loading, empty and error states, that fetches the next page near its end. */
 const PagedList = <Item extends { id: string | number }>({
@@ -51,6 +56,25 @@ const PagedList = <Item extends { id: string | number }>({
   );
   const reload = onRefresh ?? (() => query.refetch());
 
+  // A refetch on its way is waited for, since cancelling it would lose its news.
+  const loadMore = async (): Promise<void> => {
+    const { data, hasNextPage, isError } = await query.fetchNextPage({
+      cancelRefetch: false,
+    });
+    if (hasNextPage && !isError && data?.pages.length === pages?.length) {
+      await loadMore();
+    }
+  };
+
+  const isOnline = useIsOnline();
+  const shorten = (): void => {
+    if (isOnline && query.data && query.data.pages.length > 1) {
+      dropLaterPages(query.data);
+    }
+  };
+  const onLeave = useEffectEvent(shorten);
+  useEffect(() => () => onLeave(), []);
+
   return (
     <FlatList
       {...list}
@@ -60,12 +84,11 @@ const PagedList = <Item extends { id: string | number }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, !flush && styles.spaced]}
       refreshControl={usePullToRefresh(reload)}
-      onEndReached={() =>
-        query.hasNextPage &&
-        !query.isFetchingNextPage &&
-        !query.isError &&
-        query.fetchNextPage()
+      onScroll={({ nativeEvent }) =>
+        nativeEvent.contentOffset.y <= 0 && shorten()
       }
+      onEndReachedThreshold={1}
+      onEndReached={() => query.hasNextPage && !query.isError && loadMore()}
       ListHeaderComponent={
         header ? (
           <Column gap="m" style={flush && styles.header}>
@@ -74,26 +97,32 @@ const PagedList = <Item extends { id: string | number }>({
         ) : undefined
       }
       ListEmptyComponent={
-        <Loaded query={query}>
+        <Loaded query={query} rows={SKELETON_ROWS}>
           {() => (
             <EmptyState
-              action={{ label: t('common.refresh'), onPress: reload }}
+              action={{
+                label: t('common.refresh'),
+                busy: query.isFetching,
+                onPress: reload,
+              }}
               {...empty}
             />
           )}
         </Loaded>
       }
       ListFooterComponent={
-        <>
-          {query.isFetchingNextPage && <Skeleton rows={1} />}
-          {query.isFetchNextPageError && (
-            <Button
-              look="quiet"
-              label={t('common.retry')}
-              onPress={query.fetchNextPage}
-            />
-          )}
-        </>
+        query.hasNextPage ? (
+          <>
+            {query.isFetching && <Skeleton rows={1} />}
+            {query.isError && !query.isFetching && (
+              <Button
+                look="quiet"
+                label={t('common.retry')}
+                onPress={loadMore}
+              />
+            )}
+          </>
+        ) : undefined
       }
     />
   );

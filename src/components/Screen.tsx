@@ -4,6 +4,7 @@ import { useColors } from '../libs/hooks/useColors';
 import { space } from '../libs/theme';
 import OfflineBar from './OfflineBar';
 import TopBar, { type TopBarProps } from './TopBar';
+import WorkingBar from './WorkingBar';
 
 interface ScreenProps extends TopBarProps {
   /** Stays at the bottom, above the keyboard. */
@@ -27,6 +28,7 @@ const Screen: React.FC<ScreenProps> = ({ footer, children, ...topBar }) => {
       ]}
     >
       <TopBar {...topBar} />
+      <WorkingBar />
       <OfflineBar />
       {/* Edge-to-edge Android does not resize for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -10,6 +10,7 @@ import { accountRoutes } from '../../contract/accounts/routes';
 import type { Me } from '../../contract/accounts/schemas';
 import { walletSchema } from '../../contract/ledger/schemas';
 import type { Route, RouteInput, RouteResponse } from '../../contract/route';
+import { withFirstPage } from '../libs/utils/page.utils';
 import { callApi } from './api.service';
 import { accountStorage } from './storage.service';
 
@@ -66,14 +67,38 @@ export const queryFor = <R extends Route>(
   meta: { keepOffline },
 });
 
-/** Fetches these reads again, for whatever input they are shown with. */
-export const refresh = (...routes: Route[]): void =>
-  routes.forEach(async route => {
-    const filter = { queryKey: [route.path] };
-    // A first load still on its way may predate the change, and invalidating alone would keep it.
-    await queryClient.cancelQueries({ ...filter, type: 'active' });
-    queryClient.invalidateQueries(filter);
-  });
+/** Fetches these reads again, for whatever input they are shown with. Resolves once they have come or failed. */
+export const refresh = (...routes: Route[]): Promise<unknown> =>
+  Promise.all(
+    routes.map(async ({ path }) => {
+      // Invalidating restarts every fetch but a first load, which may predate the change too.
+      await queryClient.cancelQueries({
+        queryKey: [path],
+        predicate: ({ state }) => state.data === undefined,
+      });
+      await queryClient.invalidateQueries({ queryKey: [path] });
+    }),
+  );
+
+const PACE_MS = 1000;
+
+/** For reads that may change many times a second. Restarted at each change, a slow fetch would never finish. */
+export const createPacedRefresh = (...routes: Route[]): (() => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const refreshSoon = (): void => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      if (
+        routes.some(({ path }) => queryClient.isFetching({ queryKey: [path] }))
+      ) {
+        refreshSoon();
+      } else {
+        refresh(...routes);
+      }
+    }, PACE_MS);
+  };
+  return refreshSoon;
+};
 
 export const readCached = <R extends Route>(
   route: R,
@@ -115,6 +140,8 @@ export const restoreCache = (): Promise<void> => {
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
         query.meta?.keepOffline === true && query.state.data !== undefined,
+      // Every page that is saved would be fetched again at each start.
+      serializeData: answer => (answer.pages ? withFirstPage(answer) : answer),
     },
   });
   // A cache that cannot be read has been discarded, and the network will fill it again.

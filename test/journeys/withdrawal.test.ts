@@ -98,7 +98,7 @@ test('when the rate moves, the slider comes back and shows the new sum', async (
   expect(await requestsOf(member)).toMatchObject([{ fiatAmount: '700' }]);
 });
 
-test('a request whose answer was lost is made once', async () => {
+test('a request whose answer was lost is made once, and shown without another try', async () => {
   const { member, page } = await atWithdraw();
   await fillWithdrawal(page, '6000');
   let lost = false;
@@ -111,8 +111,7 @@ test('a request whose answer was lost is made once', async () => {
     return route.abort();
   });
   await slide(page, SLIDER);
-  await tap(page, 'Try again');
-  await see(page, 'We have your request');
+  await see(page, 'Request status');
   expect(await requestsOf(member)).toHaveLength(1);
 });
 

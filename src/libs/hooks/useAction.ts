@@ -7,9 +7,11 @@ import { toastError } from '../../services/toast.service';
 import { asApiError, type ApiError } from '../utils/api-error.utils';
 
 interface Options<R extends Route> {
-  /** The reads that this write outdates. */
+  /** The reads that this write outdates. It is `busy` until they have been fetched again. */
   refreshes?: Route[];
   onDone?(response: RouteResponse<R>, input: RouteInput<R>): unknown;
+  /** Called after `onDone`, once those reads show the change. */
+  onShown?(): void;
   /** Return true to show the error yourself instead of in a toast. */
   onError?(error: ApiError, input: RouteInput<R>): boolean | void;
 }
@@ -22,9 +24,10 @@ export interface Action<R extends Route> {
 /** Calls a write route. A refusal becomes a translated toast, and a timeout offers a safe retry. */
 export const useAction = <R extends Route>(
   route: R,
-  { refreshes = [], onDone, onError }: Options<R> = {},
+  { refreshes = [], onDone, onShown, onError }: Options<R> = {},
 ): Action<R> => {
   const underWay = useRef(new Set<string>());
+  const latest = useRef<RouteInput<R>>(undefined);
   const { mutate, isPending } = useMutation<
     RouteResponse<R>,
     Error,
@@ -34,13 +37,21 @@ export const useAction = <R extends Route>(
     onSuccess: (response, input) => onDone?.(response, input),
     onError: (error, input): void => {
       if (onError?.(asApiError(error), input) !== true) {
-        toastError(error, () => mutate(input));
+        // The toast may outlast a second try, whose success it must not repeat.
+        toastError(error, () => latest.current === input && run(input));
       }
     },
     // A refusal often means that what the screen shows is stale, too.
-    onSettled: (_response, _error, input) => {
+    onSettled: async (_response, error, input) => {
       underWay.current.delete(JSON.stringify(input));
-      refresh(...refreshes);
+      const reading = refresh(...refreshes);
+      // Without an answer, the retry must not wait for reads that will fail too.
+      if (!error || asApiError(error).isRefusal) {
+        await reading;
+      }
+      if (!error) {
+        onShown?.();
+      }
     },
   });
 
@@ -49,6 +60,7 @@ export const useAction = <R extends Route>(
     const write = JSON.stringify(input);
     if (!underWay.current.has(write)) {
       underWay.current.add(write);
+      latest.current = input;
       mutate(input);
     }
   };

@@ -41,9 +41,17 @@ const behaviourOf = ({
 export const useApi = <R extends Route>(
   route: R,
   input: RouteInput<R>,
-  options: Options = {},
+  options: Options & {
+    /** What a list already knows of it. It shows until the answer comes. */
+    startWith?(): RouteResponse<R> | undefined;
+  } = {},
 ): UseQueryResult<RouteResponse<R>> =>
-  useQuery({ ...queryFor(route, input, options), ...behaviourOf(options) });
+  useQuery({
+    ...queryFor(route, input, options),
+    ...behaviourOf(options),
+    initialData: options.startWith,
+    initialDataUpdatedAt: 0,
+  });
 
 export type PagedQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
 

@@ -40,7 +40,11 @@ const ChatComposer: React.FC<ChatComposerProps> = ({ room, onSent }) => {
       }));
       onSent({ ...sent, body: body.trim() });
     },
-    onError: ({ code }) => code === 'muted' && refresh(accountRoutes.me),
+    onError: ({ code }) => {
+      if (code === 'muted') {
+        refresh(accountRoutes.me);
+      }
+    },
   });
 
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { chatRoutes } from '../../../contract/chat/routes';
 import PagedList from '../../components/PagedList';
-import { useAction } from '../../libs/hooks/useAction';
 import { usePagedApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import MemberRow from './MemberRow';
@@ -10,20 +9,18 @@ import { MODERATING_OUTDATES } from './outdated-reads';
 const MutedList: React.FC = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const unmute = useAction(chatRoutes.unmute, {
-    refreshes: MODERATING_OUTDATES,
-  });
   return (
     <PagedList
       query={usePagedApi(chatRoutes.mutes, { query: {} })}
       renderItem={({ id, name, mutedUntil }) => (
         <MemberRow
+          id={id}
           name={name}
           detail={t('chat.muteEnds', { moment: format.moment(mutedUntil) })}
-          action={{
+          lift={{
             label: t('chat.unmute'),
-            disabled: unmute.busy,
-            onPress: () => unmute.run({ params: { id } }),
+            route: chatRoutes.unmute,
+            refreshes: MODERATING_OUTDATES,
           }}
         />
       )}

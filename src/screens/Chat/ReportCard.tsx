@@ -70,6 +70,7 @@ const ReportCard: React.FC<ReportCardProps> = ({ message }) => {
           look="outline"
           label={t('chat.keep')}
           busy={keep.busy}
+          disabled={remove.busy}
           onPress={() => keep.run(input)}
         />
         {!message.fromModerator && (
@@ -85,6 +86,7 @@ const ReportCard: React.FC<ReportCardProps> = ({ message }) => {
           look="danger"
           label={t('chat.delete')}
           busy={remove.busy}
+          disabled={keep.busy}
           onPress={() => remove.run(input)}
         />
       </Row>

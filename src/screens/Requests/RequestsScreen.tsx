@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { payoutRoutes } from '../../../contract/payouts/routes';
 import type { WithdrawalStatus } from '../../../contract/payouts/schemas';
 import Badge, { type BadgeLook } from '../../components/Badge';
 import Label from '../../components/Label';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import { usePagedApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import type { ScreenProps } from '../../types/navigation.types';
 import SumRow from '../Wallet/SumRow';
 import RequestPicture from './RequestPicture';
+import { useRequests } from './useRequests';
 
 const BADGE_LOOKS: Record<WithdrawalStatus, BadgeLook> = {
   requested: 'tint',
@@ -25,11 +24,7 @@ const RequestsScreen: React.FC<ScreenProps<'Requests'>> = ({ navigation }) => {
   return (
     <Screen title={t('payouts.requests')}>
       <PagedList
-        query={usePagedApi(
-          payoutRoutes.list,
-          { query: {} },
-          { keepOffline: true },
-        )}
+        query={useRequests()}
         empty={{
           icon: 'receipt-text-outline',
           title: t('payouts.noRequests'),

@@ -11,6 +11,7 @@ import Label from '../../components/Label';
 import Row from '../../components/Row';
 import { useAction } from '../../libs/hooks/useAction';
 import { useFormat } from '../../libs/hooks/useFormat';
+import { dropListed } from '../../services/cached-lists.service';
 
 interface PasskeyCardProps {
   passkey: SavedPasskey;
@@ -25,7 +26,7 @@ const PasskeyCard: React.FC<PasskeyCardProps> = ({
   const close = (): void => setAsking(false);
   const removal = useAction(accountRoutes.removePasskey, {
     refreshes: [accountRoutes.passkeys],
-    onDone: close,
+    onDone: () => dropListed(accountRoutes.passkeys, id),
   });
   const label = t('accounts.passkeys.remove');
 

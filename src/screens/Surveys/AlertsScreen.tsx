@@ -14,12 +14,13 @@ import MenuRow from '../../components/MenuRow';
 import PickerSheet from '../../components/PickerSheet';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
-import { useAction } from '../../libs/hooks/useAction';
 import { useApi } from '../../libs/hooks/useApi';
+import { useChoice } from '../../libs/hooks/useChoice';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { usePorts } from '../../libs/hooks/usePorts';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { useNotificationsStore } from '../../libs/stores/notifications.store';
+import { callApi } from '../../services/api.service';
 import { enableNotifications } from '../../services/notifications.service';
 import type { ScreenProps } from '../../types/navigation.types';
 
@@ -72,23 +73,16 @@ const AlertsScreen: React.FC<ScreenProps<'SurveyAlerts'>> = ({
   const unit = useUnit();
   const { push } = usePorts();
   const notifies = useNotificationsStore(state => state.enabled);
-  // What is read back after one change may not hold the next yet.
-  const [chosen, setChosen] = useState<AlertSettings>();
-  const saving = useAction(surveyRoutes.setAlerts, {
-    refreshes: [surveyRoutes.alerts],
-    onError: () => setChosen(undefined),
-  });
+  const choose = useChoice(surveyRoutes.alerts, {}, (body: AlertSettings) =>
+    callApi(surveyRoutes.setAlerts, { body }),
+  );
   const describeHour = (hour: number): string =>
     format.time(new Date(2000, 0, 1, hour));
 
-  const renderRows = (saved: AlertSettings): React.ReactNode => {
-    const alerts = chosen ?? saved;
+  const renderRows = (alerts: AlertSettings): React.ReactNode => {
     const { enabled, quietHours } = alerts;
-    const change = (changes: Partial<AlertSettings>): void => {
-      const body = { ...alerts, ...changes };
-      setChosen(body);
-      saving.run({ body });
-    };
+    const change = (changes: Partial<AlertSettings>): void =>
+      choose({ ...alerts, ...changes });
     return (
       <>
         <View>
@@ -111,7 +105,7 @@ const AlertsScreen: React.FC<ScreenProps<'SurveyAlerts'>> = ({
             value={alerts.minCoinsPerMinute}
             describe={rate =>
               rate
-                ? t('surveys.card.perMinute', { amount: unit.amount(rate) })
+                ? t('surveys.card.perMinute', { amount: unit.worded(rate) })
                 : t('surveys.alerts.noLimit')
             }
             onChange={minCoinsPerMinute => change({ minCoinsPerMinute })}

@@ -8,6 +8,7 @@ import Sheet from '../../components/Sheet';
 import { useApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { asApiError } from '../../libs/utils/api-error.utils';
+import { updateCached } from '../../services/query.service';
 import NextBest from './NextBest';
 import QuestionForm from './Profile/QuestionForm';
 import SurveyFacts from './SurveyFacts';
@@ -36,7 +37,8 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
   const { t } = useTranslation();
   const format = useFormat();
   const title = useSurveyText().title(survey);
-  const details = useApi(surveyRoutes.details, { params: { id: survey.id } });
+  const input = { params: { id: survey.id } };
+  const details = useApi(surveyRoutes.details, input);
   const isStarting = launcher.startingId === survey.id;
   const deadEnd = DEAD_ENDS.find(
     code => code === asApiError(details.error).code,
@@ -86,6 +88,12 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
       <Loaded query={details} rows={2}>
         {loaded => {
           const [question, ...later] = loaded.questions;
+          // The next question can be read while the match is checked again.
+          const askNext = (): void =>
+            updateCached(surveyRoutes.details, input, () => ({
+              ...loaded,
+              questions: later,
+            }));
           return (
             <>
               <SurveyFacts survey={loaded} />
@@ -103,7 +111,7 @@ const SurveySheet: React.FC<SurveySheetProps> = ({
                   )}
                   busy={isStarting || details.isFetching}
                   aside={hide}
-                  onSaved={() => later.length === 0 && onStart()}
+                  onSaved={later.length > 0 ? askNext : onStart}
                 />
               ) : (
                 <Column>

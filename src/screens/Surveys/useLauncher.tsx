@@ -4,6 +4,7 @@ import { surveyRefusals } from '../../../contract/surveys/refusals';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import type { SurveyCard } from '../../../contract/surveys/schemas';
 import { useAction } from '../../libs/hooks/useAction';
+import { dropListed } from '../../services/cached-lists.service';
 import { toast } from '../../services/toast.service';
 import { useOpenBrowser, type BrowserOpening } from './Browser/useOpenBrowser';
 import { MATCH_READS } from './match-reads';
@@ -75,6 +76,7 @@ export const useLauncher = (
         onStart={() => start(shown)}
         onHide={() => {
           setShown(undefined);
+          dropListed(surveyRoutes.list, shown.id);
           hiding.run({ params: { id: shown.id }, body: { hidden: true } });
         }}
         onClose={() => setShown(undefined)}

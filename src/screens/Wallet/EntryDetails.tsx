@@ -1,11 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { EntryStory } from '../../../contract/ledger/history';
+import type {
+  EntryStory,
+  HistoryEntry,
+} from '../../../contract/ledger/history';
 import Banner from '../../components/Banner';
 import Column from '../../components/Column';
 import Disc from '../../components/Disc';
 import EventTrail from '../../components/EventTrail';
 import FactCard from '../../components/FactCard';
 import Label from '../../components/Label';
+import Loaded from '../../components/Loaded';
 import SectionTitle from '../../components/SectionTitle';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useUnit } from '../../libs/hooks/useUnit';
@@ -14,10 +19,12 @@ import EntrySum from './EntrySum';
 import { expectedBy } from './expected-by';
 
 interface EntryDetailsProps {
-  entry: EntryStory;
+  entry: HistoryEntry;
+  /** What the history does not hold. */
+  story: UseQueryResult<EntryStory>;
 }
 
-const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
+const EntryDetails: React.FC<EntryDetailsProps> = ({ entry, story }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const unit = useUnit();
@@ -61,7 +68,10 @@ const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
             value: entry.coins < 0 ? null : t(`wallet.statuses.${status}`),
           },
           { label: t('wallet.source'), value: sourceName },
-          { label: t('wallet.entry.partner'), value: entry.partnerName },
+          {
+            label: t('wallet.entry.partner'),
+            value: story.data?.partnerName ?? null,
+          },
           {
             label: t('wallet.entry.worth'),
             value: unit.other(Math.abs(entry.coins)),
@@ -69,14 +79,18 @@ const EntryDetails: React.FC<EntryDetailsProps> = ({ entry }) => {
         ]}
       />
       <SectionTitle title={t('wallet.timeline')} />
-      <EventTrail
-        events={entry.changes.map(change => ({
-          title: t(`wallet.changes.${change.reason}`),
-          detail: unit.worded(Math.abs(change.coins)),
-          at: change.at,
-          bad: change.status === 'reversed',
-        }))}
-      />
+      <Loaded compact query={story}>
+        {({ changes }) => (
+          <EventTrail
+            events={changes.map(change => ({
+              title: t(`wallet.changes.${change.reason}`),
+              detail: unit.worded(Math.abs(change.coins)),
+              at: change.at,
+              bad: change.status === 'reversed',
+            }))}
+          />
+        )}
+      </Loaded>
     </>
   );
 };

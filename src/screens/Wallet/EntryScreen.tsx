@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import { useApi } from '../../libs/hooks/useApi';
+import { findListed } from '../../services/cached-lists.service';
 import type { ScreenProps } from '../../types/navigation.types';
 import EntryDetails from './EntryDetails';
 
@@ -13,7 +14,7 @@ const EntryScreen: React.FC<ScreenProps<'Entry'>> = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { id } = route.params;
   const story = useApi(ledgerRoutes.entry, { params: { id } });
-  const entry = story.data;
+  const entry = story.data ?? findListed(ledgerRoutes.history, id);
   const isReversed = entry?.status === 'reversed';
 
   const footer =
@@ -38,8 +39,8 @@ const EntryScreen: React.FC<ScreenProps<'Entry'>> = ({ route, navigation }) => {
   return (
     <Screen title={t('wallet.entry.title')} footer={footer}>
       <Body gap="l" onRefresh={story.refetch}>
-        <Loaded query={story} rows={3}>
-          {loaded => <EntryDetails entry={loaded} />}
+        <Loaded query={{ ...story, data: entry }} rows={3}>
+          {loaded => <EntryDetails entry={loaded} story={story} />}
         </Loaded>
       </Body>
     </Screen>

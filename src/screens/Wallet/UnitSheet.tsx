@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '../../../contract/accounts/routes';
-import { displayUnitSchema } from '../../../contract/accounts/schemas';
+import { displayUnitSchema, type Me } from '../../../contract/accounts/schemas';
 import Icon from '../../components/Icon';
 import MenuSheet from '../../components/MenuSheet';
-import { useAction } from '../../libs/hooks/useAction';
+import { useChoice } from '../../libs/hooks/useChoice';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useMe } from '../../libs/hooks/useMe';
 import { useLocalMoney } from '../../libs/hooks/useUnit';
-import { updateCached } from '../../services/query.service';
+import { callApi } from '../../services/api.service';
 
 interface UnitSheetProps {
   onClose(): void;
@@ -23,9 +23,12 @@ const UnitSheet: React.FC<UnitSheetProps> = ({ onClose }) => {
     usd: useFormat().usd(count),
     local: useLocalMoney(true)?.(count) ?? t('wallet.noRate'),
   };
-  const change = useAction(accountRoutes.updateMe, {
-    onDone: me => updateCached(accountRoutes.me, {}, () => me),
-  });
+  const choose = useChoice(
+    accountRoutes.me,
+    {},
+    (body: Pick<Me, 'displayUnit'>) =>
+      callApi(accountRoutes.updateMe, { body }),
+  );
 
   return (
     <MenuSheet
@@ -40,7 +43,7 @@ const UnitSheet: React.FC<UnitSheetProps> = ({ onClose }) => {
           displayUnit === chosen ? (
             <Icon name="check-circle" tone="figure" />
           ) : null,
-        onPress: () => change.run({ body: { displayUnit } }),
+        onPress: () => choose({ displayUnit }),
       }))}
     />
   );

@@ -16,8 +16,11 @@ import Screen from '../../../components/Screen';
 import Stars from '../../../components/Stars';
 import { useAction } from '../../../libs/hooks/useAction';
 import { useApi } from '../../../libs/hooks/useApi';
+import { useChoice } from '../../../libs/hooks/useChoice';
 import { useUnit } from '../../../libs/hooks/useUnit';
 import { ATTEMPT_READS } from '../../../libs/live/surveys.live';
+import { callApi } from '../../../services/api.service';
+import { findListed } from '../../../services/cached-lists.service';
 import { updateCached } from '../../../services/query.service';
 import type { ScreenProps } from '../../../types/navigation.types';
 import NextBest from '../NextBest';
@@ -34,14 +37,31 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
   const { t } = useTranslation();
   const unit = useUnit();
   const params = { id: route.params.id };
-  const query = useApi(surveyRoutes.attempt, { params });
+  const query = useApi(
+    surveyRoutes.attempt,
+    { params },
+    { startWith: () => findListed(surveyRoutes.attempts, params.id) },
+  );
   const launcher = useLauncher('replace');
-  const rating = useAction(surveyRoutes.rate, {
-    refreshes: [surveyRoutes.attempt],
-  });
+  const rate = useChoice(
+    surveyRoutes.attempt,
+    { params },
+    ({ rating }: { rating: number }) =>
+      callApi(surveyRoutes.rate, { params, body: { stars: rating } }),
+  );
   const finishing = useAction(surveyRoutes.finish, {
     refreshes: ATTEMPT_READS,
+    onDone: (finished, input) =>
+      updateCached(surveyRoutes.attempt, input, () => finished),
   });
+
+  const help = {
+    label: t('surveys.attempt.help'),
+    onPress: () =>
+      navigation.navigate('NewTicket', {
+        about: { kind: 'attempt', ...params },
+      }),
+  };
 
   const renderResult = (attempt: Attempt): React.ReactNode => {
     const outcome = outcomeOf(attempt);
@@ -49,6 +69,7 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
       isUnfinished(attempt.status) &&
       !attempt.resumable &&
       !attempt.paidBySupport;
+    const isDisputable = outcome === 'rejected' || outcome === 'reversed';
     return (
       <>
         <Verdict
@@ -74,6 +95,7 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
         <Card look="outline">
           <AttemptSummary withStages attempt={attempt} />
         </Card>
+        {isDisputable && <Button look="outline" {...help} />}
         {(attempt.overdue || attempt.resumable) && (
           <NextStep attempt={attempt} />
         )}
@@ -97,13 +119,7 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
             </Label>
             <Stars
               value={attempt.rating}
-              onChange={stars => {
-                updateCached(surveyRoutes.attempt, { params }, () => ({
-                  ...attempt,
-                  rating: stars,
-                }));
-                rating.run({ params, body: { stars } });
-              }}
+              onChange={rating => rate({ rating })}
             />
           </Column>
         )}
@@ -118,17 +134,8 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
               }),
           }}
         />
-        {!attempt.overdue && (
-          <Button
-            small
-            look="quiet"
-            label={t('surveys.attempt.help')}
-            onPress={() =>
-              navigation.navigate('NewTicket', {
-                about: { kind: 'attempt', ...params },
-              })
-            }
-          />
+        {!attempt.overdue && !isDisputable && (
+          <Button small look="quiet" {...help} />
         )}
       </>
     );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   finishPath,
   isUnfinished,
+  type Attempt,
 } from '../../../../contract/surveys/attempts';
 import { surveyRoutes } from '../../../../contract/surveys/routes';
 import Dialog from '../../../components/Dialog';
@@ -32,15 +33,14 @@ const BrowserScreen: React.FC<ScreenProps<'SurveyBrowser'>> = ({
   );
   const showResult = (): void => setStep('over');
 
-  const finishing = useAction(surveyRoutes.finish, {
-    onDone: finished => {
-      updateCached(surveyRoutes.attempt, input, () => finished);
-      showResult();
-    },
-  });
+  const showEnded = (ended: Attempt): void => {
+    updateCached(surveyRoutes.attempt, input, () => ended);
+    showResult();
+  };
+  const finishing = useAction(surveyRoutes.finish, { onDone: showEnded });
   // Leaving must work offline too; the server then closes the attempt by itself.
   const leaving = useAction(surveyRoutes.leave, {
-    onDone: () => refetch().then(showResult),
+    onDone: showEnded,
     onError: () => {
       showResult();
       return true;

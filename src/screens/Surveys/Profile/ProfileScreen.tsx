@@ -33,10 +33,12 @@ const ProfileScreen: React.FC = () => {
     setEditing(undefined);
     setClearing(false);
   };
-  const thenClose = { refreshes: MATCH_READS, onDone: close };
+  const thenClose = { refreshes: MATCH_READS, onShown: close };
   const deleting = useAction(surveyRoutes.deleteAnswer, thenClose);
   const clearing = useAction(surveyRoutes.deleteAnswers, thenClose);
-  const showing = useAction(surveyRoutes.showHidden, thenClose);
+  const showing = useAction(surveyRoutes.showHidden, {
+    refreshes: MATCH_READS,
+  });
 
   const renderItem = (item: ProfileItem): React.ReactNode => {
     const { question, state, answer } = item;
