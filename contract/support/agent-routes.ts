@@ -58,7 +58,8 @@ export const agentRoutes = {
     response: pageOf(colleagueSchema),
   },
   takeNext: {
-    summary: 'Take the unassigned ticket that has waited longest',
+    summary:
+      'Take the longest-waiting ticket that is unassigned or has come back to me',
     method: 'POST',
     path: '/agent/next-ticket',
     access: 'agent',

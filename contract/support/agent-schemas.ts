@@ -123,7 +123,12 @@ export type StatusChange = z.output<typeof statusChangeSchema>;
 export const colleagueSchema = z.object({ id: idSchema, name: z.string() });
 export type Colleague = z.output<typeof colleagueSchema>;
 
-export const replyOccasionSchema = z.enum(['credit', 'wait']);
+export const replyOccasionSchema = z.enum([
+  'credit',
+  'wait',
+  'decline',
+  'country',
+]);
 export type ReplyOccasion = z.output<typeof replyOccasionSchema>;
 
 export const savedReplySchema = z.object({

@@ -51,6 +51,9 @@ export const listQueue = (
     [agentId, category, language, afterPlace, afterNumber],
   );
 
+// Open again, and untouched by its agent since.
+const RETURNED_TO_AGENT = `${VIEWS.mine} AND idle_since <= status_at`;
+
 /** Passes over a ticket that another agent is taking at this moment. */
 export const lockNextTicket = (
   tx: Transaction,
@@ -59,7 +62,7 @@ export const lockNextTicket = (
 ): Promise<{ id: string } | undefined> =>
   tx.row(
     `SELECT id FROM tickets
-     WHERE ${FITS_AGENT} AND ${VIEWS.unassigned} AND ${STATUSES.open}
+     WHERE ${FITS_AGENT} AND ${STATUSES.open} AND (${VIEWS.unassigned} OR (${RETURNED_TO_AGENT}))
      ORDER BY queue_place, number LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`,
     [agentId, category, language],
   );

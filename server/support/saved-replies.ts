@@ -26,6 +26,9 @@ const BUILT_IN: Pick<SavedReply, 'id' | 'after'>[] = [
   { id: 'credited', after: 'credit' },
   { id: 'asked', after: 'wait' },
   { id: 'screenshot' },
+  { id: 'upheld' },
+  { id: 'declined', after: 'decline' },
+  { id: 'moved', after: 'country' },
 ];
 
 const templates: Record<string, string> = {};

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { takeOffer } from '../../dev/partners/offers/take-offer';
 import { see, seeNo, tap, withPhones } from '../support/phone';
 import { balanceOf, withServer } from '../support/server';
+import { holdCalls } from '../support/slow-network';
 import {
   composerOf,
   openQueue,
@@ -13,6 +14,7 @@ import {
   bodiesOf,
   openTicket,
   readTicket,
+  replyTo,
   ticketStory,
   writeIn,
 } from '../support/tickets';
@@ -61,6 +63,39 @@ test("a second reply, begun while the first is on its way, is not stale by the a
   await expect
     .poll(async () => bodiesOf(await readTicket(member, ticket)))
     .toEqual(['Can you help?', 'One moment.', 'Found it.']);
+});
+
+test("the next ticket may be the agent's own that has come back, but not one they already hold", async () => {
+  const { member, agent, ticket } = await ticketStory(server);
+  await replyTo(agent, ticket);
+  await writeIn(member, ticket, 'Still wrong');
+  const desk = await openDesk(agent);
+  await press(desk, 'Take the next ticket');
+  await see(desk, 'Still wrong');
+  await press(desk, 'Back');
+  await press(desk, 'Take the next ticket');
+  await see(desk, 'No unassigned ticket');
+});
+
+test("a move is settled from the thread, with a reply in the member's language that shows as soon as it is sent", async () => {
+  const { agent } = await ticketStory(
+    server,
+    { language: 'de' },
+    { category: 'account' },
+  );
+  const desk = await openDesk(agent);
+  await press(desk, 'Take the next ticket');
+  await press(desk, 'Change country');
+  await desk.getByLabel('Search countries').fill('Canada');
+  await desk.getByRole('radio', { name: 'Canada' }).click();
+  await press(desk, 'Change country');
+  await expect.poll(() => composerOf(desk).inputValue()).toMatch('dein Land');
+
+  await holdCalls(desk, /^GET \/agent/);
+  await press(desk, 'Send');
+  await see(desk, 'Answered');
+  expect(await composerOf(desk).inputValue()).toBe('');
+  await see(desk, 'Ich habe dein Land geändert');
 });
 
 test('a message that arrives behind the status sheet stops the closing', async () => {

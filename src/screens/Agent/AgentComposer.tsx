@@ -1,35 +1,36 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import type { AgentTicket } from '../../../contract/support/agent-schemas';
 import Chip from '../../components/Chip';
 import Chips from '../../components/Chips';
+import { useMe } from '../../libs/hooks/useMe';
 import {
   changeDraft,
   dropSentDraft,
   hasContent,
   useDraft,
   type Draft,
-  type DraftKey,
 } from '../../libs/stores/drafts.store';
+import { readCached, updateCached } from '../../services/query.service';
 import { toastError } from '../../services/toast.service';
 import DraftComposer from '../Support/DraftComposer';
 import { useSending } from '../Support/useSending';
 import NextTicket from './NextTicket';
 import SavedRepliesSheet from './SavedRepliesSheet';
 import { newestMessageId } from './useTicketAction';
+import { withReply } from './with-reply';
 
 interface AgentComposerProps {
   ticket: AgentTicket;
   reload(): Promise<{ data?: AgentTicket }>;
 }
 
-type SeenId = Draft['seenMessageId'];
-
 const MODES = ['reply', 'note'] as const;
 
 const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
   const { t } = useTranslation();
+  const agentName = useMe(me => me.displayName) ?? '';
   const params = { id: ticket.id };
   const replyKey = `reply:${ticket.id}` as const;
   const [mode, setMode] = useState<(typeof MODES)[number]>('reply');
@@ -38,29 +39,27 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
   const isWriting = hasContent(reply);
 
   // A message that arrives while the agent types is on screen, but has not been read.
-  const newestId = newestMessageId(ticket);
   const hasBegun = reply.seenMessageId !== undefined;
   useEffect(() => {
     if (isWriting !== hasBegun) {
+      // The cache has the agent's own reply a moment before this component does.
+      const latest =
+        readCached(agentRoutes.ticket, { params: { id: ticket.id } }) ?? ticket;
       changeDraft(replyKey, {
-        seenMessageId: isWriting ? newestId : undefined,
+        seenMessageId: isWriting ? newestMessageId(latest) : undefined,
       });
     }
-  }, [isWriting, hasBegun, newestId, replyKey]);
+  }, [isWriting, hasBegun, ticket, replyKey]);
 
-  // The agent's own reply needs no reading, though a draft began before it showed.
-  const ownReplyAfter = useRef(new Map<SeenId, SeenId>()).current;
-  const readUpTo = (id: SeenId): SeenId =>
-    ownReplyAfter.has(id) ? readUpTo(ownReplyAfter.get(id)) : id;
-
-  const showSent = async (key: DraftKey, text: string): Promise<void> => {
-    dropSentDraft(key, text);
-    await reload();
-  };
   const replying = useSending(agentRoutes.reply, {
-    done: ({ lastMessageId }, { body }) => {
-      ownReplyAfter.set(body.lastSeenMessageId, lastMessageId);
-      return showSent(replyKey, body.body);
+    done: (outcome, { body: { body } }) => {
+      updateCached(
+        agentRoutes.ticket,
+        { params },
+        shown => shown && withReply(shown, outcome, { body, agentName }),
+      );
+      dropSentDraft(replyKey, body);
+      reload();
     },
     error: async error => {
       toastError(error);
@@ -72,7 +71,10 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
   });
   const noting = useSending(agentRoutes.note, {
     error: toastError,
-    done: (_, { body }) => showSent(`note:${ticket.id}`, body.body),
+    done: async (_, { body: { body } }) => {
+      await reload();
+      dropSentDraft(`note:${ticket.id}`, body);
+    },
   });
   const sendReply = (
     { text, images: uris, seenMessageId }: Draft,
@@ -84,7 +86,7 @@ const AgentComposer: React.FC<AgentComposerProps> = ({ ticket, reload }) => {
         body: text,
         images,
         close,
-        lastSeenMessageId: readUpTo(seenMessageId),
+        lastSeenMessageId: seenMessageId,
       },
     }));
   const sendNote = ({ text }: Draft): void =>

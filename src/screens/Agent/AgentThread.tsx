@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { agentRoutes } from '../../../contract/support/agent-routes';
 import type { AgentTicket } from '../../../contract/support/agent-schemas';
+import type { Evidence } from '../../../contract/support/evidence';
 import { isSharedEvent } from '../../../contract/support/schemas';
 import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import Label from '../../components/Label';
 import Row from '../../components/Row';
-import { useApi } from '../../libs/hooks/useApi';
 import { useMe } from '../../libs/hooks/useMe';
 import EventLine from '../Support/EventLine';
 import MessageBubble from '../Support/MessageBubble';
@@ -22,16 +23,20 @@ import { useEventWords } from './useEventWords';
 
 interface AgentThreadProps {
   ticket: AgentTicket;
+  evidence: UseQueryResult<Evidence>;
   onTask(task: Task): void;
 }
 
-const AgentThread: React.FC<AgentThreadProps> = ({ ticket, onTask }) => {
+const AgentThread: React.FC<AgentThreadProps> = ({
+  ticket,
+  evidence,
+  onTask,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wordsFor = useEventWords();
   const isMine = useMe(me => me.id) === ticket.assigneeId;
   const owner = isMine ? t('agent.yours') : ticket.assigneeName;
-  const evidence = useApi(agentRoutes.evidence, { params: { id: ticket.id } });
   const { item, follows } = ticket;
 
   const cardSaysSubject =
@@ -95,6 +100,18 @@ const AgentThread: React.FC<AgentThreadProps> = ({ ticket, onTask }) => {
               query={evidence}
               onTask={onTask}
             />
+          )}
+          {ticket.category === 'account' && ticket.status === 'open' && (
+            <Row>
+              <Button
+                small
+                needsNetwork
+                look="outline"
+                icon="earth"
+                label={t('agent.country.action')}
+                onPress={() => onTask('country')}
+              />
+            </Row>
           )}
           {follows && (
             <Banner

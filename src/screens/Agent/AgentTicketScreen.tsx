@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../types/navigation.types';
 import LoadingScreen from '../Support/LoadingScreen';
 import AgentComposer from './AgentComposer';
 import AgentThread from './AgentThread';
+import CountryChange from './CountryChange';
 import HistoryTab from './HistoryTab';
 import MemberTab from './MemberTab';
 import type { Task } from './task.types';
@@ -23,6 +24,9 @@ const AgentTicketScreen: React.FC<ScreenProps<'AgentTicket'>> = ({ route }) => {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useApi(agentRoutes.ticket, { params: { id } });
+  // Asked for with the ticket, so that neither waits for it.
+  const evidence = useApi(agentRoutes.evidence, { params: { id } });
+  useApi(agentRoutes.savedReplies, { params: { id } });
   const [tab, setTab] = useState<(typeof TABS)[number]>('thread');
   const [task, setTask] = useState<Task | null>(null);
   const [seenMessageId, setSeenMessageId] = useState<string | null>(null);
@@ -61,14 +65,24 @@ const AgentTicketScreen: React.FC<ScreenProps<'AgentTicket'>> = ({ route }) => {
           label: t(`agent.tabs.${value}`),
         }))}
       />
-      {tab === 'thread' && <AgentThread ticket={ticket} onTask={setTask} />}
-      {tab === 'member' && <MemberTab ticketId={id} />}
+      {tab === 'thread' && (
+        <AgentThread ticket={ticket} evidence={evidence} onTask={setTask} />
+      )}
+      {tab === 'member' && (
+        <MemberTab ticketId={id} onChangeCountry={() => setTask('country')} />
+      )}
       {tab === 'history' && <HistoryTab ticket={ticket} />}
       <TaskSheet
         ticket={ticket}
         lastSeenMessageId={seenMessageId}
         task={task}
         onTask={setTask}
+      />
+      <CountryChange
+        ticketId={id}
+        listOpen={task === 'country'}
+        onListClose={() => setTask(null)}
+        onChanged={() => setTab('thread')}
       />
     </Screen>
   );

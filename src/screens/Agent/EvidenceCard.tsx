@@ -96,7 +96,7 @@ const EvidenceCard: React.FC<EvidenceCardProps> = ({
           </Column>
         )}
       </Loaded>
-      {ticket.held && (
+      {ticket.held && withdrawal && (
         <Row>
           {button('approve', t('agent.approve.action'))}
           {button('decline', t('agent.decline.action'), 'outline')}

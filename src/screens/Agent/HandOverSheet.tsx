@@ -11,7 +11,7 @@ import { useTicketAction } from './useTicketAction';
 
 const HandOverSheet: React.FC<TaskProps> = ({ ticket, onClose }) => {
   const { t } = useTranslation();
-  const assign = useTicketAction(agentRoutes.assign, onClose);
+  const assign = useTicketAction(agentRoutes.assign);
   return (
     <Sheet title={t('agent.menu.handOver')} onClose={onClose}>
       <Loaded query={useApi(agentRoutes.colleagues, {})} rows={2}>
@@ -31,12 +31,13 @@ const HandOverSheet: React.FC<TaskProps> = ({ ticket, onClose }) => {
                       <Icon name="check-circle" tone="figure" />
                     )
                   }
-                  onPress={() =>
+                  onPress={() => {
+                    onClose();
                     assign.run({
                       params: { id: ticket.id },
                       body: { agentId: id },
-                    })
-                  }
+                    });
+                  }}
                 />
               ))}
           </View>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { agentRoutes } from '../../../contract/support/agent-routes';
@@ -21,10 +20,10 @@ import { useFormat } from '../../libs/hooks/useFormat';
 import TicketRow from '../Support/TicketRow';
 import { SOURCE_ICONS } from '../Wallet/entry-looks';
 import EntrySum from '../Wallet/EntrySum';
-import CountryChange from './CountryChange';
 
 interface MemberTabProps {
   ticketId: string;
+  onChangeCountry(): void;
 }
 
 interface MemberSummaryProps {
@@ -111,51 +110,39 @@ const MemberSummary: React.FC<MemberSummaryProps> = ({
   );
 };
 
-const MemberTab: React.FC<MemberTabProps> = ({ ticketId }) => {
+const MemberTab: React.FC<MemberTabProps> = ({ ticketId, onChangeCountry }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const params = { id: ticketId };
-  const [listOpen, setListOpen] = useState(false);
   const file = useApi(agentRoutes.member, { params });
   return (
-    <>
-      <PagedList
-        flush
-        query={usePagedApi(agentRoutes.ledger, { params, query: {} })}
-        empty={{ icon: 'wallet-outline', title: t('wallet.empty') }}
-        header={
-          <Loaded compact query={file} rowHeight={220}>
-            {member => (
-              <MemberSummary
-                member={member}
-                onChangeCountry={() => setListOpen(true)}
-              />
-            )}
-          </Loaded>
-        }
-        renderItem={entry => (
-          <MenuRow
-            icon={SOURCE_ICONS[entry.source]}
-            label={entry.title ?? t(`wallet.sources.${entry.source}`)}
-            detail={[
-              entry.title && t(`wallet.sources.${entry.source}`),
-              entry.status !== 'confirmed' &&
-                t(`wallet.statuses.${entry.status}`),
-              format.moment(entry.createdAt),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            trailing={<EntrySum entry={entry} variant="control" />}
-          />
-        )}
-      />
-      <CountryChange
-        ticketId={ticketId}
-        country={file.data?.country}
-        listOpen={listOpen}
-        onListClose={() => setListOpen(false)}
-      />
-    </>
+    <PagedList
+      flush
+      query={usePagedApi(agentRoutes.ledger, { params, query: {} })}
+      empty={{ icon: 'wallet-outline', title: t('wallet.empty') }}
+      header={
+        <Loaded compact query={file} rowHeight={220}>
+          {member => (
+            <MemberSummary member={member} onChangeCountry={onChangeCountry} />
+          )}
+        </Loaded>
+      }
+      renderItem={entry => (
+        <MenuRow
+          icon={SOURCE_ICONS[entry.source]}
+          label={entry.title ?? t(`wallet.sources.${entry.source}`)}
+          detail={[
+            entry.title && t(`wallet.sources.${entry.source}`),
+            entry.status !== 'confirmed' &&
+              t(`wallet.statuses.${entry.status}`),
+            format.moment(entry.createdAt),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<EntrySum entry={entry} variant="control" />}
+        />
+      )}
+    />
   );
 };
 

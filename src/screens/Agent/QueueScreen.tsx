@@ -51,7 +51,7 @@ const QueueScreen: React.FC<ScreenProps<'AgentQueue'>> = ({ navigation }) => {
         <Button
           needsNetwork
           label={t('agent.queue.takeNext')}
-          disabled={desk?.open.unassigned === 0}
+          disabled={!next.anyWaiting}
           busy={next.busy}
           onPress={next.take}
         />

@@ -9,7 +9,7 @@ import { useMe } from '../../libs/hooks/useMe';
 import CreditSheet from './CreditSheet';
 import HandOverSheet from './HandOverSheet';
 import type { Task } from './task.types';
-import { useTicketAction } from './useTicketAction';
+import { suggestReply, useTicketAction } from './useTicketAction';
 import WaitSheet from './WaitSheet';
 
 interface TaskSheetProps {
@@ -32,7 +32,13 @@ const TaskSheet: React.FC<TaskSheetProps> = ({
   const onClose = (): void => onTask(null);
   const assign = useTicketAction(agentRoutes.assign);
   const setStatus = useTicketAction(agentRoutes.status);
-  const decide = useTicketAction(agentRoutes.decide, onClose);
+  const decisions = {
+    approve: useTicketAction(agentRoutes.decide, onClose),
+    decline: useTicketAction(agentRoutes.decide, () => {
+      onClose();
+      suggestReply(ticket.id, 'decline');
+    }),
+  };
   const assignTo = (agentId: string | null) => () =>
     assign.run({ params, body: { agentId } });
 
@@ -104,9 +110,12 @@ const TaskSheet: React.FC<TaskSheetProps> = ({
               label: t(`agent.${task}.action`),
               look: task === 'approve' ? 'main' : 'danger',
               needsNetwork: true,
-              busy: decide.busy,
+              busy: decisions[task].busy,
               onPress: () =>
-                decide.run({ params, body: { approve: task === 'approve' } }),
+                decisions[task].run({
+                  params,
+                  body: { approve: task === 'approve' },
+                }),
             },
           ]}
         />

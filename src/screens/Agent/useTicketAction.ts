@@ -6,7 +6,7 @@ import type {
 } from '../../../contract/support/agent-schemas';
 import { useAction, type Action } from '../../libs/hooks/useAction';
 import { changeDraft, readDraft } from '../../libs/stores/drafts.store';
-import { callApi } from '../../services/api.service';
+import { queryClient, queryFor } from '../../services/query.service';
 
 /** Every read that a change to a ticket outdates. */
 export const TICKET_READS = [
@@ -22,17 +22,17 @@ export const newestMessageId = ({ messages }: AgentTicket): string | null =>
 
 export const useTicketAction = <R extends Route>(
   route: R,
-  onDone?: () => void,
-): Action<R> => useAction(route, { refreshes: TICKET_READS, onDone });
+  onShown?: () => void,
+): Action<R> => useAction(route, { refreshes: TICKET_READS, onShown });
 
 /** Puts the saved reply for this occasion in the composer, unless the agent has begun their own. */
 export const suggestReply = async (
   id: string,
   occasion: ReplyOccasion,
 ): Promise<void> => {
-  const saved = await callApi(agentRoutes.savedReplies, {
-    params: { id },
-  }).catch(() => undefined);
+  const saved = await queryClient
+    .fetchQuery(queryFor(agentRoutes.savedReplies, { params: { id } }))
+    .catch(() => undefined);
   const reply = saved?.items.find(({ after }) => after === occasion);
   if (reply && !readDraft(`reply:${id}`).text) {
     changeDraft(`reply:${id}`, { text: reply.body });

@@ -285,5 +285,8 @@ test("with nothing configured, a credit has its reply in the member's language",
     { title: 'Coins added', body: expect.stringContaining('dir 250 Münzen') },
     { after: 'wait', body: expect.stringContaining('{{followUp}}') },
     { id: 'screenshot' },
+    { id: 'upheld' },
+    { after: 'decline' },
+    { after: 'country', body: expect.stringContaining('dein Land') },
   ]);
 });
