@@ -83,7 +83,7 @@ export const chatRoutes = {
     response: doneSchema,
   },
   reports: {
-    summary: 'List the messages with open reports, newest first',
+    summary: 'List the messages with open reports, oldest first',
     method: 'GET',
     path: '/chat/reports',
     access: 'moderator',

@@ -5,14 +5,16 @@ import { seqBefore } from '../libs/paging';
 import { findDeedsBefore, findMutedBefore } from './moderation.queries';
 import type { Moderator } from './moderation.service';
 import { pageById, pageBySeq } from './pages';
-import { findReportedBefore } from './reports.queries';
+import { findReportedAfter } from './reports.queries';
 
 export const moderationHandlers = (
   { db, clock }: Core,
   moderator: Moderator,
 ): Handler[] => [
   handle(chatRoutes.reports, ({ query }) =>
-    findReportedBefore(db, seqBefore(query.cursor), clock.now()).then(pageById),
+    findReportedAfter(db, Number(query.cursor ?? 0), clock.now()).then(
+      pageById,
+    ),
   ),
   handle(chatRoutes.mutes, ({ query }) =>
     findMutedBefore(db, seqBefore(query.cursor), clock.now()).then(pageBySeq),

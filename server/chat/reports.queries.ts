@@ -25,7 +25,8 @@ export const closeReports = (sql: Sql, messageId: number): Promise<number> =>
     [messageId],
   );
 
-export const findReportedBefore = (
+/** Oldest first, so that a report of a new message moves no card under a moderator's thumb. */
+export const findReportedAfter = (
   sql: Sql,
   messageId: number,
   now: Date,
@@ -34,9 +35,9 @@ export const findReportedBefore = (
     `SELECT ${MESSAGE_COLUMNS}, r.report_count, r.reasons,
        coalesce(m.muted_until > $2, false) AS author_muted
      FROM (SELECT message_id, count(*) AS report_count, array_agg(DISTINCT reason) AS reasons
-           FROM chat_reports WHERE is_open AND message_id < $1
-           GROUP BY message_id ORDER BY message_id DESC LIMIT ${PAGE_SIZE + 1}) r
+           FROM chat_reports WHERE is_open AND message_id > $1
+           GROUP BY message_id ORDER BY message_id LIMIT ${PAGE_SIZE + 1}) r
      JOIN chat_messages c ON c.id = r.message_id JOIN members m ON m.id = c.author_id
-     ORDER BY c.id DESC`,
+     ORDER BY c.id`,
     [messageId, now],
   );

@@ -114,6 +114,24 @@ test('reports gather on their message, and stay closed once dismissed', async ()
   expect((await historyOf(witness))[0].body).toBe('Borderline');
 });
 
+test('reported messages are listed and paged oldest first', async () => {
+  const { moderator, member, witness } = await meet();
+  const [first, second] = [await say(member, 'One'), await say(member, 'Two')];
+  const bodiesAfter = async cursor =>
+    (await moderator.call(chatRoutes.reports, { query: { cursor } })).items.map(
+      ({ body }) => body,
+    );
+  for (const params of [second, first]) {
+    await witness.call(chatRoutes.report, { params });
+  }
+
+  expect(await bodiesAfter(undefined)).toEqual(['One', 'Two']);
+  expect(await bodiesAfter(first.id)).toEqual(['Two']);
+  for (const params of [first, second]) {
+    await moderator.call(chatRoutes.dismissReports, { params });
+  }
+});
+
 testOnPostgres('reports that cross a deletion leave none open', async () => {
   const { moderator, member } = await meet();
   const params = await say(member, 'Contested');
