@@ -97,7 +97,11 @@ const PagedList = <Item extends { id: string | number }>({
         ) : undefined
       }
       ListEmptyComponent={
-        <Loaded query={query} rows={SKELETON_ROWS}>
+        <Loaded
+          query={query}
+          rows={SKELETON_ROWS}
+          tiles={list.numColumns === 2}
+        >
           {() => (
             <EmptyState
               action={{

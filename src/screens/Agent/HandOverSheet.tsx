@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { agentRoutes } from '../../../contract/support/agent-routes';
-import Icon from '../../components/Icon';
 import Loaded from '../../components/Loaded';
 import MenuRow from '../../components/MenuRow';
 import Sheet from '../../components/Sheet';
@@ -22,15 +21,9 @@ const HandOverSheet: React.FC<TaskProps> = ({ ticket, onClose }) => {
               .map(({ id, name }) => (
                 <MenuRow
                   key={id}
-                  role="radio"
-                  aria-checked={id === ticket.assigneeId}
+                  chosen={id === ticket.assigneeId}
                   icon="face-agent"
                   label={name}
-                  trailing={
-                    id === ticket.assigneeId && (
-                      <Icon name="check-circle" tone="figure" />
-                    )
-                  }
                   onPress={() => {
                     onClose();
                     assign.run({

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import { displayUnitSchema, type Me } from '../../../contract/accounts/schemas';
-import Icon from '../../components/Icon';
 import MenuSheet from '../../components/MenuSheet';
 import { useChoice } from '../../libs/hooks/useChoice';
 import { useFormat } from '../../libs/hooks/useFormat';
@@ -35,14 +34,9 @@ const UnitSheet: React.FC<UnitSheetProps> = ({ onClose }) => {
       title={t('wallet.chooseUnit')}
       onClose={onClose}
       items={displayUnitSchema.options.map(displayUnit => ({
-        role: 'radio',
-        'aria-checked': displayUnit === chosen,
+        chosen: displayUnit === chosen,
         label: t(`wallet.units.${displayUnit}`),
         detail: balanceIn[displayUnit],
-        trailing:
-          displayUnit === chosen ? (
-            <Icon name="check-circle" tone="figure" />
-          ) : null,
         onPress: () => choose({ displayUnit }),
       }))}
     />

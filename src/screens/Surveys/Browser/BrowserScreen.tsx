@@ -83,6 +83,7 @@ const BrowserScreen: React.FC<ScreenProps<'SurveyBrowser'>> = ({
           message={t('surveys.browser.leaveMessage')}
           actions={[
             {
+              look: 'outline',
               label: t('surveys.browser.leave'),
               busy: leaving.busy,
               onPress: () => leaving.run(input),
