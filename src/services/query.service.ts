@@ -53,6 +53,13 @@ queryClient.setQueryDefaults([accountRoutes.me.path], {
   },
 });
 
+/** The choices made on a read that are still being saved, oldest first. */
+export const unsavedChoices = (queryKey: QueryKey): unknown[] =>
+  queryClient
+    .getMutationCache()
+    .findAll({ mutationKey: queryKey, status: 'pending' })
+    .map(({ state }) => state.variables);
+
 export const queryFor = <R extends Route>(
   route: R,
   input: RouteInput<R>,
@@ -63,7 +70,11 @@ export const queryFor = <R extends Route>(
   meta: Record<string, unknown>;
 } => ({
   queryKey: keyOf(route, input),
-  queryFn: () => callApi(route, input),
+  queryFn: async () =>
+    Object.assign(
+      (await callApi(route, input)) as object,
+      ...unsavedChoices(keyOf(route, input)),
+    ),
   meta: { keepOffline },
 });
 

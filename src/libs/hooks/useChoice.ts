@@ -1,10 +1,10 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
 import type { Route, RouteInput, RouteResponse } from '../../../contract/route';
 import {
-  queryClient,
   queryFor,
   readCached,
   refresh,
+  unsavedChoices,
   updateCached,
 } from '../../services/query.service';
 import { toastError } from '../../services/toast.service';
@@ -22,15 +22,13 @@ export const useChoice = <
   save: (choice: Choice) => Promise<unknown>,
 ): ((choice: Choice) => void) => {
   const { queryKey } = queryFor(read, input);
-  const isLast = (): boolean =>
-    queryClient.isMutating({ mutationKey: queryKey }) === 1;
+  const isLast = (): boolean => unsavedChoices(queryKey).length === 1;
 
   const { mutate } = useMutation({
     mutationKey: queryKey,
     scope: { id: hashKey(queryKey) },
     mutationFn: (choice: Choice) => save(choice),
-    onMutate: async choice => {
-      await queryClient.cancelQueries({ queryKey });
+    onMutate: choice => {
       const before = readCached(read, input);
       updateCached(read, input, shown => shown && { ...shown, ...choice });
       return before;
