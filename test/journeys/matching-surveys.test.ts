@@ -130,7 +130,7 @@ test('an alert announces a survey that passes the member’s limits', async () =
   await tap(page, 'Survey alerts');
   await page.getByRole('switch', { name: 'Alert me to new surveys' }).click();
   await tap(page, 'Minimum rate');
-  await choose(page, '80/min');
+  await choose(page, '80 coins/min');
   await expect
     .poll(() => member.call(surveyRoutes.alerts))
     .toMatchObject({ enabled: true, minCoinsPerMinute: 80 });
