@@ -1,4 +1,5 @@
 import type { Sql, Transaction } from '../libs/database';
+import { opaque } from '../libs/plans';
 import type { Entry, LockedWallet } from './book';
 
 const ENTRY_COLUMNS = `id, member_id, source, ref_id, reward_key, title, coins, status,
@@ -12,7 +13,7 @@ export const lockWallets = (
   tx.rows(
     `SELECT id, confirmed_coins, pending_coins, lifetime_coins, confirmed_surveys,
        wallet_version, time_zone
-     FROM members WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+     FROM members WHERE id = ANY (${opaque('$1', 'uuid[]')}) ORDER BY id FOR NO KEY UPDATE`,
     [memberIds],
   );
 
@@ -28,7 +29,7 @@ export const saveEntries = (
          wallet_version = w."walletVersion"
        FROM json_to_recordset($2) AS w (id uuid, "confirmedCoins" bigint, "pendingCoins" bigint,
          "lifetimeCoins" bigint, "confirmedSurveys" int, "walletVersion" int)
-       WHERE m.id = w.id AND m.id = ANY ($3))
+       WHERE m.id = w.id AND m.id = ANY (${opaque('$3', 'uuid[]')}))
      INSERT INTO ledger_entries (${ENTRY_COLUMNS})
      SELECT * FROM json_to_recordset($1) AS e (id uuid, "memberId" uuid, source text, "refId" text,
        "rewardKey" text, title jsonb, coins int, status text, history jsonb,
@@ -57,6 +58,7 @@ export const findEntriesOfRewards = (
   rewardKeys: string[],
 ): Promise<Entry[]> =>
   sql.rows(
-    `SELECT ${ENTRY_COLUMNS} FROM ledger_entries WHERE reward_key = ANY ($1) ORDER BY seq`,
+    `SELECT ${ENTRY_COLUMNS} FROM ledger_entries
+     WHERE reward_key = ANY (${opaque('$1', 'text[]')}) ORDER BY seq`,
     [rewardKeys],
   );

@@ -3,6 +3,7 @@ import type { Attempt, ShownSurvey } from '../../../contract/surveys/attempts';
 import type { Trait } from '../../../contract/surveys/questions';
 import type { Measured } from '../../../contract/surveys/ranking';
 import type { Sql, Transaction } from '../../libs/database';
+import { opaque } from '../../libs/plans';
 import { TOUCH_PROFILE } from '../profile/profile.queries';
 
 export interface NewAttempt extends ShownSurvey {
@@ -138,7 +139,8 @@ export const findLatestUnfinished = (
 ): Promise<AttemptRow | undefined> =>
   sql.row(
     `SELECT ${COLUMNS}, pay.* FROM ${WITH_PAY}
-     WHERE a.member_id = $1 AND a.started_at > $2 AND a.status IN ('started', 'abandoned')
+     WHERE a.member_id = $1 AND a.started_at > ${opaque('$2', 'timestamptz')}
+       AND a.status IN ('started', 'abandoned')
      ORDER BY a.seq DESC LIMIT 1`,
     [memberId, since],
   );
@@ -169,7 +171,8 @@ export const lockProgress = (
   ids: string[],
 ): Promise<Progress[]> =>
   tx.rows(
-    `SELECT ${PROGRESS} FROM survey_attempts a WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    `SELECT ${PROGRESS} FROM survey_attempts a
+     WHERE id = ANY (${opaque('$1', 'uuid[]')}) ORDER BY id FOR NO KEY UPDATE`,
     [ids],
   );
 
@@ -197,7 +200,7 @@ export const updateProgress = (
      FROM json_to_recordset($1) AS p (id uuid, status text, "openedAt" timestamptz, "secondsSpent" int,
        "finishedAt" timestamptz, "finishedBy" text, "dueAt" timestamptz, "partnerStatus" text,
        "partnerStatusAt" timestamptz, "transactionRef" text, rating int)
-     WHERE a.id = p.id AND a.id = ANY ($2)`,
+     WHERE a.id = p.id AND a.id = ANY (${opaque('$2', 'uuid[]')})`,
     [JSON.stringify(attempts), attempts.map(({ id }) => id), now],
   );
 

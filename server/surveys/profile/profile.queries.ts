@@ -1,6 +1,7 @@
 import type { Answer, QuestionId } from '../../../contract/surveys/questions';
 import type { AlertSettings } from '../../../contract/surveys/schemas';
 import type { Sql, Transaction } from '../../libs/database';
+import { opaque } from '../../libs/plans';
 
 interface StoredAnswer {
   /** Null when the member declined. */
@@ -21,7 +22,7 @@ export const findStamps = async (
   memberIds: string[],
 ): Promise<(string | undefined)[]> => {
   const rows = await sql.rows<{ id: string; stamp: string }>(
-    `SELECT m.id, ${STAMP} FROM ${MEMBERS} WHERE m.id = ANY ($1)`,
+    `SELECT m.id, ${STAMP} FROM ${MEMBERS} WHERE m.id = ANY (${opaque('$1', 'uuid[]')})`,
     [memberIds],
   );
   const stamps = new Map(rows.map(({ id, stamp }) => [id, stamp]));
