@@ -32,14 +32,18 @@ export const insertCodes = (
     ],
   );
 
+// With `value =`, the primary key would also give this order, and be read through every used code.
+const nextCodeOn = (cardId: string, currency: string, value: string): string =>
+  `FROM gift_codes WHERE withdrawal_id IS NULL AND card_id = ${cardId} AND currency = ${currency}
+     AND value BETWEEN ${value} AND ${value} ORDER BY value, id LIMIT 1`;
+
 export const findEmptyShelves = (
   sql: Sql,
   shelves: Shelf[],
 ): Promise<Shelf[]> =>
   sql.rows(
     `SELECT * FROM json_to_recordset($1) AS s ("cardId" text, currency text, value text)
-     WHERE (SELECT min(id) FROM gift_codes c WHERE withdrawal_id IS NULL
-       AND (card_id, c.currency, c.value) = (s."cardId", s.currency, s.value::numeric)) IS NULL`,
+     WHERE (SELECT id ${nextCodeOn('s."cardId"', 's.currency', 's.value::numeric')}) IS NULL`,
     [JSON.stringify(shelves)],
   );
 
@@ -51,9 +55,7 @@ export const takeCode = (
 ): Promise<{ sealedGift: Buffer } | undefined> =>
   tx.row(
     `WITH next AS MATERIALIZED (
-       SELECT id, sealed_gift FROM gift_codes
-       WHERE withdrawal_id IS NULL AND card_id = $3 AND currency = $4 AND value = $5
-       ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)
+       SELECT id, sealed_gift ${nextCodeOn('$3', '$4', '$5')} FOR UPDATE SKIP LOCKED)
      UPDATE gift_codes c SET withdrawal_id = $1, sealed_gift = CASE WHEN $2 THEN c.sealed_gift END
      FROM next WHERE c.id = next.id RETURNING next.sealed_gift`,
     [request.id, request.held, shelf.cardId, shelf.currency, shelf.value],
