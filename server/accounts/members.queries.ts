@@ -2,6 +2,7 @@ import type { DisplayUnit, Role } from '../../contract/accounts/schemas';
 import type { Language } from '../../contract/languages';
 import type { WalletTotals } from '../../contract/ledger/rules';
 import type { Sql, Transaction } from '../libs/database';
+import { opaque } from '../libs/plans';
 
 export interface NewMember {
   email: string;
@@ -68,6 +69,19 @@ export const insertMember = (
 
 export const getMember = (sql: Sql, id: string): Promise<Member> =>
   sql.one(`SELECT ${MEMBER_COLUMNS} FROM members WHERE id = $1`, [id]);
+
+/** The member for each id, in their order. */
+export const findMembers = async (
+  sql: Sql,
+  ids: string[],
+): Promise<(Member | undefined)[]> => {
+  const members = await sql.rows<Member>(
+    `SELECT ${MEMBER_COLUMNS} FROM unnest(${opaque('$1', 'uuid[]')}) id JOIN members USING (id)`,
+    [ids],
+  );
+  const byId = new Map(members.map(member => [member.id, member]));
+  return ids.map(id => byId.get(id));
+};
 
 /** The member's row is the lock on all that is theirs: take it before any other. */
 export const lockMember = (tx: Transaction, id: string): Promise<Member> =>
