@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Core } from '../../libs/core';
 import { toListing, type Listing } from '../matching/listing';
 import { Market } from '../matching/market';
+import { withSharedParts } from './shared-parts';
 import { findRevisionsAfter } from './surveys.queries';
 
 /** This process's copy of the live surveys, indexed by country. */
@@ -63,7 +64,7 @@ export const createCatalogue = (
     for (let more = !stopped; more;) {
       const rows = await findRevisionsAfter(db, seen);
       for (const { id, revision, content, figures } of rows) {
-        replace(id, content && toListing(content, figures));
+        replace(id, content && toListing(withSharedParts(content), figures));
         seen = revision;
       }
       more = rows.length > 0;
