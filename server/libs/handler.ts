@@ -24,16 +24,25 @@ type Request<R extends Route> = Checked<R> &
       ? unknown
       : { tx: Transaction });
 
+type Reply<R extends Route> = RouteResponse<R> | Promise<RouteResponse<R>>;
+
 export interface Handler {
   route: Route;
-  run(request: unknown): unknown;
   rateLimits?(request: unknown): RateLimit[];
-  /** Runs before a write's transaction opens, for slow work that must hold no connection or lock. */
   prepare?(request: unknown): Promise<unknown>;
+  run(request: unknown, prepared: unknown): unknown;
 }
 
 export const handle = <R extends Route>(
   route: R,
-  run: (request: Request<R>) => RouteResponse<R> | Promise<RouteResponse<R>>,
+  run: (request: Request<R>) => Reply<R>,
   rateLimits?: (request: Checked<R>) => RateLimit[],
 ): Handler => ({ route, run, rateLimits });
+
+/** `prepare` runs before a write's transaction opens, for slow work that must hold no connection or lock. */
+export const handlePrepared = <R extends Route, Prepared>(
+  route: R,
+  prepare: (request: Checked<R>) => Promise<Prepared>,
+  run: (request: Request<R>, prepared: Prepared) => Reply<R>,
+  rateLimits?: (request: Checked<R>) => RateLimit[],
+): Handler => ({ route, prepare, run, rateLimits });

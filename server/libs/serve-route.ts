@@ -64,19 +64,19 @@ export const serveRoute = (
       query: route.query && parseOrRefuse(route.query, request.query, 'query'),
       body: route.body && parseOrRefuse(route.body, request.body ?? {}, 'body'),
     };
-    const checked = { ...input, caller, client: clientOf(request) };
+    const checked = { caller, client: clientOf(request), ...input };
     const isWrite = caller && route.method !== 'GET';
 
     const work = async (keepReply?: KeepReply): Promise<unknown> => {
       for (const limit of handler.rateLimits?.(checked) ?? []) {
         await core.throttle(limit);
       }
-      await handler.prepare?.(checked);
+      const prepared = await handler.prepare?.(checked);
       if (!isWrite) {
-        return handler.run(checked);
+        return handler.run(checked, prepared);
       }
       return core.db.transaction(async tx => {
-        const reply = await handler.run({ ...checked, tx });
+        const reply = await handler.run({ tx, ...checked }, prepared);
         keepReply?.(tx, reply);
         return reply;
       });

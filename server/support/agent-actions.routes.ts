@@ -6,7 +6,7 @@ import type { Ledger } from '../ledger/ledger.service';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
-import { handle, type Handler } from '../libs/handler';
+import { handle, handlePrepared, type Handler } from '../libs/handler';
 import { Refusal } from '../libs/refusal';
 import type { Payouts } from '../payouts';
 import {
@@ -80,14 +80,16 @@ export const agentActionHandlers = (
       });
       return {};
     }),
-    handle(agentRoutes.reply, async ({ body, ...request }) => {
-      const jpegs = await cleanImages(body.images);
-      return onTicket(
-        request,
-        edit => reply(edit, request.caller, body, jpegs),
-        'reply',
-      );
-    }),
+    handlePrepared(
+      agentRoutes.reply,
+      ({ body }) => cleanImages(body.images),
+      (request, jpegs) =>
+        onTicket(
+          request,
+          edit => reply(edit, request.caller, request.body, jpegs),
+          'reply',
+        ),
+    ),
     handle(agentRoutes.note, ({ body, ...request }) =>
       onTicket(request, edit => edit.addNote(request.caller.id, body.body)),
     ),

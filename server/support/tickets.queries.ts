@@ -1,5 +1,6 @@
 import type { Category } from '../../contract/support/schemas';
 import type { Sql, Transaction } from '../libs/database';
+import { opaque } from '../libs/plans';
 import type { TicketState } from './ticket-state';
 
 export const STATE_COLUMNS = `id, number, member_id, origin, subject, category, language, item,
@@ -43,17 +44,17 @@ export const lockTicket = (
   id: string,
 ): Promise<TicketState | undefined> => tx.row(lockWhere('id = $1'), [id]);
 
-export const lockFollower = (
-  tx: Transaction,
+export const findFollower = (
+  sql: Sql,
   id: string,
-): Promise<TicketState | undefined> =>
-  tx.row(lockWhere('follows_id = $1'), [id]);
+): Promise<{ id: string } | undefined> =>
+  sql.row('SELECT id FROM tickets WHERE follows_id = $1', [id]);
 
 export const lockTicketsOfItems = (
   tx: Transaction,
   itemKeys: string[],
 ): Promise<TicketState[]> =>
-  tx.rows(lockWhere('item_key = ANY ($1)'), [itemKeys]);
+  tx.rows(lockWhere(`item_key = ANY (${opaque('$1', 'text[]')})`), [itemKeys]);
 
 /** A ticket about the item that is still going, or else the item's claim. */
 export const findCoveringTicket = (
@@ -68,11 +69,16 @@ export const findCoveringTicket = (
     [itemKey, category],
   );
 
+export interface TicketCounts {
+  openQuestions: number;
+  recentClaims: number;
+}
+
 export const countMemberTickets = (
   sql: Sql,
   memberId: string,
   claimsSince: string,
-): Promise<{ openQuestions: number; recentClaims: number }> =>
+): Promise<TicketCounts> =>
   sql.one(
     `SELECT count(*) FILTER (WHERE origin = 'question' AND status <> 'closed') AS open_questions,
        count(*) FILTER (WHERE origin = 'claim' AND created_at > $2) AS recent_claims

@@ -1,13 +1,13 @@
 import { supportRoutes } from '../../contract/support/routes';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
-import { handle, type Handler } from '../libs/handler';
+import { handle, handlePrepared, type Handler } from '../libs/handler';
 import { limitsSection } from '../libs/limits';
 import type { RateLimit } from '../libs/rate-limit';
 import { orNotFound } from '../libs/refusal';
 import { measureService } from './figures.queries';
 import { findImage } from './images.queries';
-import { presentImage } from './images.service';
+import { cleanImages, presentImage } from './images.service';
 import type { FindLink } from './links.service';
 import { countUnread } from './threads.queries';
 import { readMemberThread, readTicketList } from './threads.service';
@@ -48,15 +48,10 @@ export const ticketHandlers = (core: Core, findLink: FindLink): Handler[] => {
         ticketId: ticket?.id ?? null,
       };
     }),
-    handle(
+    handlePrepared(
       supportRoutes.open,
-      async ({ tx, caller, body }) =>
-        readMemberThread(
-          core,
-          tx,
-          caller,
-          await tickets.open(tx, caller, body),
-        ),
+      ({ body }) => cleanImages(body.images),
+      ({ tx, caller, body }, jpegs) => tickets.open(tx, caller, body, jpegs),
       ({ caller, body }) => [
         hourly('tickets', caller),
         ...uploadLimits(caller, body.images),
@@ -65,29 +60,23 @@ export const ticketHandlers = (core: Core, findLink: FindLink): Handler[] => {
     handle(supportRoutes.ticket, ({ caller, params }) =>
       readMemberThread(core, db, caller, params.id),
     ),
-    handle(
+    handlePrepared(
       supportRoutes.write,
-      async ({ tx, caller, params, body }) =>
-        readMemberThread(
-          core,
-          tx,
-          caller,
-          await tickets.write(tx, caller, params.id, body),
-        ),
+      ({ body }) => cleanImages(body.images),
+      ({ tx, caller, params, body }, jpegs) =>
+        tickets.write(tx, caller, params.id, body.body, jpegs),
       ({ caller, body }) => uploadLimits(caller, body.images),
     ),
     handle(supportRoutes.markRead, async ({ tx, caller, params, body }) => {
       orNotFound(await markRead(tx, caller.id, params.id, body.seq));
       return {};
     }),
-    handle(supportRoutes.close, async ({ tx, caller, params }) => {
-      await tickets.close(tx, caller, params.id);
-      return readMemberThread(core, tx, caller, params.id);
-    }),
-    handle(supportRoutes.rate, async ({ tx, caller, params, body }) => {
-      await tickets.rate(tx, caller, params.id, body.stars);
-      return readMemberThread(core, tx, caller, params.id);
-    }),
+    handle(supportRoutes.close, ({ tx, caller, params }) =>
+      tickets.close(tx, caller, params.id),
+    ),
+    handle(supportRoutes.rate, ({ tx, caller, params, body }) =>
+      tickets.rate(tx, caller, params.id, body.stars),
+    ),
     handle(supportRoutes.image, async ({ caller, params }) => {
       const isAgent = caller.role === 'agent' && !caller.locked;
       const { jpeg } = orNotFound(

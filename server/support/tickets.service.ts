@@ -1,41 +1,48 @@
 import { canReopen } from '../../contract/support/rules';
-import type { NewMessage, NewTicket } from '../../contract/support/schemas';
+import type { NewTicket, Ticket } from '../../contract/support/schemas';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
-import { cleanImages } from './images.service';
 import type { FindLink } from './links.service';
+import { readMemberThread } from './threads.service';
 import { TicketEdit } from './ticket-edit';
 import { daysFrom, type TicketStart, type TicketState } from './ticket-state';
 import {
   countMemberTickets,
+  findFollower,
   lockAuthor,
-  lockFollower,
   lockTicket,
   lockTicketsOfItems,
+  type TicketCounts,
 } from './tickets.queries';
 
 const MAX_OPEN_TICKETS = 5;
 const MAX_CLAIMS_A_DAY = 5;
 const MAX_UNANSWERED_MESSAGES = 100;
 
-/** What members do to their tickets. Writing resolves to the id of the ticket that took the message. */
+/** What members do to their tickets. Each resolves to the ticket that it changed. */
 export interface Tickets {
-  open(tx: Transaction, member: Caller, ticket: NewTicket): Promise<string>;
+  open(
+    tx: Transaction,
+    member: Caller,
+    ticket: NewTicket,
+    jpegs: Buffer[],
+  ): Promise<Ticket>;
   write(
     tx: Transaction,
     member: Caller,
     id: string,
-    message: NewMessage,
-  ): Promise<string>;
-  close(tx: Transaction, member: Caller, id: string): Promise<void>;
+    body: string,
+    jpegs: Buffer[],
+  ): Promise<Ticket>;
+  close(tx: Transaction, member: Caller, id: string): Promise<Ticket>;
   rate(
     tx: Transaction,
     member: Caller,
     id: string,
     stars: number,
-  ): Promise<void>;
+  ): Promise<Ticket>;
 }
 
 const lockAccount = async (tx: Transaction, member: Caller): Promise<void> => {
@@ -53,12 +60,37 @@ const lockOwn = async (
   return orNotFound(ticket?.memberId === member.id ? ticket : null);
 };
 
-const addMemberMessage = async (
+/** The member must be locked before the count, or two requests could both take the last place. */
+const checkRoom = (
+  { openQuestions, recentClaims }: TicketCounts,
+  { origin }: TicketStart,
+): void => {
+  if (origin === 'claim' && recentClaims >= MAX_CLAIMS_A_DAY) {
+    throw new Refusal('too_many_claims', { max: MAX_CLAIMS_A_DAY });
+  }
+  if (origin === 'question' && openQuestions >= MAX_OPEN_TICKETS) {
+    throw new Refusal('too_many_tickets', { max: MAX_OPEN_TICKETS });
+  }
+};
+
+const saveAndRead = async (
+  edit: TicketEdit,
+  member: Caller,
+): Promise<Ticket> => {
+  // Statements run in order, so the thread is read as saved.
+  const [, thread] = await Promise.all([
+    edit.save(),
+    readMemberThread(edit.core, edit.tx, member, edit.ticket.id),
+  ]);
+  return thread;
+};
+
+const addMemberMessage = (
   edit: TicketEdit,
   member: Caller,
   body: string,
   jpegs: Buffer[],
-): Promise<string> => {
+): Promise<Ticket> => {
   const { ticket } = edit;
   if (++ticket.unansweredMessages > MAX_UNANSWERED_MESSAGES) {
     throw new Refusal('too_many_messages', { max: MAX_UNANSWERED_MESSAGES });
@@ -66,34 +98,22 @@ const addMemberMessage = async (
   ticket.language = member.language;
   edit.moveTo('open');
   edit.addMessage(member.id, body, jpegs);
-  await edit.save();
-  return ticket.id;
+  return saveAndRead(edit, member);
 };
 
 export const createTickets = (core: Core, findLink: FindLink): Tickets => {
-  /** The member must be locked, or two requests could both take the last place. */
-  const checkRoom = async (
+  const countTickets = (
     tx: Transaction,
-    { memberId, origin }: TicketStart,
-  ): Promise<void> => {
-    const { openQuestions, recentClaims } = await countMemberTickets(
-      tx,
-      memberId,
-      daysFrom(core.clock.now(), -1),
-    );
-    if (origin === 'claim' && recentClaims >= MAX_CLAIMS_A_DAY) {
-      throw new Refusal('too_many_claims', { max: MAX_CLAIMS_A_DAY });
-    }
-    if (origin === 'question' && openQuestions >= MAX_OPEN_TICKETS) {
-      throw new Refusal('too_many_tickets', { max: MAX_OPEN_TICKETS });
-    }
-  };
+    memberId: string,
+  ): Promise<TicketCounts> =>
+    countMemberTickets(tx, memberId, daysFrom(core.clock.now(), -1));
 
-  const start = async (
+  const start = (
     tx: Transaction,
+    counts: TicketCounts,
     ticket: TicketStart,
-  ): Promise<TicketEdit> => {
-    await checkRoom(tx, ticket);
+  ): TicketEdit => {
+    checkRoom(counts, ticket);
     return TicketEdit.start(core, tx, ticket);
   };
 
@@ -106,23 +126,33 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
     if (ticket.status !== 'closed') {
       return edit;
     }
+    const [counts, follower] = await Promise.all([
+      countTickets(tx, ticket.memberId),
+      findFollower(tx, ticket.id),
+    ]);
     if (!canReopen(ticket.statusAt, core.clock.now())) {
-      const follower = await lockFollower(tx, ticket.id);
       return follower
-        ? resume(tx, follower)
-        : start(tx, { ...ticket, origin: 'question', followsId: ticket.id });
+        ? resume(tx, orNotFound(await lockTicket(tx, follower.id)))
+        : start(tx, counts, {
+            ...ticket,
+            origin: 'question',
+            followsId: ticket.id,
+          });
     }
     if (ticket.origin === 'question') {
-      await checkRoom(tx, ticket);
+      checkRoom(counts, ticket);
     }
     edit.addEvent({ kind: 'reopened', actorId: ticket.memberId });
     return edit;
   };
 
   return {
-    open: async (tx, member, { subject, category, attemptId, ...form }) => {
-      const jpegs = await cleanImages(form.images);
-      await lockAccount(tx, member);
+    open: async (tx, member, form, jpegs) => {
+      const { subject, category, attemptId } = form;
+      const [, counts] = await Promise.all([
+        lockAccount(tx, member),
+        countTickets(tx, member.id),
+      ]);
       const about = attemptId
         ? ({ kind: 'attempt', id: attemptId } as const)
         : form.about;
@@ -136,7 +166,7 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
       );
       const edit = firstClaim
         ? await resume(tx, firstClaim)
-        : await start(tx, {
+        : start(tx, counts, {
             subject,
             category,
             memberId: member.id,
@@ -150,8 +180,7 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
       return addMemberMessage(edit, member, form.message, jpegs);
     },
 
-    write: async (tx, member, id, { body, images }) => {
-      const jpegs = await cleanImages(images);
+    write: async (tx, member, id, body, jpegs) => {
       const [, ticket] = await Promise.all([
         lockAccount(tx, member),
         lockOwn(tx, member, id),
@@ -164,7 +193,7 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
       // The member withdraws whatever was unanswered.
       edit.ticket.waitingSince = null;
       edit.close(member.id);
-      await edit.save();
+      return saveAndRead(edit, member);
     },
 
     rate: async (tx, member, id, stars) => {
@@ -175,7 +204,8 @@ export const createTickets = (core: Core, findLink: FindLink): Tickets => {
       if (!ticket.firstReplyAt) {
         throw new Refusal('not_answered');
       }
-      await new TicketEdit(core, tx, { ...ticket, rating: stars }).save();
+      ticket.rating = stars;
+      return saveAndRead(new TicketEdit(core, tx, ticket), member);
     },
   };
 };

@@ -1,11 +1,10 @@
-import type { RouteRequest } from '../../contract/route';
 import { QUESTION_IDS } from '../../contract/surveys/questions';
 import { surveyRoutes as routes } from '../../contract/surveys/routes';
 import type { Core } from '../libs/core';
-import { handle, type Handler } from '../libs/handler';
+import { handle, handlePrepared, type Handler } from '../libs/handler';
 import type { Attempts } from './attempts/attempts.service';
 import { listAttempts } from './attempts/evidence.service';
-import type { Matcher, Visit } from './matching/matching.service';
+import type { Matcher } from './matching/matching.service';
 import {
   deleteAnswers,
   hideSurvey,
@@ -45,11 +44,11 @@ export const surveyHandlers = (
     showSurveys(tx, caller.id).then(done),
   ),
 
-  {
-    ...handle(routes.start, attempts.start),
-    prepare: (request: Visit & RouteRequest<typeof routes.start>) =>
-      matcher.lookUp(request, request.params.id),
-  },
+  handlePrepared(
+    routes.start,
+    request => matcher.lookUp(request, request.params.id),
+    attempts.start,
+  ),
   handle(routes.resume, attempts.resume),
   handle(routes.leave, attempts.leave),
   handle(routes.finish, attempts.finish),
