@@ -87,7 +87,8 @@ export const openDatabase = (
     idleTimeoutMillis: 600_000,
     pipeline: true,
     // On large tables a short statement can look costly, and would be compiled at every run.
-    options: '-c jit=off',
+    // PgBouncer refuses this as a startup option.
+    onConnect: client => client.query('SET jit = off'),
     types: columnTypes,
   });
   // Without a listener on both, a dropped connection would end the process.
