@@ -58,13 +58,14 @@ export const createTransportCheck = (
 export const createPublicServer = (
   settings: Settings,
   answer: http.RequestListener,
+  options: http.ServerOptions = {},
 ): PublicServer => {
   const isProtected = createTransportCheck(settings);
   const probePaths: unknown[] = Object.values(PROBE_PATHS);
   const underWay = new Set<http.ServerResponse>();
   const server = settings.TLS_CERT_FILE
-    ? https.createServer(readCertificate(settings))
-    : http.createServer();
+    ? https.createServer({ ...options, ...readCertificate(settings) })
+    : http.createServer(options);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
 
   const admit: http.RequestListener = (request, response) => {
