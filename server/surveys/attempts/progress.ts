@@ -1,4 +1,4 @@
-import { addMinutes, differenceInSeconds } from 'date-fns';
+import { addHours, differenceInSeconds } from 'date-fns';
 import {
   isUnfinished,
   type AttemptStatus,
@@ -7,7 +7,7 @@ import { isScreenOut } from '../../ledger/partner-transaction';
 import type { RewardOutcome } from '../../ledger/rewards.service';
 import type { Progress } from './attempts.queries';
 
-/** A survey left open for longer was walked away from. */
+/** A survey left open this long was walked away from. */
 export const LONGEST_SITTING_MINUTES = 180;
 
 /** Adds the present sitting to the time spent. One whose end nobody saw counts as the stated length at most. */
@@ -21,7 +21,7 @@ const closeSitting = (
     differenceInSeconds(now, attempt.openedAt ?? now),
   );
   const seconds =
-    endWasSeen && elapsed <= LONGEST_SITTING_MINUTES * 60
+    endWasSeen && elapsed < LONGEST_SITTING_MINUTES * 60
       ? elapsed
       : Math.min(elapsed, Math.round(attempt.minutes * 60));
   return {
@@ -60,7 +60,7 @@ export const finished = (
     status: 'awaiting',
     finishedAt,
     finishedBy: by,
-    dueAt: addMinutes(now, confirmsWithinHours * 60).toISOString(),
+    dueAt: addHours(now, confirmsWithinHours).toISOString(),
   };
 };
 
@@ -97,8 +97,7 @@ export const toldByPartner = (
         ...closeSitting(attempt, now, true),
         status: statusAfter(attempt.status, outcome),
         dueAt:
-          attempt.dueAt ??
-          addMinutes(now, confirmsWithinHours * 60).toISOString(),
+          attempt.dueAt ?? addHours(now, confirmsWithinHours).toISOString(),
         partnerStatus: call.status,
         partnerStatusAt: now.toISOString(),
         transactionRef: transaction.refId,
