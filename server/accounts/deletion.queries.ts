@@ -28,7 +28,7 @@ const DUE = 'deletion_requested_at <= $1 AND erased_at IS NULL';
 
 export const findDueForErasure = (
   sql: Sql,
-  requestedBy: Date,
+  requestedBy: string,
 ): Promise<{ id: string }[]> =>
   sql.rows(`SELECT id FROM members WHERE ${DUE}`, [requestedBy]);
 
@@ -36,7 +36,7 @@ export const findDueForErasure = (
 export const lockIfStillDue = (
   tx: Transaction,
   memberId: string,
-  requestedBy: Date,
+  requestedBy: string,
 ): Promise<{ email: string } | undefined> =>
   tx.row(
     `SELECT email FROM members WHERE ${DUE} AND id = $2 FOR NO KEY UPDATE`,

@@ -1,6 +1,6 @@
-import { addHours, subHours } from 'date-fns';
 import { ERASE_AFTER_DAYS } from '../../contract/accounts/rules';
 import type { Deletion } from '../../contract/accounts/schemas';
+import { daysFrom } from '../libs/calendar';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
@@ -17,11 +17,9 @@ import {
 import { getMember, type Member } from './members.queries';
 import type { Sessions } from './sessions.service';
 
-const WAIT_HOURS = ERASE_AFTER_DAYS * 24;
-
 const presentDeletion = (requestedAt: string): Deletion => ({
   requestedAt,
-  eraseAt: addHours(requestedAt, WAIT_HOURS).toISOString(),
+  eraseAt: daysFrom(requestedAt, ERASE_AFTER_DAYS),
 });
 
 export const getDeletion = async (
@@ -80,7 +78,7 @@ export const eraseDueMembers = async (
   sessions: Sessions,
   subjects: Subject[],
 ): Promise<void> => {
-  const requestedBy = subHours(clock.now(), WAIT_HOURS);
+  const requestedBy = daysFrom(clock.now(), -ERASE_AFTER_DAYS);
 
   const erase = async (tx: Transaction, memberId: string): Promise<void> => {
     const member = await lockIfStillDue(tx, memberId, requestedBy);

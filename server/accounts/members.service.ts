@@ -1,6 +1,7 @@
-import { addHours, isBefore } from 'date-fns';
+import { isBefore } from 'date-fns';
 import type { Me } from '../../contract/accounts/schemas';
 import { walletOf } from '../../contract/ledger/rules';
+import { daysFrom } from '../libs/calendar';
 import type { Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
 import { streakAt } from '../libs/streak';
@@ -13,11 +14,10 @@ import {
 } from './members.queries';
 import type { Sessions } from './sessions.service';
 
-const ZONE_FIXED_HOURS = 7 * 24;
+const ZONE_FIXED_DAYS = 7;
 
 const zoneFixedUntil = ({ timeZoneChangedAt }: Member): string | null =>
-  timeZoneChangedAt &&
-  addHours(timeZoneChangedAt, ZONE_FIXED_HOURS).toISOString();
+  timeZoneChangedAt && daysFrom(timeZoneChangedAt, ZONE_FIXED_DAYS);
 
 /** Phones differ over names such as Asia/Kolkata and Asia/Calcutta. */
 const canonicalZone = (timeZone: string): string =>

@@ -1,10 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import { GRAPH_DAYS, type Earnings } from '../../contract/ledger/history';
-import { dayIn } from '../libs/calendar';
+import { dayIn, dayStart, shiftDate } from '../libs/calendar';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
-import { dayStart } from '../libs/day-start';
 import { sumEarningsByDay } from './history.queries';
 
 interface Month {
@@ -14,12 +12,9 @@ interface Month {
 }
 
 const monthUpTo = (now: Date, timeZone: string): Month => {
-  const today = Date.parse(dayIn(now, timeZone));
+  const today = dayIn(now, timeZone);
   const dates = Array.from({ length: GRAPH_DAYS + 1 }, (_, index) =>
-    dayIn(
-      new Date(today + (index + 1 - GRAPH_DAYS) * millisecondsInDay),
-      'UTC',
-    ),
+    shiftDate(today, index + 1 - GRAPH_DAYS),
   );
   return {
     dates: dates.slice(0, -1),

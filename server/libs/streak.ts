@@ -1,8 +1,6 @@
-import { addHours } from 'date-fns';
 import { dailyCoins } from '../../contract/bonuses/rules';
 import type { DailyBonus } from '../../contract/bonuses/schemas';
-import { dayIn } from './calendar';
-import { dayStart } from './day-start';
+import { dayIn, dayStart, shiftDate } from './calendar';
 
 export interface StreakRecord {
   streakDays: number;
@@ -12,18 +10,15 @@ export interface StreakRecord {
   timeZoneChangedAt: string | null;
 }
 
-const dayAfter = (date: string): string =>
-  addHours(new Date(date), 24).toISOString().slice(0, 10);
-
 const endOf = (date: string, timeZone: string): string =>
-  dayStart(dayAfter(date), timeZone);
+  dayStart(shiftDate(date, 1), timeZone);
 
 /** The day after the last claim, unless a move east cut that date short or skipped it. */
 const lastDateToContinue = (
   { timeZone, previousTimeZone, timeZoneChangedAt }: StreakRecord,
   lastClaim: string,
 ): string => {
-  const due = dayAfter(lastClaim);
+  const due = shiftDate(lastClaim, 1);
   if (!previousTimeZone || !timeZoneChangedAt) {
     return due;
   }

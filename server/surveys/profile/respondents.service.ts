@@ -1,5 +1,5 @@
-import { differenceInYears, parseISO } from 'date-fns';
 import { LRUCache } from 'lru-cache';
+import { ageOn } from '../../../contract/accounts/rules';
 import type { DeviceKind } from '../../../contract/headers';
 import type { Facts } from '../../../contract/surveys/matching';
 import { QUESTION_IDS } from '../../../contract/surveys/questions';
@@ -9,7 +9,7 @@ import {
   type ProfileItem,
 } from '../../../contract/surveys/schemas';
 import { createBatcher } from '../../libs/batcher';
-import { dayIn } from '../../libs/calendar';
+import { dayIn, quarterHourOf } from '../../libs/calendar';
 import type { Caller } from '../../libs/caller';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
@@ -37,8 +37,6 @@ export interface Respondents {
   ): Promise<Respondent>;
 }
 
-// Every time zone's midnight, and so every birthday, begins on a quarter of an hour.
-const QUARTER_HOUR_MS = 15 * 60_000;
 // Sizes are in remembered survey ids.
 const CACHE_SIZE = 500_000;
 const PROFILE_SIZE = 50;
@@ -62,10 +60,7 @@ const toRespondent = (
   now: Date,
 ): Respondent => {
   const profile = profileItemsOf(row.answers ?? {}, country, now);
-  const age = differenceInYears(
-    parseISO(dayIn(now, timeZone)),
-    parseISO(row.birthDate),
-  );
+  const age = ageOn(row.birthDate, dayIn(now, timeZone));
   return {
     id,
     country,
@@ -94,8 +89,9 @@ export const createRespondents = ({ db, clock }: Core): Respondents => {
   return {
     load: async (caller, device) => {
       const now = clock.now();
+      // The time is in the key because ages change and answers go stale.
       const keyOf = (stamp: string | undefined): string =>
-        `${stamp} ${caller.country} ${caller.timeZone} ${Math.floor(now.getTime() / QUARTER_HOUR_MS)}`;
+        `${stamp} ${caller.country} ${caller.timeZone} ${quarterHourOf(now)}`;
       let copy = copies.get(caller.id);
       if (!copy || copy.key !== keyOf(await stampOf(caller.id))) {
         const row = await getRespondent(db, caller.id);
