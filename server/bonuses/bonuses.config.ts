@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { missionMetricSchema } from '../../contract/bonuses/schemas';
 import { operatorTextSchema, slugSchema } from '../../contract/common';
 import type { ConfigSection } from '../libs/config';
-import { listSchema, prizeCoinsSchema, type RoundOf } from '../libs/rounds';
+import {
+  listSchema,
+  prizeCoinsSchema,
+  type RoundOf,
+} from '../libs/rounds.config';
 import { scheduleSchema } from '../libs/schedule';
 
 const dropSeriesSchema = z.strictObject({

@@ -1,5 +1,5 @@
 import type { Sql, Transaction } from '../libs/database';
-import { ROUND_COLUMNS } from '../libs/rounds';
+import { ROUND_COLUMNS } from '../libs/rounds.queries';
 import type { DropRound } from './bonuses.config';
 
 export interface DropRow extends DropRound {

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { operatorTextSchema, slugSchema } from '../../contract/common';
 import { achievementMetricSchema } from '../../contract/compete/schemas';
 import type { ConfigSection } from '../libs/config';
-import { listSchema, prizeCoinsSchema, type RoundOf } from '../libs/rounds';
+import {
+  listSchema,
+  prizeCoinsSchema,
+  type RoundOf,
+} from '../libs/rounds.config';
 import { scheduleSchema } from '../libs/schedule';
 import { TOP_SIZE } from './boards';
 

@@ -1,6 +1,6 @@
 import { rewardKindSchema } from '../../contract/ledger/schemas';
 import type { Sql, Transaction } from '../libs/database';
-import { ROUND_COLUMNS } from '../libs/rounds';
+import { ROUND_COLUMNS } from '../libs/rounds.queries';
 import type { RaceRound } from './compete.config';
 import { SCORE_COLUMNS, type Score, type ScoreMove } from './scores.queries';
 

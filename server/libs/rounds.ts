@@ -1,54 +1,9 @@
 import { max, min, subHours } from 'date-fns';
-import { z } from 'zod';
-import type { Round } from '../../contract/bonuses/schemas';
-import type { ConfigSection } from './config';
 import type { Core } from './core';
 import type { Sql } from './database';
+import type { RoundOf, Series, SeriesSection } from './rounds.config';
+import { findRounds, lockPlan, savePlan } from './rounds.queries';
 import { windowsFrom, type Schedule, type Window } from './schedule';
-
-/** One entry of the operator's drops, missions or races. */
-interface Series {
-  id: string;
-  schedule: Schedule;
-}
-
-type SeriesSection<S extends Series> = ConfigSection<z.ZodType<S[]>>;
-
-export interface RoundOf<S extends Series> extends Round {
-  seriesId: string;
-  plannedAt: string;
-  terms: Omit<S, keyof Series>;
-}
-
-export const ROUND_COLUMNS =
-  'id, series_id, starts_at, ends_at, planned_at, terms';
-
-/** What one bonus or prize may pay. The cap catches a slip of the keyboard. */
-export const prizeCoinsSchema = z.int().min(1).max(10_000_000);
-
-/** A section that lists things by id, and is empty until the operator fills it. */
-export const listSchema = <Item extends z.ZodType<{ id: string }>>(
-  item: Item,
-): z.ZodDefault<z.ZodArray<Item>> =>
-  z
-    .array(item)
-    .max(100)
-    .refine(
-      items => new Set(items.map(({ id }) => id)).size === items.length,
-      'Each id can be used only once',
-    )
-    .default([]);
-
-const findRounds = <S extends Series>(
-  sql: Sql,
-  { name }: SeriesSection<S>,
-  endingAfter: Date,
-): Promise<RoundOf<S>[]> =>
-  sql.rows(
-    `SELECT ${ROUND_COLUMNS} FROM rounds WHERE kind = $1 AND ends_at > $2
-     ORDER BY ends_at, starts_at DESC, series_id`,
-    [name, endingAfter],
-  );
 
 /** A series never covers the same time twice, even when its schedule has been changed. */
 const windowsAfter = (
@@ -72,7 +27,7 @@ export const planRounds = <S extends Series>(
   section: SeriesSection<S>,
 ): Promise<void> =>
   db.transaction(async tx => {
-    await tx.run('SELECT pg_advisory_xact_lock(hashtext($1))', [section.name]);
+    await lockPlan(tx, section.name);
     const now = clock.now();
     const allSeries = config.get(section);
     const starts = allSeries.flatMap(({ schedule }) =>
@@ -98,19 +53,12 @@ export const planRounds = <S extends Series>(
       return windows.map(window => ({ id, terms, ...window }));
     });
 
-    await tx.run(
-      `WITH called_off AS (DELETE FROM rounds WHERE id = ANY ($4))
-       INSERT INTO rounds (kind, planned_at, series_id, starts_at, ends_at, terms)
-       SELECT $1, $2, * FROM json_to_recordset($3)
-         AS r (id text, "startsAt" timestamptz, "endsAt" timestamptz, terms jsonb)
-       ON CONFLICT (kind, series_id, starts_at)
-         DO UPDATE SET ends_at = excluded.ends_at, terms = excluded.terms`,
-      [
-        section.name,
-        now,
-        JSON.stringify(wanted),
-        calledOff.map(({ id }) => id),
-      ],
+    await savePlan(
+      tx,
+      section.name,
+      wanted,
+      calledOff.map(({ id }) => id),
+      now,
     );
     await bus.topic<null>(`rounds:${section.name}`).sendWith(tx, null);
   });

@@ -9,6 +9,7 @@ import {
   offerTopicSchema,
   offerTypeSchema,
 } from '../../contract/offers/schemas';
+import { uniqueIds } from '../libs/unique-ids';
 
 const MAX_STEPS = 50;
 const MAX_STEP_COINS = 10_000_000;
@@ -46,10 +47,7 @@ const stepsSchema = z
   )
   .min(1)
   .max(MAX_STEPS)
-  .refine(
-    steps => new Set(steps.map(step => step.id)).size === steps.length,
-    'Two steps share an id',
-  );
+  .check(uniqueIds);
 
 export const feedItemSchema = z
   .object({

@@ -20,6 +20,7 @@ import {
   giftCategorySchema,
 } from '../../contract/payouts/schemas';
 import type { Config, ConfigSection } from '../libs/config';
+import { uniqueIds } from '../libs/unique-ids';
 import { findPartner } from '../partners/partners.config';
 import type { PayoutProvider } from '../partners/payout-provider.config';
 
@@ -106,11 +107,6 @@ const cardSchema = z.strictObject({
     .transform(values => [...new Set(values)].sort((a, b) => Big(a).cmp(b))),
 });
 export type CardConfig = z.output<typeof cardSchema>;
-
-const uniqueIds = z.refine<{ id: string }[]>(
-  items => new Set(items.map(item => item.id)).size === items.length,
-  'Two of these have the same id',
-);
 
 export const payoutMethodsSection = {
   name: 'payoutMethods',
