@@ -39,8 +39,8 @@ export const countChanges = (
 ): MissionCounts[] => {
   const window = windowOf(mission);
   const byMember = new Map<string, MissionCounts>();
-  for (const { entry, statusBefore, confirmedDelta } of changes) {
-    const { memberId, source, status, confirmedAt } = entry;
+  for (const { entry, confirmations, confirmedDelta } of changes) {
+    const { memberId, source, confirmedAt } = entry;
     const metric = METRIC_OF_SOURCE[source];
     if (!metric || !confirmedAt || !isWithin(window, confirmedAt)) {
       continue;
@@ -53,8 +53,7 @@ export const countChanges = (
       coins: 0,
       dailyBonuses: 0,
     };
-    counts[metric] +=
-      Number(status === 'confirmed') - Number(statusBefore === 'confirmed');
+    counts[metric] += confirmations;
     counts.coins += isPartnerReward(source) ? confirmedDelta : 0;
     byMember.set(memberId, counts);
   }

@@ -1,7 +1,7 @@
 import type { Sql, Transaction } from '../libs/database';
 import type { StreakRecord } from '../libs/streak';
 
-export interface Feats extends StreakRecord {
+export interface MemberRecord extends StreakRecord {
   lifetimeCoins: number;
   surveys: number;
   longestStreakDays: number;
@@ -14,7 +14,10 @@ export interface Unlock {
   achievementId: string;
 }
 
-export const getFeats = (sql: Sql, memberId: string): Promise<Feats> =>
+export const getMemberRecord = (
+  sql: Sql,
+  memberId: string,
+): Promise<MemberRecord> =>
   sql.one(
     `SELECT lifetime_coins, confirmed_surveys AS surveys, longest_streak_days, streak_days,
        last_daily_claim, time_zone, previous_time_zone, time_zone_changed_at,

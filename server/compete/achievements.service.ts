@@ -3,14 +3,17 @@ import type {
   Achievement,
   AchievementMetric,
 } from '../../contract/compete/schemas';
-import { CASH_OUT_SOURCES } from '../../contract/ledger/schemas';
 import type { Book } from '../ledger/book';
 import type { Ledger } from '../ledger/ledger.service';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
 import { streakAt } from '../libs/streak';
-import { getFeats, insertUnlocks, markClaimed } from './achievements.queries';
+import {
+  getMemberRecord,
+  insertUnlocks,
+  markClaimed,
+} from './achievements.queries';
 import { achievementsSection } from './compete.config';
 
 export interface Achievements {
@@ -26,7 +29,7 @@ type Totals = Record<AchievementMetric, number>;
 const trailsOf = (book: Book): Map<string, Totals[]> => {
   const trails = new Map<string, Totals[]>();
   for (const change of book.changes.toReversed()) {
-    const { memberId, source, status, refId } = change.entry;
+    const { memberId, source, refId } = change.entry;
     const wallet = book.wallet(memberId);
     const trail = trails.get(memberId) ?? [];
     const { lifetimeCoins, surveys } = trail.at(-1) ?? {
@@ -34,17 +37,11 @@ const trailsOf = (book: Book): Map<string, Totals[]> => {
       surveys: wallet.confirmedSurveys,
     };
     const streak = source === 'daily' ? streakDayOf(refId) : 0;
-    const earned = CASH_OUT_SOURCES.includes(source)
-      ? 0
-      : change.confirmedDelta;
-    const confirmations =
-      Number(status === 'confirmed') -
-      Number(change.statusBefore === 'confirmed');
     trail.push(
       { lifetimeCoins, surveys, streak },
       {
-        lifetimeCoins: lifetimeCoins - earned,
-        surveys: surveys - (source === 'survey' ? confirmations : 0),
+        lifetimeCoins: lifetimeCoins - change.lifetimeDelta,
+        surveys: surveys - (source === 'survey' ? change.confirmations : 0),
         streak: streak - 1,
       },
     );
@@ -58,15 +55,15 @@ export const createAchievements = (
   ledger: Ledger,
 ): Achievements => {
   const list: Achievements['list'] = async (sql, memberId) => {
-    const feats = await getFeats(sql, memberId);
-    const streak = streakAt(feats, clock.now());
+    const record = await getMemberRecord(sql, memberId);
+    const streak = streakAt(record, clock.now());
     return config.get(achievementsSection).map(milestone => {
       const { id, metric, threshold, title = null } = milestone;
-      const unlock = feats.unlocks.find(own => own.id === id);
+      const unlock = record.unlocks.find(own => own.id === id);
       const [current, best] =
         metric === 'streak'
-          ? [streak, feats.longestStreakDays]
-          : [feats[metric], feats[metric]];
+          ? [streak, record.longestStreakDays]
+          : [record[metric], record[metric]];
       // One that the operator adds later is unlocked for all who are past it.
       return unlock || best >= threshold
         ? {

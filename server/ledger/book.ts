@@ -42,9 +42,11 @@ export interface Entry extends Required<Posting> {
 export interface EntryChange {
   /** The entry as this change left it. */
   entry: Entry;
-  statusBefore: EntryStatus | null;
-  /** What the change did to the confirmed balance. */
+  /** What the change did to the confirmed balance, and to lifetime coins. */
   confirmedDelta: number;
+  lifetimeDelta: number;
+  /** 1 if it confirmed the entry, and -1 if it took a confirmation back. */
+  confirmations: number;
 }
 
 type Worth = Pick<Entry, 'status' | 'coins'>;
@@ -123,22 +125,23 @@ export class Book {
     const wallet = this.wallet(entry.memberId);
     const confirmedDelta =
       coinsIf('confirmed', step) - coinsIf('confirmed', before);
+    const lifetimeDelta = CASH_OUT_SOURCES.includes(entry.source)
+      ? 0
+      : confirmedDelta;
+    const confirmations =
+      Number(step.status === 'confirmed') -
+      Number(before?.status === 'confirmed');
     wallet.confirmedCoins += confirmedDelta;
     wallet.pendingCoins +=
       coinsIf('pending', step) - coinsIf('pending', before);
+    wallet.lifetimeCoins += lifetimeDelta;
+    wallet.confirmedSurveys += entry.source === 'survey' ? confirmations : 0;
     wallet.walletVersion += 1;
-    if (!CASH_OUT_SOURCES.includes(entry.source)) {
-      wallet.lifetimeCoins += confirmedDelta;
-    }
-    if (entry.source === 'survey') {
-      wallet.confirmedSurveys +=
-        Number(step.status === 'confirmed') -
-        Number(before?.status === 'confirmed');
-    }
     this.changes.push({
       entry: { ...entry },
-      statusBefore: before?.status ?? null,
       confirmedDelta,
+      lifetimeDelta,
+      confirmations,
     });
   }
 }
