@@ -1,4 +1,4 @@
-import type { Wallet } from './schemas';
+import type { PartnerStatus, Wallet } from './schemas';
 
 export const COINS_PER_USD = 1000;
 
@@ -35,3 +35,12 @@ export const walletOf = (totals: WalletTotals): Wallet => ({
   vipTier: tierFor(totals.lifetimeCoins).level,
   walletVersion: totals.walletVersion,
 });
+
+/** The partner says that the member has earned the reward. */
+export const isCompletion = (
+  status: PartnerStatus,
+): status is 'pending' | 'confirmed' =>
+  status === 'pending' || status === 'confirmed';
+
+export const isTakeBack = (status: PartnerStatus): boolean =>
+  status === 'reversed' || status === 'rejected';

@@ -61,6 +61,12 @@ export const surveyScore = (
   rating: number,
 ): number => ((coins * rating) / (minutes * 5)) * 0.9 ** (minutes / 10);
 
+/** As a survey's card shows it, and as an alert's minimum is compared with it. */
+export const coinsPerMinute = ({
+  coins,
+  minutes,
+}: Pick<Stated, 'coins' | 'minutes'>): number => Math.round(coins / minutes);
+
 export const shownRating = (
   { rating }: Stated,
   { ratings, ratingSum }: Measured,

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { isTakeBack } from '../../contract/ledger/rules';
 import type { RewardCall } from '../ledger/rewards.service';
 import type { Core } from '../libs/core';
 import type { Interpretation, PartnerEvent } from '../partners/partner-call';
@@ -56,9 +57,8 @@ export const screenCall = (
   }
 
   const { event } = reading;
-  const takesBack = event.status === 'reversed' || event.status === 'rejected';
   const coins = Math.min(event.coins, maxCoins);
-  return coins < event.coins && !takesBack
+  return coins < event.coins && !isTakeBack(event.status)
     ? { ...blank, event, stoppedAs: 'over_cap' }
     : { ...blank, event, reward: { ...event, partnerId, memberId, coins } };
 };

@@ -1,3 +1,4 @@
+import { isCompletion, isTakeBack } from '../../../contract/ledger/rules';
 import type { PartnerStatus } from '../../../contract/ledger/schemas';
 import { memberCoinsOf } from '../amounts';
 import { readEvent, type Reading } from '../partner-call';
@@ -27,8 +28,8 @@ const coinsOf = (
   status: PartnerStatus,
   valueOf: ValueOf,
 ): number | undefined => {
-  const pays = status === 'pending' || status === 'confirmed';
-  const takesBack = status === 'reversed' || status === 'rejected';
+  const pays = isCompletion(status);
+  const takesBack = isTakeBack(status);
   if ('fixed' in amount) {
     return pays || status === 'reinstated' ? amount.fixed : 0;
   }
@@ -68,7 +69,7 @@ export const readCall = (
   }
 
   // In a completion, partners fill the original's place with 0 or leave their macro in it.
-  const looksBack = ['reversed', 'rejected', 'reinstated'].includes(status);
+  const looksBack = isTakeBack(status) || status === 'reinstated';
   return readEvent(
     {
       kind: rule.kind ?? kind,

@@ -1,5 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import type { EventOf } from '../../../contract/socket';
+import { coinsPerMinute } from '../../../contract/surveys/ranking';
 import type { AlertSettings } from '../../../contract/surveys/schemas';
 import type { Core } from '../../libs/core';
 import type { Connection } from '../../libs/hub';
@@ -35,10 +36,10 @@ const isQuiet = (
     : hour >= from || hour < until;
 };
 
-const isWanted = (alerts: AlertSettings, { coins, minutes }: Survey): boolean =>
+const isWanted = (alerts: AlertSettings, survey: Survey): boolean =>
   alerts.enabled &&
-  Math.round(coins / minutes) >= alerts.minCoinsPerMinute &&
-  minutes <= (alerts.maxMinutes ?? Infinity);
+  coinsPerMinute(survey) >= alerts.minCoinsPerMinute &&
+  survey.minutes <= (alerts.maxMinutes ?? Infinity);
 
 const eventOf = (matches: Match[]): EventOf<'surveys'> => ({
   type: 'surveys',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { coinsPerMinute } from '../../../contract/surveys/ranking';
 import type { SurveyDetails } from '../../../contract/surveys/schemas';
 import Card from '../../components/Card';
 import FigureRow from '../../components/FigureRow';
@@ -79,7 +80,7 @@ const SurveyFacts: React.FC<SurveyFactsProps> = ({ survey }) => {
           },
           finishRate === null
             ? {
-                value: unit.amount(Math.round(coins / minutes)),
+                value: unit.amount(coinsPerMinute(survey)),
                 label: t('surveys.sheet.perMinute'),
               }
             : {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { coinsPerMinute } from '../../../contract/surveys/ranking';
 import type { SurveyCard } from '../../../contract/surveys/schemas';
 import Amount from '../../components/Amount';
 import Badge from '../../components/Badge';
@@ -70,7 +71,7 @@ const SurveyTile: React.FC<SurveyTileProps> = ({ survey, launcher }) => {
     [
       'speedometer',
       t('surveys.card.perMinute', {
-        amount: unit.amount(Math.round(coins / minutes)),
+        amount: unit.amount(coinsPerMinute(survey)),
       }),
     ],
     ['star', stars, t('common.starsOfFive', { stars })],
