@@ -2,7 +2,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { PGLiteSocketServer } from '@electric-sql/pglite-socket';
 import { LOOPBACK, findFreePort, listenOnLoopback } from '../loopback';
 import type { LocalDatabase } from './cluster';
-import { createTurnstile } from './turnstile';
+import { createSerialProxy } from './serial-proxy';
 
 /** PostgreSQL in this process. It runs one transaction at a time, so it hides races. */
 export const startPglite = async (folder?: string): Promise<LocalDatabase> => {
@@ -15,11 +15,11 @@ export const startPglite = async (folder?: string): Promise<LocalDatabase> => {
     maxConnections: 50,
   });
   await server.start();
-  const turnstile = createTurnstile(port);
+  const proxy = createSerialProxy(port);
   return {
-    url: `postgres://postgres@${LOOPBACK}:${await listenOnLoopback(turnstile)}/postgres`,
+    url: `postgres://postgres@${LOOPBACK}:${await listenOnLoopback(proxy)}/postgres`,
     stop: async () => {
-      turnstile.close();
+      proxy.close();
       await server.stop();
       await db.close();
     },

@@ -3,7 +3,11 @@ import type { Leaderboard, Period } from '../../contract/compete/schemas';
 import { createBatcher } from '../libs/batcher';
 import type { Core } from '../libs/core';
 import { boardAt } from './boards';
-import { deleteBoardsBetween, getScores, type Seat } from './scores.queries';
+import {
+  deleteBoardsBetween,
+  getScores,
+  type ScoreKey,
+} from './scores.queries';
 import { standingsOf } from './standings';
 import type { Tally } from './tally.service';
 
@@ -14,8 +18,8 @@ export const createLeaderboardReader = (
   tally: Tally,
 ): ((period: Period, memberId: string) => Promise<Leaderboard>) => {
   // Members who ask at the same moment share one query.
-  const getScore = createBatcher(READS_AT_ONCE, (seats: Seat[]) =>
-    getScores(db, seats),
+  const getScore = createBatcher(READS_AT_ONCE, (keys: ScoreKey[]) =>
+    getScores(db, keys),
   );
 
   return async (period, memberId) => {

@@ -1,12 +1,12 @@
 import type { Sql, Transaction } from '../libs/database';
 import { TOP_SIZE } from './boards';
 
-export interface Seat {
+export interface ScoreKey {
   board: string;
   memberId: string;
 }
 
-export interface ScoreMove extends Seat {
+export interface ScoreMove extends ScoreKey {
   /** Added to the score. */
   coins: number;
   /** Null keeps the time that is stored. */
@@ -48,15 +48,15 @@ export const SCORE_COLUMNS = `coalesce(s.coins, 0) AS coins,
          AND c.bucket <= (s.coins >> width.shift) | 15
        ORDER BY bucket LIMIT 15) above)), 0)::int FROM ${WIDTHS}) AS ahead`;
 
-/** A score for each seat, in their order. */
-export const getScores = (sql: Sql, seats: Seat[]): Promise<Score[]> =>
+/** A score for each key, in their order. */
+export const getScores = (sql: Sql, keys: ScoreKey[]): Promise<Score[]> =>
   sql.rows(
     `SELECT ${SCORE_COLUMNS}
-     FROM ROWS FROM (json_to_recordset($1) AS (board text, "memberId" uuid)) WITH ORDINALITY AS seat
+     FROM ROWS FROM (json_to_recordset($1) AS (board text, "memberId" uuid)) WITH ORDINALITY AS wanted
      LEFT JOIN LATERAL (
-       SELECT * FROM scores WHERE member_id = seat."memberId" AND board = seat.board LIMIT 1) s ON true
+       SELECT * FROM scores WHERE member_id = wanted."memberId" AND board = wanted.board LIMIT 1) s ON true
      ORDER BY ordinality`,
-    [JSON.stringify(seats)],
+    [JSON.stringify(keys)],
   );
 
 export const findLeaders = (sql: Sql, board: string): Promise<Leader[]> =>

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { JSONParser } from '@streamparser/json';
 import axios from 'axios';
 
@@ -9,7 +9,7 @@ export interface FetchOptions {
   maxBytes?: number;
 }
 
-const BYTES_PER_BREATH = 64 * 1024;
+const BYTES_PER_TURN = 64 * 1024;
 
 /** One `JSON.parse` of a large feed would hold up every request. */
 const parseInSlices = async (body: Buffer): Promise<unknown> => {
@@ -18,17 +18,13 @@ const parseInSlices = async (body: Buffer): Promise<unknown> => {
   const decoder = new TextDecoder();
   let whole: unknown;
   parser.onValue = ({ value }) => (whole = value);
-  for (
-    let at = 0;
-    at < body.length && !parser.isEnded;
-    at += BYTES_PER_BREATH
-  ) {
+  for (let at = 0; at < body.length && !parser.isEnded; at += BYTES_PER_TURN) {
     parser.write(
-      decoder.decode(body.subarray(at, at + BYTES_PER_BREATH), {
+      decoder.decode(body.subarray(at, at + BYTES_PER_TURN), {
         stream: true,
       }),
     );
-    await breathe();
+    await nextTurn();
   }
   if (!parser.isEnded) {
     parser.end();

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { subSeconds } from 'date-fns';
 import { z } from 'zod';
 import type { Core } from '../libs/core';
@@ -14,7 +14,7 @@ import {
 } from './polls.queries';
 
 const MAX_FEED_BYTES = 200 * 1024 * 1024;
-const ITEMS_PER_BREATH = 100;
+const ITEMS_PER_TURN = 100;
 // Jobs run about once a minute, and a few seconds early must still count as due.
 const DUE_SLACK_SECONDS = 30;
 
@@ -58,8 +58,8 @@ export const readFeed = async <Item extends { id: string }>(
           : 'id: Listed twice',
       });
     }
-    if (index % ITEMS_PER_BREATH === ITEMS_PER_BREATH - 1) {
-      await breathe();
+    if (index % ITEMS_PER_TURN === ITEMS_PER_TURN - 1) {
+      await nextTurn();
     }
   }
   return { items: [...items.values()], skipped };

@@ -22,7 +22,7 @@ export interface MemberFeeds {
   forget(): void;
 }
 
-interface Offer {
+interface FeedAnswer {
   askedAt: number;
   listings: Promise<Listing[]>;
   arrived?: Listing[];
@@ -34,7 +34,7 @@ const KEEP_MS = 120_000;
 const GRACE_MS = 150;
 const TIMEOUT_MS = 4000;
 const MAX_BYTES = 512 * 1024;
-const MAX_OFFERS = 2500;
+const MAX_ANSWERS = 2500;
 
 const keyOf = (panel: Panel, member: Respondent, client: Client): string =>
   [
@@ -50,7 +50,7 @@ export const createMemberFeeds = (
   onLate: (member: Respondent, listings: Listing[]) => void,
 ): MemberFeeds => {
   const { db, clock, config, vault, log } = core;
-  const offers = new LRUCache<string, Offer>({ max: MAX_OFFERS });
+  const answers = new LRUCache<string, FeedAnswer>({ max: MAX_ANSWERS });
   const schemas = new WeakMap<Panel, Map<string, z.ZodType<Survey>>>();
   const slowPanels = new Set<string>();
 
@@ -97,14 +97,18 @@ export const createMemberFeeds = (
     return items.map(item => toListing(item, figures.get(item.id)));
   };
 
-  const offerOf = (panel: Panel, member: Respondent, client: Client): Offer => {
+  const answerOf = (
+    panel: Panel,
+    member: Respondent,
+    client: Client,
+  ): FeedAnswer => {
     const key = keyOf(panel, member, client);
     const now = clock.now().getTime();
-    const kept = offers.get(key);
+    const kept = answers.get(key);
     if (kept && Math.abs(now - kept.askedAt) < KEEP_MS) {
       return kept;
     }
-    const offer: Offer = {
+    const answer: FeedAnswer = {
       askedAt: now,
       listings: ask(panel, member, client)
         .catch((err: unknown) => {
@@ -112,26 +116,29 @@ export const createMemberFeeds = (
           return [];
         })
         .then(listings => {
-          offer.arrived = listings;
-          if (offer.missed) {
+          answer.arrived = listings;
+          if (answer.missed) {
             onLate(member, listings);
           }
           return listings;
         }),
     };
-    offers.set(key, offer);
-    return offer;
+    answers.set(key, answer);
+    return answer;
   };
 
-  const promptly = async (panel: Panel, offer: Offer): Promise<Listing[]> => {
-    if (!offer.arrived && !slowPanels.has(panel.id)) {
-      await Promise.race([offer.listings, sleep(GRACE_MS)]);
+  const promptly = async (
+    panel: Panel,
+    answer: FeedAnswer,
+  ): Promise<Listing[]> => {
+    if (!answer.arrived && !slowPanels.has(panel.id)) {
+      await Promise.race([answer.listings, sleep(GRACE_MS)]);
     }
-    if (!offer.arrived) {
-      offer.missed = true;
+    if (!answer.arrived) {
+      answer.missed = true;
       slowPanels.add(panel.id);
     }
-    return offer.arrived ?? [];
+    return answer.arrived ?? [];
   };
 
   const panelsBehind = (id: string): Panel[] =>
@@ -144,20 +151,20 @@ export const createMemberFeeds = (
       (
         await Promise.all(
           panelsWith(config, 'member').map(panel =>
-            promptly(panel, offerOf(panel, member, client)),
+            promptly(panel, answerOf(panel, member, client)),
           ),
         )
       ).flat(),
     renew: (id, member, client) =>
       Promise.all(
-        panelsBehind(id).map(panel => offerOf(panel, member, client).listings),
+        panelsBehind(id).map(panel => answerOf(panel, member, client).listings),
       ),
     find: (id, member, client) =>
       panelsBehind(id)
         .flatMap(
-          panel => offers.get(keyOf(panel, member, client))?.arrived ?? [],
+          panel => answers.get(keyOf(panel, member, client))?.arrived ?? [],
         )
         .find(listing => listing.id === id),
-    forget: () => offers.clear(),
+    forget: () => answers.clear(),
   };
 };

@@ -8,7 +8,7 @@ const READY_AND_IDLE = Buffer.from('Z\0\0\0\x05I');
  * Lets one connection at a time talk to the database on `port`. pglite-socket
  * alone interleaves the messages of different connections' statements.
  */
-export const createTurnstile = (port: number): Server => {
+export const createSerialProxy = (port: number): Server => {
   let lastInLine = Promise.resolve();
 
   return createServer({ noDelay: true }, client => {
