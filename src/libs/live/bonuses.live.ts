@@ -3,6 +3,7 @@ import { bonusRoutes } from '../../../contract/bonuses/routes';
 import { competeRoutes } from '../../../contract/compete/routes';
 import { isPartnerReward } from '../../../contract/ledger/schemas';
 import { refresh, updateCached } from '../../services/query.service';
+import { competeTab, earnTab } from '../utils/tabs.utils';
 import type { Reactions } from './live.types';
 
 const inCoins = (count: number): { amount: string } => ({
@@ -32,10 +33,7 @@ export const bonusReactions: Reactions = {
     notice: ({ rewardCoins }) => ({
       title: t('compete.achievement.noticeTitle'),
       body: t('compete.achievement.noticeBody', inCoins(rewardCoins)),
-      destination: {
-        name: 'Tabs',
-        params: { screen: 'Compete', params: { segment: 'achievements' } },
-      },
+      destination: { name: 'Tabs', params: competeTab('achievements') },
     }),
   },
 
@@ -57,20 +55,14 @@ export const bonusReactions: Reactions = {
         return {
           title: t('bonuses.mission.complete'),
           body,
-          destination: {
-            name: 'Tabs',
-            params: { screen: 'Earn', params: { segment: 'missions' } },
-          },
+          destination: { name: 'Tabs', params: earnTab('missions') },
         };
       }
       return source === 'race'
         ? {
             title: t('compete.race.noticeTitle'),
             body,
-            destination: {
-              name: 'Tabs',
-              params: { screen: 'Compete', params: { segment: 'races' } },
-            },
+            destination: { name: 'Tabs', params: competeTab('races') },
           }
         : undefined;
     },

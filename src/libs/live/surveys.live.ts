@@ -3,6 +3,7 @@ import { isTablet } from 'react-native-device-info';
 import type { EventOf } from '../../../contract/socket';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { queryClient, refresh } from '../../services/query.service';
+import { earnTab } from '../utils/tabs.utils';
 import type { Reactions } from './live.types';
 
 /** The reads that show attempts. */
@@ -43,10 +44,7 @@ export const surveyReactions: Reactions = {
               t('common.coins', { count: alert.coins }),
               t('common.minutes', { minutes: Math.ceil(alert.minutes) }),
             ].join(' · '),
-            destination: {
-              name: 'Tabs',
-              params: { screen: 'Earn', params: { segment: 'surveys' } },
-            },
+            destination: { name: 'Tabs', params: earnTab('surveys') },
           }
         : undefined;
     },

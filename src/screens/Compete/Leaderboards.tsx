@@ -10,6 +10,7 @@ import {
 import Chips from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
+import { earnTab } from '../../libs/utils/tabs.utils';
 import LeaderPodium from './LeaderPodium';
 import StandingList from './StandingList';
 import { useStandings } from './useStandings';
@@ -30,11 +31,7 @@ const Leaderboards: React.FC = () => {
           detail={t('compete.unranked')}
           action={{
             label: t('compete.board.earn'),
-            onPress: () =>
-              navigation.navigate('Tabs', {
-                screen: 'Earn',
-                params: { segment: 'surveys' },
-              }),
+            onPress: () => navigation.navigate('Tabs', earnTab('surveys')),
           }}
         />
       )}

@@ -6,6 +6,7 @@ import Amount from '../../components/Amount';
 import Card from '../../components/Card';
 import ProgressBar from '../../components/ProgressBar';
 import { useRoundName } from '../../libs/hooks/useRoundName';
+import { earnTab } from '../../libs/utils/tabs.utils';
 import { fractionDone } from './mission-progress';
 import MissionStatus from './MissionStatus';
 
@@ -18,14 +19,7 @@ const MissionSummary: React.FC<MissionSummaryProps> = ({ mission }) => {
   const navigation = useNavigation();
   const name = useRoundName('bonuses.mission.names', mission);
   return (
-    <Card
-      onPress={() =>
-        navigation.navigate('Tabs', {
-          screen: 'Earn',
-          params: { segment: 'missions' },
-        })
-      }
-    >
+    <Card onPress={() => navigation.navigate('Tabs', earnTab('missions'))}>
       <ActionRow
         title={t('bonuses.mission.title', { name })}
         action={<Amount coins={mission.bonusCoins} />}

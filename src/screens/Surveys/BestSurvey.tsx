@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { surveyRoutes } from '../../../contract/surveys/routes';
 import { useApi } from '../../libs/hooks/useApi';
+import { earnTab } from '../../libs/utils/tabs.utils';
 import { queryClient } from '../../services/query.service';
 import NextBest from './NextBest';
 import ResumeBanner from './ResumeBanner';
@@ -35,11 +36,7 @@ const BestSurvey: React.FC = () => {
             matches && matches.count > 1 && !matches.hasMore
               ? t('surveys.seeAllOf', { total: matches.count })
               : t('surveys.seeAll'),
-          onPress: () =>
-            navigation.navigate('Tabs', {
-              screen: 'Earn',
-              params: { segment: 'surveys' },
-            }),
+          onPress: () => navigation.navigate('Tabs', earnTab('surveys')),
         }}
       />
       {launcher.sheet}

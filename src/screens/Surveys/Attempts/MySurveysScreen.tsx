@@ -15,6 +15,7 @@ import { useApi, usePagedApi } from '../../../libs/hooks/useApi';
 import { useFormat } from '../../../libs/hooks/useFormat';
 import { useUnit } from '../../../libs/hooks/useUnit';
 import { space } from '../../../libs/theme';
+import { earnTab } from '../../../libs/utils/tabs.utils';
 import type { ScreenProps } from '../../../types/navigation.types';
 import AttemptSummary from './AttemptSummary';
 import NextStep from './NextStep';
@@ -110,11 +111,7 @@ const MySurveysScreen: React.FC<ScreenProps<'MySurveys'>> = ({
           detail: t('surveys.mine.emptyDetail'),
           action: {
             label: t('surveys.browse'),
-            onPress: () =>
-              navigation.popTo('Tabs', {
-                screen: 'Earn',
-                params: { segment: 'surveys' },
-              }),
+            onPress: () => navigation.popTo('Tabs', earnTab('surveys')),
           },
         }}
       />
