@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { colorSchema, slugSchema, typedText } from '../../contract/common';
 import type { Config, ConfigSection } from '../libs/config';
+import { uniqueIds } from '../libs/unique-ids';
 import { callbacksSchema } from './callbacks.config';
 import { offerFeedSchema } from './offer-feed.config';
 import { payoutProviderSchema } from './payout-provider.config';
@@ -38,7 +39,7 @@ export type PartnerInput = z.input<typeof partnerSchema>;
 
 export const partnersSection = {
   name: 'partners',
-  schema: z.array(partnerSchema).default([]),
+  schema: z.array(partnerSchema).check(uniqueIds).default([]),
 } satisfies ConfigSection;
 
 export const findPartner = (config: Config, id: string): Partner | undefined =>

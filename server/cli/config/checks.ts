@@ -102,16 +102,6 @@ const checkCallsFindTheirWork = (partners: Partner[]): Finding[] =>
       })),
   );
 
-const checkIds = (name: string, value: unknown): Finding[] => {
-  const seen = new Set<unknown>();
-  const items: { id?: string }[] = Array.isArray(value) ? value : [];
-  return items.flatMap(({ id }, index) =>
-    id && seen.size === seen.add(id).size
-      ? { path: [name, index, 'id'], message: `"${id}" is used twice` }
-      : [],
-  );
-};
-
 const checkProviders = (get: Config['get']): Finding[] =>
   [payoutMethodsSection, giftCardsSection].flatMap(section =>
     get<typeof section.schema>(section).flatMap(({ provider }, index) =>
@@ -143,14 +133,12 @@ const checkMarkets = (get: Config['get']): Finding[] =>
     });
 
 /** The faults that no single section's schema can see. */
-export const checkConfig = (
-  sections: ConfigSection[],
+export const checkAcrossSections = (
   get: Config['get'],
   env: Environment,
 ): Finding[] => {
   const partners = get(partnersSection);
   return [
-    ...sections.flatMap(section => checkIds(section.name, get(section))),
     ...checkSecrets(partners, env),
     ...checkUrls(partners),
     ...checkFeedsCanPay(partners),
@@ -159,3 +147,9 @@ export const checkConfig = (
     ...checkMarkets(get),
   ];
 };
+
+export const checkConfig = (
+  _sections: ConfigSection[],
+  get: Config['get'],
+  env: Environment,
+): Finding[] => checkAcrossSections(get, env);
