@@ -4,6 +4,9 @@ import { readSettings } from '../../libs/settings';
 import { loadEnvironment } from '../environment';
 import { print } from '../output';
 
+// How OpenSSL and the mailer each word a scheme that does not fit the port.
+const WRONG_SCHEME = /wrong version number|Greeting never received/;
+
 const sendTestMail = async (to: string): Promise<void> => {
   const settings = readSettings(await loadEnvironment());
   const smtp = (await import('../../libs/smtp.js')).openSmtp(settings);
@@ -14,7 +17,10 @@ const sendTestMail = async (to: string): Promise<void> => {
       text: `Sign-in codes of ${settings.PUBLIC_URL} will come this way.`,
     })
     .catch(({ message }: Error) => {
-      throw new Problem(`Cannot send by SMTP_URL: ${message}`);
+      const hint = WRONG_SCHEME.test(message)
+        ? '\nPort 465 takes smtps://, and port 587 takes smtp://.'
+        : '';
+      throw new Problem(`Cannot send by SMTP_URL: ${message.trim()}${hint}`);
     })
     .finally(smtp.close);
   print(`The mail server took a letter for ${to}. See that it arrives.`);

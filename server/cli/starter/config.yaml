@@ -78,12 +78,12 @@ achievements:
   - { id: month-streak, metric: streak, threshold: 30, rewardCoins: 250 }
   - { id: coins-10k, metric: lifetimeCoins, threshold: 10000, rewardCoins: 200 }
 
-# Texts that agents start from, beside the three that are built in. They can hold
+# Texts that agents start from, beside those that are built in. They can hold
 # {{member}}, {{agent}}, {{ticket}}, {{item}}, {{partner}}, {{credited}} and {{followUp}}.
 savedReplies:
-  - id: country-changed
-    title: Country changed
-    body: Hi {{member}}, I have changed your country. Please sign in again.
+  - id: payout-time
+    title: When a payout arrives
+    body: Hi {{member}}, we pay most withdrawals within three days.
 
 # These are the defaults.
 limits:
