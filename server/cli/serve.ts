@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createMetricsApp, observeRequests } from '../libs/metrics';
 import { Problem, problemsIn } from '../libs/problem';
 import { createPublicServer } from '../libs/public-server';
+import { serverOptionsFor } from '../libs/server-options';
 import { partnersSection } from '../partners/partners.config';
 import { checkSecrets } from './config/checks';
 import type { AppContext } from './context';
@@ -36,7 +37,11 @@ export const serve = async (context: AppContext): Promise<void> => {
   const stopSignal = new Promise(resolve =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
-  const api = createPublicServer(settings, observeRequests(core, app.http));
+  const api = createPublicServer(
+    settings,
+    observeRequests(core, app.http),
+    serverOptionsFor(app.http),
+  );
   const metrics = createServer(createMetricsApp(core));
 
   // A new partner's secrets arrive with its configuration, and need no restart either.
