@@ -113,14 +113,15 @@ export const readSettings = (env: Environment): Settings => {
   const parsed = settingsSchema.safeParse(
     // A blank line in a settings file means "not set".
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
-    { error: issue => (issue.input === undefined ? 'Not set' : undefined) },
   );
   if (!parsed.success) {
     throw problemsIn(
       'Check these settings:',
-      parsed.error.issues.map(
-        ({ path, message }) => `${String(path[0])}: ${message}`,
-      ),
+      parsed.error.issues.map(({ code, path, message }) => {
+        const name = String(path[0]);
+        const isUnset = code === 'invalid_type' && !env[name];
+        return `${name}: ${isUnset ? 'Not set' : message}`;
+      }),
     );
   }
   return {

@@ -12,6 +12,7 @@ const settingsWith = more =>
 
 test.each([
   [{ DATA_KEY: '' }, 'DATA_KEY: Not set'],
+  [{ TERMS_URL: '' }, 'TERMS_URL: Not set'],
   [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET: Needs 32'],
   [{ PORT: 'eighty' }, 'PORT: '],
   [{ PUBLIC_URL: 'api.example.com' }, 'PUBLIC_URL: Write it like'],
