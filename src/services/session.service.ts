@@ -29,7 +29,7 @@ let leavingByChoice = false;
 
 const wipeAccountData = async (): Promise<void> => {
   queryClient.clear();
-  await resetAccountStores();
+  resetAccountStores();
   await accountStorage.clear();
 };
 

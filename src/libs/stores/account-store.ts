@@ -2,28 +2,37 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { accountStorage } from '../../services/storage.service';
 
-const stores: { reset(): unknown; load(): unknown }[] = [];
+// Metro runs a module only at its first use, so most stores are made long after launch.
+// All their states are read at launch, so that none starts out empty.
+const saved = create<Record<string, object>>()(
+  persist(() => ({}), {
+    name: 'stores',
+    storage: createJSONStorage(() => accountStorage),
+    skipHydration: true,
+  }),
+);
+
+const reloads: (() => void)[] = [];
+const reloadStores = (): void => reloads.forEach(reload => reload());
 
 /** A store that survives a restart, and is wiped when its member signs out. */
 export const createAccountStore = <State extends object>(
   name: string,
   initial: State,
 ): UseBoundStore<StoreApi<State>> => {
-  const useStore = create<State>()(
-    persist(() => initial, {
-      name,
-      storage: createJSONStorage(() => accountStorage),
-    }),
-  );
-  stores.push({
-    reset: () => useStore.setState(initial, true),
-    load: useStore.persist.rehydrate,
-  });
+  const read = (): State => ({ ...initial, ...saved.getState()[name] });
+  const useStore = create(read);
+  useStore.subscribe(state => saved.setState({ [name]: state }));
+  reloads.push(() => useStore.setState(read(), true));
   return useStore;
 };
 
-export const loadAccountStores = (): Promise<unknown> =>
-  Promise.all(stores.map(store => store.load()));
+export const loadAccountStores = async (): Promise<void> => {
+  await saved.persist.rehydrate();
+  reloadStores();
+};
 
-export const resetAccountStores = (): Promise<unknown> =>
-  Promise.all(stores.map(store => store.reset()));
+export const resetAccountStores = (): void => {
+  saved.setState({}, true);
+  reloadStores();
+};
