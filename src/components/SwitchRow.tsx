@@ -17,7 +17,8 @@ const SwitchRow: React.FC<SwitchRowProps> = ({ on, onChange, ...row }) => {
       {...row}
       trailing={
         <Switch
-          aria-label={row.label}
+          // A native switch ignores `aria-label`.
+          accessibilityLabel={row.label}
           value={on}
           onValueChange={onChange}
           thumbColor={colors.white}

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native/pure';
-import { FlatList, ScrollView, StyleSheet, TextInput } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  Switch,
+  TextInput,
+} from 'react-native';
 import { REPLY_VARIABLES } from '../../../contract/support/rules';
 import Overlay from '../../../src/components/Overlay';
 import english from '../../../src/libs/i18n/locales/en.json';
@@ -72,11 +78,18 @@ const shortFills = () =>
     )
     .map(node => ({ shortFill: placeOf(node) }));
 
+const unnamedSwitches = () =>
+  screen
+    .UNSAFE_queryAllByType(Switch)
+    .filter(({ props }) => !props.accessibilityLabel)
+    .map(node => ({ unnamedSwitch: placeOf(node) }));
+
 export const faultsOnShow = () => [
   ...faultyTexts(),
   ...nestedLists(),
   ...swallowedTaps(),
   ...shortFills(),
+  ...unnamedSwitches(),
 ];
 
 /** Equal for the rows of one list, and different for controls that run different code. */
