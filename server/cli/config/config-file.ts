@@ -9,7 +9,7 @@ import type { Config } from '../../libs/config';
 import type { AppContext } from '../context';
 import { refuseFile } from '../files/text-file';
 import { readYaml } from '../files/yaml-file';
-import { checkConfig, type Finding } from './checks';
+import { checkAcrossSections, type Finding } from './checks';
 
 // Finding a fault's line means a search of the file.
 const MOST_LOCATED = 50;
@@ -74,7 +74,7 @@ export const readConfigFile = async (
       ? (data[section.name] as z.output<typeof section.schema>)
       : core.config.get(section);
   const findings =
-    error?.issues.flatMap(findingsOf) ?? checkConfig(configSections, get, env);
+    error?.issues.flatMap(findingsOf) ?? checkAcrossSections(get, env);
   if (findings.length > 0) {
     throw refuseFile(
       file,
