@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { findMemberByEmail } from '../../server/accounts/members.queries';
 import { see, seeNo, tap, withPhones } from '../support/phone';
@@ -130,42 +129,38 @@ test('" INFO@EXAMPLE.COM" on a Turkish phone opens the account info@example.com'
   await see(page, 'InfoDesk');
 });
 
-test('on a slow line that loses the answer to signing up, the newcomer still gets in', async () => {
-  const email = 'unlucky@example.com';
+/** The server acts on the next call to `path`, but the app never hears. Resolves to the status. */
+const loseAnswerTo = (page, path) =>
+  new Promise(resolve =>
+    page.route(
+      `**${path}`,
+      async route => {
+        const response = await route.fetch();
+        await route.abort();
+        resolve(response.status());
+      },
+      { times: 1 },
+    ),
+  );
+
+test('a sign-up whose answer was lost is retried with no new code', async () => {
   const page = await openApp();
-  await page.route(/\/(auth\/.*|me)$/, async route => {
-    const response = await route.fetch();
-    await sleep(2000);
-    await (response.ok() && response.url().endsWith('/sign-up')
-      ? route.abort()
-      : route.fulfill({ response }));
-  });
-  await signInByEmail(server, page, email);
+  const lost = loseAnswerTo(page, '/auth/sign-up');
+  await signInByEmail(server, page, 'unlucky@example.com');
   await chooseBirthDate(page, '1990-05-17');
   await page.getByRole('checkbox').click();
   await tap(page, 'Create account');
-  await tap(page, 'Try again');
+  expect(await lost).toBe(200);
 
-  await see(page, 'We need to check your email again');
-  const code = await codeAfter(server, email, () => tap(page, 'Send code'));
-  await page.getByLabel('Six-digit code').fill(code);
+  await tap(page, 'Try again');
+  await tap(page, 'Not now');
   await seeTab(page, 'Home');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a sign-in whose answer was lost is retried with the same code', async () => {
   const { email } = await server.signIn();
   const page = await openApp();
-  const lost = new Promise(resolve =>
-    page.route(
-      '**/auth/sign-in',
-      async route => {
-        resolve((await route.fetch()).status());
-        await route.abort();
-      },
-      { times: 1 },
-    ),
-  );
+  const lost = loseAnswerTo(page, '/auth/sign-in');
   await signInByEmail(server, page, email);
   expect(await lost).toBe(200);
 
