@@ -1,4 +1,4 @@
-import { cashbackOn } from '../../contract/ledger/rules';
+import { cashbackOn, isCompletion } from '../../contract/ledger/rules';
 import type {
   ChangeReason,
   EntryStatus,
@@ -54,7 +54,7 @@ const nextStatus = (
   if (stored === 'confirmed' || stored === 'reversed') {
     return stored;
   }
-  return said === 'pending' || said === 'confirmed' ? said : 'reversed';
+  return isCompletion(said) ? said : 'reversed';
 };
 
 export const isScreenOut = (status: PartnerStatus): boolean =>
@@ -175,7 +175,7 @@ export const applyWord = (
   }
   const changed = transaction.status !== before || turnsScreenOut;
 
-  const credits = word.status === 'pending' || word.status === 'confirmed';
+  const credits = isCompletion(word.status);
   if (word.status === 'reinstated' ? changed : !credits) {
     transaction.spentCallIds.push(word.callId);
   }

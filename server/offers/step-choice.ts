@@ -1,3 +1,4 @@
+import { isCompletion } from '../../contract/ledger/rules';
 import type { Entry } from '../ledger/book';
 import { stepRewardKey } from '../ledger/offer-keys';
 import type { RewardCall } from '../ledger/rewards.service';
@@ -41,7 +42,7 @@ export const createStepChooser = (
       unreported[0] ??
       steps[0];
 
-    if (chosen && (call.status === 'pending' || call.status === 'confirmed')) {
+    if (chosen && isCompletion(call.status)) {
       placed.push({
         rewardKey: stepRewardKey(click.id, chosen.id),
         refId: ownRefEnding,

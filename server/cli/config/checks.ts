@@ -1,5 +1,5 @@
 import { NEEDS_HTTPS, isPlainRemoteUrl } from '../../libs/addresses';
-import type { Config, ConfigSection } from '../../libs/config';
+import type { Config } from '../../libs/config';
 import { isSettingName, type Environment } from '../../libs/settings';
 import { isWebhookSecret } from '../../partners/own-dialect';
 import { partnersSection, type Partner } from '../../partners/partners.config';
@@ -147,9 +147,3 @@ export const checkAcrossSections = (
     ...checkMarkets(get),
   ];
 };
-
-export const checkConfig = (
-  _sections: ConfigSection[],
-  get: Config['get'],
-  env: Environment,
-): Finding[] => checkAcrossSections(get, env);
