@@ -108,7 +108,7 @@ const SurveyTile: React.FC<SurveyTileProps> = ({ survey, launcher }) => {
       <View style={styles.corner}>
         {launcher.startingId === survey.id ? (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             color={colors.brand}
           />
         ) : (
