@@ -1,5 +1,4 @@
 import { nanoid } from 'nanoid/non-secure';
-import { AppState } from 'react-native';
 import { supportRoutes } from '../../contract/support/routes';
 import type { Ticket } from '../../contract/support/schemas';
 import { useConnectionStore } from '../libs/stores/connection.store';
@@ -12,23 +11,15 @@ import { useSessionStore } from '../libs/stores/session.store';
 import { asApiError } from '../libs/utils/api-error.utils';
 import { callApi } from './api.service';
 import { readImages, timeoutFor } from './images.service';
-import { openDestination, rootNavigation } from './navigation.service';
+import { isOnScreen, openDestination } from './navigation.service';
 import { refresh, updateCached } from './query.service';
 
 const RETRY_EVERY_MS = 4000;
 
 let sending = false;
 
-export const isTicketOnScreen = (id: string): boolean => {
-  const route = rootNavigation.isReady()
-    ? rootNavigation.getCurrentRoute()
-    : undefined;
-  return (
-    AppState.currentState !== 'background' &&
-    route?.name === 'Ticket' &&
-    (route.params as { id: string }).id === id
-  );
-};
+export const isTicketOnScreen = (id: string): boolean =>
+  isOnScreen('Ticket', id);
 
 const replaceUnsent = (key: string, ...replacements: UnsentMessage[]): void => {
   useOutboxStore.setState(({ messages }) => ({

@@ -7,12 +7,9 @@ import {
 } from '../../../contract/ledger/schemas';
 import { payoutRoutes } from '../../../contract/payouts/routes';
 import { GIFT_CARD_METHOD } from '../../../contract/payouts/schemas';
-import { rootNavigation } from '../../services/navigation.service';
+import { isOnScreen } from '../../services/navigation.service';
 import { refresh, updateCached } from '../../services/query.service';
 import type { Reactions } from './live.types';
-
-const isWatching = (screen: 'RequestStatus' | 'Attempt'): boolean =>
-  rootNavigation.isReady() && rootNavigation.getCurrentRoute()?.name === screen;
 
 export const walletReactions: Reactions = {
   balance: {
@@ -28,7 +25,7 @@ export const walletReactions: Reactions = {
       isPartnerReward(source) &&
       status === 'confirmed' &&
       coins > 0 &&
-      !(source === 'survey' && isWatching('Attempt'))
+      !(source === 'survey' && isOnScreen('Attempt'))
         ? {
             title: t(`wallet.notice.${source}`),
             body: t('wallet.notice.body', {
@@ -43,7 +40,7 @@ export const walletReactions: Reactions = {
     notice: ({ id, method, status }) => {
       if (
         (status !== 'paid' && status !== 'failed') ||
-        isWatching('RequestStatus')
+        isOnScreen('RequestStatus', id)
       ) {
         return undefined;
       }
