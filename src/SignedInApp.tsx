@@ -10,10 +10,10 @@ import { useNotificationsStore } from './libs/stores/notifications.store';
 import { space } from './libs/theme';
 import RootNavigator from './RootNavigator';
 import PasskeyOffer from './screens/Welcome/PasskeyOffer';
+import { keepAccountCurrent } from './services/account-sync.service';
 import { stayConnected } from './services/connection.service';
 import { deliverNotices } from './services/notifications.service';
 import { keepOutboxMoving } from './services/outbox.service';
-import { keepAccountCurrent } from './services/upkeep.service';
 
 interface SignedInAppProps {
   token: string;

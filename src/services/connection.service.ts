@@ -1,8 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { accountRoutes } from '../../contract/accounts/routes';
 import { applyEvent } from '../libs/live';
-import { useConnectionStore } from '../libs/stores/connection.store';
+import {
+  onBackOnline,
+  useConnectionStore,
+} from '../libs/stores/connection.store';
+import { onForeground } from '../libs/utils/foreground.utils';
 import { API_URL, probeApi } from './api.service';
 import { queryClient, refresh } from './query.service';
 import { keepSocketOpen, onServerEvent } from './socket.service';
@@ -29,10 +32,6 @@ export const stayConnected = (token: string): (() => void) => {
     refetchAll();
   };
 
-  const foreground = AppState.addEventListener(
-    'change',
-    state => state === 'active' && catchUp(),
-  );
   const probing = setInterval(
     () => useConnectionStore.getState().apiAnswers || probeApi(),
     PROBE_EVERY_MS,
@@ -47,10 +46,8 @@ export const stayConnected = (token: string): (() => void) => {
       }
       network = type;
     }),
-    useConnectionStore.subscribe(
-      (now, before) => now.apiAnswers && !before.apiAnswers && catchUp(),
-    ),
-    () => foreground.remove(),
+    onBackOnline(catchUp),
+    onForeground(catchUp),
     () => clearInterval(probing),
     socket.close,
   ];

@@ -1,7 +1,10 @@
 import { nanoid } from 'nanoid/non-secure';
 import { supportRoutes } from '../../contract/support/routes';
 import type { Ticket } from '../../contract/support/schemas';
-import { useConnectionStore } from '../libs/stores/connection.store';
+import {
+  onBackOnline,
+  useConnectionStore,
+} from '../libs/stores/connection.store';
 import type { Draft } from '../libs/stores/drafts.store';
 import {
   useOutboxStore,
@@ -106,9 +109,7 @@ export const takeBackMessage = ({ key }: UnsentMessage): void =>
 /** Sends what is waiting whenever it can. Returns the function that stops it. */
 export const keepOutboxMoving = (): (() => void) => {
   const timer = setInterval(sendNext, RETRY_EVERY_MS);
-  const unsubscribe = useConnectionStore.subscribe(
-    (now, before) => now.apiAnswers && !before.apiAnswers && sendNext(),
-  );
+  const unsubscribe = onBackOnline(sendNext);
   sendNext();
   return () => {
     clearInterval(timer);

@@ -17,3 +17,9 @@ export const useIsOnline = (): boolean =>
 /** Online and hearing events. Chat needs this, and the offline bar shows without it. */
 export const useIsLive = (): boolean =>
   useConnectionStore(state => state.apiAnswers && !state.socketLost);
+
+/** Calls back each time the API answers again. Returns the function that stops it. */
+export const onBackOnline = (listener: () => unknown): (() => void) =>
+  useConnectionStore.subscribe(
+    (now, before) => now.apiAnswers && !before.apiAnswers && listener(),
+  );

@@ -1,11 +1,11 @@
 import { isAfter } from 'date-fns/isAfter';
-import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { accountRoutes } from '../../contract/accounts/routes';
 import { timeZoneSchema, type Me } from '../../contract/accounts/schemas';
-import { useConnectionStore } from '../libs/stores/connection.store';
+import { onBackOnline } from '../libs/stores/connection.store';
 import { useLanguageStore } from '../libs/stores/language.store';
 import { asApiError } from '../libs/utils/api-error.utils';
+import { onForeground } from '../libs/utils/foreground.utils';
 import { serverNow } from '../libs/utils/server-time.utils';
 import { settleLanguage } from './language.service';
 import { reportPreferences } from './member.service';
@@ -62,15 +62,9 @@ export const keepAccountCurrent = (): (() => void) => {
 
   run();
   const timer = setInterval(run, EVERY_MS);
-  const foreground = AppState.addEventListener(
-    'change',
-    state => state === 'active' && run(),
-  );
   const stops = [
     useLanguageStore.subscribe(run),
-    useConnectionStore.subscribe(
-      (now, before) => now.apiAnswers && !before.apiAnswers && run(),
-    ),
+    onBackOnline(run),
     queryClient.getQueryCache().subscribe(event => {
       const action = event.type === 'updated' ? event.action : undefined;
       if (action?.type === 'error') {
@@ -89,7 +83,7 @@ export const keepAccountCurrent = (): (() => void) => {
       }
     }),
     () => clearInterval(timer),
-    () => foreground.remove(),
+    onForeground(run),
   ];
   return () => stops.forEach(stop => stop());
 };
