@@ -60,5 +60,5 @@ export const screenCall = (
   const coins = Math.min(event.coins, maxCoins);
   return coins < event.coins && !isTakeBack(event.status)
     ? { ...blank, event, stoppedAs: 'over_cap' }
-    : { ...blank, event, reward: { ...event, partnerId, memberId, coins } };
+    : { reward: { partnerId, memberId, ...event, coins }, ...blank, event };
 };

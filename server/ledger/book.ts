@@ -117,7 +117,7 @@ export class Book {
   private record(entry: Entry, before: Worth | null, step: Step): void {
     entry.status = step.status;
     entry.coins = step.coins;
-    entry.history = [...entry.history, { ...step, at: this.now }];
+    entry.history = [...entry.history, { at: this.now, ...step }];
     if (step.status === 'confirmed') {
       entry.confirmedAt = this.now;
     }
