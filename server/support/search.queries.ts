@@ -1,9 +1,10 @@
 import { PAGE_SIZE } from '../../contract/common';
 import type { Sql } from '../libs/database';
+import { opaque } from '../libs/plans';
 import { QUEUE_COLUMNS, type QueueRow } from './queue.queries';
 
 const NEWEST_PAGE = `ORDER BY number DESC LIMIT ${PAGE_SIZE + 1}`;
-const SAMPLE_EVERY = 13;
+const SAMPLE_EVERY = 47;
 const READ_BACK_TICKETS = 3000;
 
 export const searchByNumber = (
@@ -29,12 +30,11 @@ export const searchByEmail = (
     [agentId, email, belowNumber],
   );
 
-// As a subquery, the words cannot sway the planner, which then plans once for all searches.
-const MATCHES = 'words @@ (SELECT $2::tsquery)';
+const MATCHES = `words @@ ${opaque('$2', 'tsquery')}`;
 
 /**
- * Words that turn up three times in a sample spread over the newest tickets are common. Reading
- * back through those fills their page sooner than the index, which would return much of the table.
+ * Words that turn up in a thin sample of the newest tickets are probably common. Reading back
+ * through those fills their page sooner than the index, which would return much of the table.
  * `OFFSET 0` keeps each branch on its own way in; the second runs only if it is needed.
  */
 const BY_WORDS = `WITH bounds AS MATERIALIZED (
@@ -43,7 +43,7 @@ const BY_WORDS = `WITH bounds AS MATERIALIZED (
        FROM (SELECT max(number) AS newest FROM ticket_words WHERE number < $3) top, LATERAL (
          SELECT words FROM ticket_words WHERE number = ANY (ARRAY(
            SELECT generate_series(newest, newest - ${READ_BACK_TICKETS}, -${SAMPLE_EVERY}))) OFFSET 0) w
-       WHERE ${MATCHES} OFFSET 2 LIMIT 1), $3) AS read_from)
+       WHERE ${MATCHES} LIMIT 1), $3) AS read_from)
   SELECT ${QUEUE_COLUMNS} FROM tickets t WHERE number = ANY (ARRAY(
     SELECT number FROM bounds, LATERAL (
       (SELECT number FROM (SELECT * FROM ticket_words WHERE number >= read_from AND number < $3

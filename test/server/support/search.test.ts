@@ -90,12 +90,15 @@ test('old and new tickets are found together, newest first', async () => {
     'ALTER TABLE tickets ALTER number RESTART WITH 9000',
   );
   const expected = ['Old narwhal'];
-  // The word is rare at first, and common by the end.
   for (const subject of ['Narwhal 1', 'Narwhal 2', 'Narwhal 3', 'Narwhal 4']) {
     await openTicket(member, { subject });
     expected.unshift(subject);
     expect(await subjectsIn(agent, { q: 'narwhal' })).toEqual(expected);
   }
+
+  // With another ticket as the newest, the word no longer counts as common.
+  await openTicket(await server.signIn(), { subject: 'Beluga' });
+  expect(await subjectsIn(agent, { q: 'narwhal' })).toEqual(expected);
 });
 
 test('nothing typed becomes an operator or an error', async () => {
