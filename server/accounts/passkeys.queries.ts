@@ -1,6 +1,7 @@
 import type { WebAuthnCredential } from '@simplewebauthn/server';
 import type { SavedPasskey } from '../../contract/accounts/passkey-routes';
-import type { Sql } from '../libs/database';
+import type { Sql, Transaction } from '../libs/database';
+import type { Member } from './members.queries';
 
 const COLUMNS = 'id, device_name, created_at, last_used_at';
 
@@ -73,15 +74,18 @@ export const redeemChallenge = (
     [challenge, null, now, credentialId],
   );
 
+/** Locks and returns the credential's member, unless it has been removed. */
 export const noteCredentialUse = (
-  sql: Sql,
-  credentialId: string,
+  tx: Transaction,
+  { id, memberId }: { id: string; memberId: string },
   counter: number,
   now: Date,
-): Promise<number> =>
-  sql.run(
-    'UPDATE passkeys SET counter = greatest(counter, $2), last_used_at = $3 WHERE credential_id = $1',
-    [credentialId, counter, now],
+): Promise<Pick<Member, 'id' | 'role' | 'country'> | undefined> =>
+  tx.row(
+    `UPDATE passkeys SET counter = greatest(counter, $3), last_used_at = $4
+     FROM (SELECT id, role, country FROM members WHERE id = $2 FOR NO KEY UPDATE) m
+     WHERE credential_id = $1 AND member_id = m.id RETURNING m.*`,
+    [id, memberId, counter, now],
   );
 
 export const deletePasskey = (

@@ -107,9 +107,9 @@ export const createPasskeys = (
         return refuse();
       }
       const { registrationInfo } = await verifyRegistrationResponse({
-        ...expected,
         expectedChallenge: challenge,
-        response: { ...CREDENTIAL_KIND, ...credential, rawId: credential.id },
+        ...expected,
+        response: { rawId: credential.id, ...CREDENTIAL_KIND, ...credential },
       }).catch(refuse);
       const made = registrationInfo?.credential;
       if (made?.id !== credential.id) {
@@ -135,20 +135,22 @@ export const createPasskeys = (
         (await redeemChallenge(db, challenge, credential.id, now)) ?? refuse();
       const { verified, authenticationInfo } =
         await verifyAuthenticationResponse({
-          ...expected,
           expectedChallenge: challenge,
-          response: { ...CREDENTIAL_KIND, ...credential, rawId: credential.id },
+          ...expected,
+          response: { rawId: credential.id, ...CREDENTIAL_KIND, ...credential },
           credential: saved,
         }).catch(refuse);
       if (!verified) {
         return refuse();
       }
       return db.transaction(async tx => {
-        const [member, isStillSaved] = await Promise.all([
-          lockMember(tx, saved.memberId),
-          noteCredentialUse(tx, saved.id, authenticationInfo.newCounter, now),
-        ]);
-        return isStillSaved ? sessions.issue(tx, member, deviceId) : refuse();
+        const member = await noteCredentialUse(
+          tx,
+          saved,
+          authenticationInfo.newCounter,
+          now,
+        );
+        return sessions.issue(tx, member ?? refuse(), deviceId);
       });
     },
   };
