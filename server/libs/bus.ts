@@ -51,7 +51,7 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
   const notify = (sql: Sql, items: string[]): Promise<number> =>
     sql.run('SELECT pg_notify($1, $2)', [
       CHANNEL,
-      `["${origin}",${items.join(',')}]`,
+      `${origin}[${items.join(',')}]`,
     ]);
 
   const flush = async (): Promise<void> => {
@@ -90,12 +90,11 @@ export const createBus = (url: string, db: Database, log: Logger): Bus => {
     const client = new pg.Client({ connectionString: url, keepAlive: true });
     listener = client;
     client.on('error', err => log.warn({ err }, 'The bus lost its connection'));
-    client.on('notification', ({ payload = '[]' }) => {
-      const [from, ...items] = JSON.parse(payload) as [
-        string,
-        ...[string, unknown][],
-      ];
-      if (from !== origin) {
+    client.on('notification', ({ payload }) => {
+      if (payload && !payload.startsWith(origin)) {
+        const items: [string, unknown][] = JSON.parse(
+          payload.slice(origin.length),
+        );
         items.forEach(([name, message]) => local.emit(name, message));
       }
     });
