@@ -70,6 +70,14 @@ export const insertMember = (
 export const getMember = (sql: Sql, id: string): Promise<Member> =>
   sql.one(`SELECT ${MEMBER_COLUMNS} FROM members WHERE id = $1`, [id]);
 
+export const getAddressee = (
+  sql: Sql,
+  id: string,
+): Promise<Pick<Member, 'id' | 'email' | 'language' | 'timeZone'>> =>
+  sql.one('SELECT id, email, language, time_zone FROM members WHERE id = $1', [
+    id,
+  ]);
+
 /** The member for each id, in their order. */
 export const findMembers = async (
   sql: Sql,

@@ -40,8 +40,7 @@ export const judgeCalls = async <Call extends { screened: ScreenedCall }>(
   return calls.map(({ screened, ...call }) => {
     const outcome =
       'reward' in screened ? outcomes.get(screened.reward) : undefined;
-    return {
-      ...call,
+    return Object.assign(call, {
       event: screened.event,
       problem: screened.problem,
       verdict:
@@ -50,7 +49,7 @@ export const judgeCalls = async <Call extends { screened: ScreenedCall }>(
           : (outcome?.verdict ?? 'reused_signature'),
       memberId: outcome ? outcome.transaction.memberId : screened.memberId,
       rewardKey: outcome?.transaction.rewardKey ?? null,
-    };
+    } satisfies Judgement);
   });
 };
 

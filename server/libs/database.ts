@@ -120,9 +120,9 @@ export const openDatabase = (
         pipeline(execute('BEGIN'));
         try {
           const value = await work({
-            ...sqlOver(execute),
             afterCommit: action => actions.push(action),
             pipeline,
+            ...sqlOver(execute),
           });
           // PostgreSQL answers COMMIT with ROLLBACK if any statement has failed.
           if ((await execute('COMMIT')).command !== 'COMMIT') {

@@ -43,7 +43,7 @@ export const readEvent = (input: unknown, callId: string): Reading => {
   const { data, error } = eventSchema.safeParse(input);
   if (data) {
     const { member, test } = data;
-    return test ? { member, test } : { member, event: { ...data, callId } };
+    return test ? { member, test } : { member, event: { callId, ...data } };
   }
   const [issue] = error.issues;
   return {

@@ -72,7 +72,6 @@ export const priceWithdrawal = async (
     throw new Refusal('quote_changed');
   }
   return {
-    ...quote,
     coins,
     destination,
     method: method.id,
@@ -81,5 +80,6 @@ export const priceWithdrawal = async (
     perUsd: method.perUsd,
     currency: method.currency,
     providerId: method.provider ?? null,
+    ...quote,
   };
 };

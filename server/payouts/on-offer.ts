@@ -25,7 +25,7 @@ export const onOffer = async <Item extends MethodConfig | CardConfig>(
     clock.now(),
   );
   return items.map(item => ({
-    ...item,
     perUsd: rates.get(item.currency)?.perUsd ?? null,
+    ...item,
   }));
 };

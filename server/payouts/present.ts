@@ -59,6 +59,6 @@ export const presentWithdrawal = (
   request: StoredRequest,
   language: Language,
 ): Withdrawal => ({
-  ...presentSummary(vault, request, language),
   gift: request.sealedGift && JSON.parse(vault.open(request.sealedGift)),
+  ...presentSummary(vault, request, language),
 });

@@ -116,12 +116,12 @@ export const createRequests = (
     const request = await insertRequest(
       tx,
       {
-        ...order,
-        ...traces,
         memberId: caller.id,
         country: caller.country,
         sealedDestination: destination ? vault.seal(destination) : null,
         nextTryAt: timeline.planSending(tx, order),
+        ...order,
+        ...traces,
       },
       clock.now(),
     );

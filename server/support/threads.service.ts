@@ -46,11 +46,11 @@ export const readMemberThread = async (
   const closesByItself =
     ticket.status === 'answered' && !ticket.followUpAt && !ticket.held;
   return {
-    ...ticket,
     closedAt: ticket.status === 'closed' ? statusAt : null,
     closesAt: closesByItself
       ? daysFrom(statusAt, config.get(limitsSection).closeAfterDays)
       : null,
+    ...ticket,
   };
 };
 
@@ -65,8 +65,8 @@ export const readAgentThread = async (
     await findAgentThread(sql, id, config.get(limitsSection).replyWithinHours),
   );
   return {
-    ...ticket,
     languageName: languageNamesIn(agent.language)[ticket.language],
+    ...ticket,
   };
 };
 

@@ -93,7 +93,7 @@ export class TicketEdit {
 
   addEvent(event: NewEvent): void {
     const seq = ++this.ticket.lastSeq;
-    this.added.events.push({ ...event, seq });
+    this.added.events.push({ seq, ...event });
     if (isSharedEvent(event)) {
       this.showToMember(seq, event.actorId);
     }

@@ -1,4 +1,4 @@
-import { getMember } from '../accounts/members.queries';
+import { getAddressee } from '../accounts/members.queries';
 import { translatorFor } from '../libs/translate';
 import type { TicketEdit } from './ticket-edit';
 
@@ -10,7 +10,7 @@ const mailMember = async (
   subjectKey: string,
   paragraphsOf: (t: Translate, timeZone: string) => (string | false)[],
 ): Promise<void> => {
-  const { id, email, language, timeZone } = await getMember(
+  const { id, email, language, timeZone } = await getAddressee(
     tx,
     ticket.memberId,
   );

@@ -44,7 +44,15 @@ export interface TicketState extends TicketStart {
 }
 
 export const newTicket = (start: TicketStart, now: string): TicketState => ({
-  ...start,
+  memberId: start.memberId,
+  origin: start.origin,
+  subject: start.subject,
+  category: start.category,
+  language: start.language,
+  item: start.item,
+  itemKey: start.itemKey,
+  rewardCoins: start.rewardCoins,
+  followsId: start.followsId,
   id: randomUUID(),
   number: 0,
   status: 'open',

@@ -30,7 +30,7 @@ export const surveyHandlers = (
       matcher.summarise(request),
       attempts.latestUnfinished(request.caller.id),
     ]);
-    return { ...summary, unfinished };
+    return { unfinished, ...summary };
   }),
   handle(routes.details, request =>
     matcher.describe(request, request.params.id),

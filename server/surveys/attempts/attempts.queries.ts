@@ -162,7 +162,8 @@ export const totalAttemptsSince = (
        count(*) FILTER (WHERE a.status IN ('awaiting', 'completed')) AS finished,
        coalesce(sum(a.seconds_spent), 0) AS seconds_spent,
        coalesce(sum(pay.paid_coins), 0)::bigint AS coins
-     FROM ${WITH_PAY} WHERE a.member_id = $1 AND a.started_at > $2 AND a.status <> 'started'`,
+     FROM ${WITH_PAY} WHERE a.member_id = $1 AND a.started_at > ${opaque('$2', 'timestamptz')}
+       AND a.status <> 'started'`,
     [memberId, since],
   );
 
@@ -233,5 +234,5 @@ export const findAttemptsByClues = (
          AND NOT EXISTS (SELECT FROM named)
        LIMIT 1
      ) found`,
-    [JSON.stringify(clues.map((clue, place) => ({ ...clue, place })))],
+    [JSON.stringify(clues.map((clue, place) => ({ place, ...clue })))],
   );
