@@ -58,7 +58,7 @@ export const createTransportCheck = (
 export const createPublicServer = (
   settings: Settings,
   answer: http.RequestListener,
-  options: http.ServerOptions = {},
+  options: http.ServerOptions,
 ): PublicServer => {
   const isProtected = createTransportCheck(settings);
   const probePaths: unknown[] = Object.values(PROBE_PATHS);
