@@ -40,7 +40,7 @@ test("a newcomer who denies location signs up with the phone's own date picker",
   await tap('accounts.signUp.locate');
   await screen.findByText(t('accounts.signUp.notLocated'));
   await settle();
-  await fireEventAsync.press(screen.getByText('United States'));
+  await fireEventAsync.press(await screen.findByText('United States'));
   await type('accounts.country.search', 'canad');
   const canada = await screen.findByRole('radio', { name: 'Canada' });
   expect(faultsOnShow()).toEqual([]);
