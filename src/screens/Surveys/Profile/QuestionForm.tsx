@@ -131,6 +131,7 @@ const QuestionForm: React.FC<QuestionFormProps> = ({
             needsNetwork
             look="quiet"
             label={t('profile.declined')}
+            disabled={busy || saving.busy}
             onPress={() => save(null)}
           />
           {aside && <Button fill small look="quiet" {...aside} />}
