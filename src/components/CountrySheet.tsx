@@ -5,7 +5,6 @@ import type { NamedCountry } from '../../contract/accounts/schemas';
 import { useCountries } from '../libs/hooks/useCountries';
 import EmptyState from './EmptyState';
 import Field from './Field';
-import Icon from './Icon';
 import Loaded from './Loaded';
 import MenuRow from './MenuRow';
 import Sheet from './Sheet';
@@ -73,12 +72,8 @@ const CountrySheet: React.FC<CountrySheetProps> = ({
               keyboardShouldPersistTaps="handled"
               renderItem={({ item: { code, name } }) => (
                 <MenuRow
-                  role="radio"
-                  aria-checked={code === value}
                   label={name}
-                  trailing={
-                    code === value && <Icon name="check-circle" tone="figure" />
-                  }
+                  chosen={code === value}
                   onPress={() => {
                     onClose();
                     onChange(code);

@@ -1,5 +1,4 @@
 import type { ChoiceProps } from '../types/choice.types';
-import Icon from './Icon';
 import MenuSheet from './MenuSheet';
 import type { SheetProps } from './Sheet';
 
@@ -17,12 +16,7 @@ const PickerSheet = <Value,>({
     {...sheet}
     items={options.map(option => ({
       label: option.label,
-      role: 'radio',
-      'aria-checked': option.value === value,
-      trailing:
-        option.value === value ? (
-          <Icon name="check-circle" tone="figure" />
-        ) : null,
+      chosen: option.value === value,
       onPress: () => onChange(option.value),
     }))}
   />
