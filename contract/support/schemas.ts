@@ -81,7 +81,6 @@ export const newMessageSchema = z
     path: ['body'],
     error: 'Write a message or attach an image',
   });
-export type NewMessage = z.output<typeof newMessageSchema>;
 
 /** `seq` orders a ticket's messages, events and notes among each other. */
 export const threadPartSchema = z.object({ seq: z.int(), at: instantSchema });
