@@ -36,10 +36,12 @@ const FindingLine: React.FC<Finding> = ({ weighs, text, value, detail }) => (
   <View accessible>
     <Row>
       <Icon {...MARKS[weighs]} size={MARK_SIZE} />
-      <Label fill>{text}</Label>
-      <Label variant="note" tone="muted" style={styles.value}>
-        {value}
-      </Label>
+      <Row fill spread wrap style={styles.line}>
+        <Label>{text}</Label>
+        <Label variant="note" tone="muted">
+          {value}
+        </Label>
+      </Row>
     </Row>
     {detail ? (
       <Label variant="note" tone="muted" selectable style={styles.detail}>
@@ -97,13 +99,13 @@ const EvidenceCard: React.FC<EvidenceCardProps> = ({
         )}
       </Loaded>
       {ticket.held && withdrawal && (
-        <Row>
+        <Row wrap>
           {button('approve', t('agent.approve.action'))}
           {button('decline', t('agent.decline.action'), 'outline')}
         </Row>
       )}
       {owed > 0 && ticket.status !== 'closed' && (
-        <Row>
+        <Row wrap>
           {button('credit', t('agent.credit.amount', { coins: owed }))}
           {button('wait', t('agent.wait.title'), 'outline')}
         </Row>
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
     borderTopWidth: 1,
   },
-  value: { maxWidth: '40%' },
+  line: { rowGap: 0 },
   detail: { marginStart: MARK_SIZE + space.s },
 });
 

@@ -40,7 +40,7 @@ const RequestStatusScreen: React.FC<ScreenProps<'RequestStatus'>> = ({
   const [voucherClosed, setVoucherClosed] = useState(false);
 
   const footer = request && (
-    <Row gap="m">
+    <Row wrap gap="m">
       <Button
         fill
         look="outline"
