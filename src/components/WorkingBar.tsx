@@ -5,26 +5,22 @@ import { useColors } from '../libs/hooks/useColors';
 
 const HEIGHT = 3;
 
-/** Creeps along under the top bar during a slow write, since not every control can show a spinner. */
-const WorkingBar: React.FC = () => {
+const CreepingBar: React.FC = () => {
   const { brand } = useColors();
-  const isWorking = useIsMutating() > 0;
   const [scaleX] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    if (isWorking) {
-      const creep = Animated.timing(scaleX, {
-        toValue: 1,
-        delay: 300,
-        duration: 15_000,
-        easing: Easing.out(Easing.exp),
-        useNativeDriver: true,
-        isInteraction: false,
-      });
-      creep.start();
-      return () => creep.reset();
-    }
-  }, [isWorking, scaleX]);
+    const creep = Animated.timing(scaleX, {
+      toValue: 1,
+      delay: 300,
+      duration: 15_000,
+      easing: Easing.out(Easing.exp),
+      useNativeDriver: true,
+      isInteraction: false,
+    });
+    creep.start();
+    return () => creep.stop();
+  }, [scaleX]);
 
   return (
     <Animated.View
@@ -33,6 +29,9 @@ const WorkingBar: React.FC = () => {
     />
   );
 };
+
+/** Shows under the top bar during a slow write, since not every control can show a spinner. */
+const WorkingBar: React.FC = () => useIsMutating() > 0 && <CreepingBar />;
 
 const styles = StyleSheet.create({
   bar: { height: HEIGHT, marginTop: -HEIGHT, pointerEvents: 'none' },

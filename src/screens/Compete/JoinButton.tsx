@@ -31,7 +31,7 @@ const JoinButton: React.FC<JoinButtonProps> = ({ race, small }) => {
         small={small}
         label={t(joined ? 'compete.race.joined' : 'compete.race.join')}
         disabled={joined}
-        busy={join.busy}
+        busy={join.busy && !joined}
         onPress={() => join.run({ params: { id: race.id } })}
       />
     )

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { offerRoutes } from '../../../contract/offers/routes';
@@ -14,11 +15,13 @@ interface StartOfferButtonProps {
 
 const StartOfferButton: React.FC<StartOfferButtonProps> = ({ offer }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id, version, click } = offer;
   const start = useAction(offerRoutes.click, {
     refreshes: [offerRoutes.detail, offerRoutes.list, offerRoutes.started],
     // Outside the app, because most links lead on to an app store.
     onDone: ({ url }) =>
+      navigation.isFocused() &&
       Linking.openURL(url).catch(() =>
         toast({ kind: 'error', title: t('offers.linkFailed') }),
       ),

@@ -1,5 +1,6 @@
 import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { accountRoutes } from '../../../contract/accounts/routes';
 import Banner from '../../components/Banner';
 import Body from '../../components/Body';
@@ -24,6 +25,7 @@ const LockedScreen: React.FC<ScreenProps<'Locked'>> = ({ navigation }) => {
   const unread = useUnreadTickets();
   const deletion = useApi(accountRoutes.deletion, {}, { keepOffline: true });
   const keep = useAction(accountRoutes.cancelDeletion, {
+    refreshes: [accountRoutes.me],
     onDone: async me => {
       await showMe(me);
       toastSuccess(t('accounts.deletion.kept'));
@@ -33,21 +35,23 @@ const LockedScreen: React.FC<ScreenProps<'Locked'>> = ({ navigation }) => {
   return (
     <Screen title={t('accounts.deletion.locked')}>
       <Body>
-        <Loaded query={deletion} rows={2}>
-          {({ eraseAt }) => (
-            <EmptyState
-              icon="lock-clock"
-              title={
-                isAfter(eraseAt, serverNow())
-                  ? t('accounts.deletion.eraseOn', {
-                      date: format.date(eraseAt),
-                    })
-                  : t('accounts.deletion.eraseSoon')
-              }
-              detail={t('accounts.deletion.lockedDetail')}
-            />
-          )}
-        </Loaded>
+        <View style={styles.date}>
+          <Loaded query={deletion} rows={2}>
+            {({ eraseAt }) => (
+              <EmptyState
+                icon="lock-clock"
+                title={
+                  isAfter(eraseAt, serverNow())
+                    ? t('accounts.deletion.eraseOn', {
+                        date: format.date(eraseAt),
+                      })
+                    : t('accounts.deletion.eraseSoon')
+                }
+                detail={t('accounts.deletion.lockedDetail')}
+              />
+            )}
+          </Loaded>
+        </View>
         <OpenRequest />
         <Banner
           look="plain"
@@ -71,5 +75,8 @@ const LockedScreen: React.FC<ScreenProps<'Locked'>> = ({ navigation }) => {
     </Screen>
   );
 };
+
+// Keeps the buttons in place while the date loads.
+const styles = StyleSheet.create({ date: { flexGrow: 1 } });
 
 export default LockedScreen;

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import CodeBoxes from '../../components/CodeBoxes';
 import Label from '../../components/Label';
 import { useAction } from '../../libs/hooks/useAction';
+import { useCountries } from '../../libs/hooks/useCountries';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useSecondsUntil } from '../../libs/hooks/useSecondsUntil';
 import { TOUCH_TARGET } from '../../libs/theme';
@@ -58,6 +59,8 @@ const CodeStep: React.FC<CodeStepProps> = ({
 }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  // A newcomer's next step opens with their country named.
+  useCountries();
   const [code, setCode] = useState('');
   const [refusal, setRefusal] = useState<ApiError>();
 
