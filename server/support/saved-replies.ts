@@ -21,6 +21,7 @@ import {
 import type { Caller } from '../libs/caller';
 import type { Config, ConfigSection } from '../libs/config';
 import { translatorFor } from '../libs/translate';
+import { uniqueIds } from '../libs/unique-ids';
 
 const BUILT_IN: Pick<SavedReply, 'id' | 'after'>[] = [
   { id: 'credited', after: 'credit' },
@@ -58,6 +59,7 @@ export const savedRepliesSection = {
         after: replyOccasionSchema.optional(),
       }),
     )
+    .check(uniqueIds)
     .default([]),
 } satisfies ConfigSection;
 
