@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   text: {
     // Takes nearly all the spare room, so the action widens only on a line of its own.
     flexGrow: 1000,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },

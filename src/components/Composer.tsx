@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../contract/common';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { useColors } from '../libs/hooks/useColors';
 import { useFormat } from '../libs/hooks/useFormat';
 import { useDirection } from '../libs/hooks/useLanguage';
@@ -45,12 +46,14 @@ const Composer: React.FC<ComposerProps> = ({
   const format = useFormat();
   const length = countCharacters(value.trim());
   const tooLong = length > limit;
+  const fault = tooLong && t('common.refusals.too_long', { max: limit });
+  useAnnouncement(fault);
   return (
     <Column gap="xs">
       {length >= limit * COUNTER_FROM && (
-        <Row aria-live="polite">
+        <Row>
           <Label variant="note" tone="bad" fill>
-            {tooLong ? t('common.refusals.too_long', { max: limit }) : ''}
+            {fault}
           </Label>
           <Label variant="note" tone={tooLong ? 'bad' : 'muted'} tabular>
             {format.leftToRight(

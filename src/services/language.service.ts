@@ -13,6 +13,7 @@ import { queryClient } from './query.service';
 import { deviceStorage } from './storage.service';
 
 const SHOWN_KEY = 'language';
+const PHONE_KEY = 'phone-language';
 /** Holds a choice until the server has it. */
 const UNSENT_KEY = 'unsent-language';
 
@@ -30,19 +31,28 @@ const switchTo = async (language: Language): Promise<void> => {
   await show(language);
 };
 
-/** Starts in the language last shown, or else the phone's. */
-export const restoreLanguage = async (): Promise<void> => {
-  const wanted = [
-    await deviceStorage.getItem(SHOWN_KEY),
-    ...getLocales().map(locale => locale.languageCode),
-  ];
-  await show(wanted.find(isLanguage) ?? 'en');
-};
-
 /** Shows at once, signed out or offline too. `settleLanguage` takes it to the server. */
 export const chooseLanguage = async (language: Language): Promise<void> => {
   await deviceStorage.setItem(UNSENT_KEY, language);
   await switchTo(language);
+};
+
+/** Starts in the language last shown, unless the one that the phone's settings give the app has changed since. */
+export const restoreLanguage = async (): Promise<void> => {
+  const phoneLanguage =
+    getLocales()
+      .map(locale => locale.languageCode)
+      .find(isLanguage) ?? 'en';
+  const [shown, phoneLanguageBefore] = await Promise.all([
+    deviceStorage.getItem(SHOWN_KEY),
+    deviceStorage.getItem(PHONE_KEY),
+  ]);
+  if (phoneLanguageBefore && phoneLanguageBefore !== phoneLanguage) {
+    await chooseLanguage(phoneLanguage);
+  } else {
+    await show(isLanguage(shown) ? shown : phoneLanguage);
+  }
+  await deviceStorage.setItem(PHONE_KEY, phoneLanguage);
 };
 
 export const forgetUnsentLanguage = (): Promise<void> =>

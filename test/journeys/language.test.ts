@@ -73,3 +73,17 @@ test('a choice made offline shows at once, and reaches the server later', async 
   await storedLanguage(member).toBe('ar');
   await seeTab(page, 'الرئيسية');
 });
+
+test("a language chosen in the phone's settings reaches the app and the account", async () => {
+  const member = await server.signIn();
+  const page = await openApp(member);
+  await seeTab(page, 'Home');
+
+  await page.addInitScript(
+    "Object.defineProperty(navigator, 'languages', { value: ['de-DE'] })",
+  );
+  await page.reload();
+
+  await seeTab(page, 'Start');
+  await storedLanguage(member).toBe('de');
+});

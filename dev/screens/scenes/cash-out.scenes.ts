@@ -45,7 +45,7 @@ export const paidRequest = async (
     body: { status: 'paid' },
   });
 
-export const openFromWallet = async (
+const openFromWallet = async (
   { page, t, tap }: Take,
   key: string,
 ): Promise<void> => {
