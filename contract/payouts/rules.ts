@@ -15,6 +15,13 @@ const RATE_LIFE_DAYS = 4;
 export const isOpen = (status: WithdrawalStatus): boolean =>
   status === 'requested' || status === 'processing';
 
+/** What a member is told: a hold shows in place of the status. */
+export const shownStatusOf = ({
+  status,
+  held,
+}: Pick<WithdrawalSummary, 'status' | 'held'>): WithdrawalStatus | 'held' =>
+  held ? 'held' : status;
+
 /** Open, or settled since its account was locked: a locked account follows its request to the end. */
 export const isCurrent = (
   { status, updatedAt }: Pick<WithdrawalSummary, 'status' | 'updatedAt'>,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { shownStatusOf } from '../../../contract/payouts/rules';
 import Banner from '../../components/Banner';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useOpenRequest } from './useOpenRequest';
@@ -18,7 +19,7 @@ const OpenRequest: React.FC<OpenRequestProps> = ({ detail }) => {
   if (!request) {
     return null;
   }
-  const { id, title, status, held, fiatAmount, currency } = request;
+  const { id, title, fiatAmount, currency } = request;
   return (
     <Banner
       icon="progress-clock"
@@ -26,7 +27,7 @@ const OpenRequest: React.FC<OpenRequestProps> = ({ detail }) => {
         amount: format.money(fiatAmount, currency),
       })}
       detail={
-        detail ?? `${t(`payouts.status.${held ? 'held' : status}`)} · ${title}`
+        detail ?? `${t(`payouts.status.${shownStatusOf(request)}`)} · ${title}`
       }
       onPress={() => navigation.navigate('RequestStatus', { id })}
     />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shownStatusOf } from '../../../contract/payouts/rules';
 import type { Withdrawal } from '../../../contract/payouts/schemas';
 import Banner from '../../components/Banner';
 import Column from '../../components/Column';
@@ -26,13 +27,6 @@ const NEWS = {
   cancelled: { icon: 'undo-variant', look: 'plain' },
 } as const;
 
-const newsOf = ({ status, held, gift }: Withdrawal): keyof typeof NEWS => {
-  if (gift) {
-    return 'giftReady';
-  }
-  return held ? 'held' : status;
-};
-
 const RequestDetails: React.FC<RequestDetailsProps> = ({
   request,
   cancellable,
@@ -40,7 +34,7 @@ const RequestDetails: React.FC<RequestDetailsProps> = ({
   const { t } = useTranslation();
   const format = useFormat();
   const facts = useQuoteFacts(request);
-  const news = newsOf(request);
+  const news = request.gift ? 'giftReady' : shownStatusOf(request);
   const { providerRef } = request;
 
   return (

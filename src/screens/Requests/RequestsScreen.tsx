@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shownStatusOf } from '../../../contract/payouts/rules';
 import type { WithdrawalStatus } from '../../../contract/payouts/schemas';
 import Badge, { type BadgeLook } from '../../components/Badge';
 import Label from '../../components/Label';
@@ -44,9 +45,7 @@ const RequestsScreen: React.FC<ScreenProps<'Requests'>> = ({ navigation }) => {
             </Label>
             <Badge
               look={BADGE_LOOKS[request.status]}
-              label={t(
-                `payouts.status.${request.held ? 'held' : request.status}`,
-              )}
+              label={t(`payouts.status.${shownStatusOf(request)}`)}
             />
           </SumRow>
         )}

@@ -1,6 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type {
   Gift,
   WithdrawalSummary,
@@ -11,7 +10,8 @@ import Label from '../../components/Label';
 import Sheet from '../../components/Sheet';
 import Voucher from '../../components/Voucher';
 import { useFormat } from '../../libs/hooks/useFormat';
-import { toastError, toastSuccess } from '../../services/toast.service';
+import { openLink } from '../../services/link.service';
+import { toastSuccess } from '../../services/toast.service';
 import { useFaceValue } from '../GiftCards/useFaceValue';
 import RequestPicture from './RequestPicture';
 import RequestStages from './RequestStages';
@@ -79,7 +79,7 @@ const VoucherSheet: React.FC<VoucherSheetProps> = ({
           look={code ? 'outline' : 'main'}
           icon="open-in-new"
           label={t('payouts.gift.open')}
-          onPress={() => Linking.openURL(link).catch(toastError)}
+          onPress={() => openLink(link)}
         />
       )}
       <Label variant="note" tone="muted" center>
