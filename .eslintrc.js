@@ -36,6 +36,10 @@ module.exports = {
         zones: [
           { target: './index.js', from: unshipped },
           { target: './src', from: ['./server', ...unshipped] },
+          {
+            target: ['./src/components', './src/libs', './src/services'],
+            from: './src/screens',
+          },
           { target: './server', from: ['./src', ...unshipped] },
           { target: './contract', from: ['./src', './server', ...unshipped] },
           ...serverZones,

@@ -12,10 +12,11 @@ import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
 import { useApi, usePagedApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
+import { useQueueTopicsStore } from '../../libs/stores/queue-topics.store';
 import type { ScreenProps } from '../../types/navigation.types';
 import QueueFilters from './QueueFilters';
 import QueueRow from './QueueRow';
-import { useTakeNext, useTopics } from './useTakeNext';
+import { useTakeNext } from './useTakeNext';
 
 const figureOf = (
   value: number | null | undefined,
@@ -29,11 +30,11 @@ const QueueScreen: React.FC<ScreenProps<'AgentQueue'>> = ({ navigation }) => {
     view: 'unassigned',
     status: 'open',
   });
-  const filter = { ...list, ...useTopics() };
+  const filter = { ...list, ...useQueueTopicsStore() };
   const change = (changes: Partial<QueueFilter>): void => {
     const { view, status, category, language } = { ...filter, ...changes };
     setList({ view, status });
-    useTopics.setState({ category, language });
+    useQueueTopicsStore.setState({ category, language });
   };
   // A ticket falls overdue without any event.
   const desk = useApi(agentRoutes.desk, {}, { refetchEverySeconds: 60 }).data;

@@ -3,8 +3,8 @@ import { chatRoutes } from '../../../contract/chat/routes';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { usePagedApi } from '../../libs/hooks/useApi';
+import { BLOCK_READS } from '../../libs/live/chat.live';
 import MemberRow from './MemberRow';
-import { BLOCKING_OUTDATES } from './outdated-reads';
 
 const BlockedMembersScreen: React.FC = () => {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ const BlockedMembersScreen: React.FC = () => {
             lift={{
               label: t('chat.unblock'),
               route: chatRoutes.unblock,
-              refreshes: BLOCKING_OUTDATES,
+              refreshes: BLOCK_READS,
             }}
           />
         )}

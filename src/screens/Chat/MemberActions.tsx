@@ -8,9 +8,9 @@ import {
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import { useAction } from '../../libs/hooks/useAction';
+import { BLOCK_READS } from '../../libs/live/chat.live';
 import { toast, toastSuccess } from '../../services/toast.service';
 import ConfirmedChoice from './ConfirmedChoice';
-import { BLOCKING_OUTDATES } from './outdated-reads';
 
 interface MemberActionsProps {
   message: ChatMessage;
@@ -34,10 +34,10 @@ const MemberActions: React.FC<MemberActionsProps> = ({
     },
   });
   const unblock = useAction(chatRoutes.unblock, {
-    refreshes: BLOCKING_OUTDATES,
+    refreshes: BLOCK_READS,
   });
   const block = useAction(chatRoutes.block, {
-    refreshes: BLOCKING_OUTDATES,
+    refreshes: BLOCK_READS,
     onDone: () => {
       onBlocked(message.authorId);
       onDone();

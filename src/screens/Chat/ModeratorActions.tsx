@@ -5,8 +5,8 @@ import type { ChatMessage } from '../../../contract/chat/schemas';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import { useAction } from '../../libs/hooks/useAction';
+import { MODERATION_READS } from '../../libs/live/chat.live';
 import MuteChoice from './MuteChoice';
-import { MODERATING_OUTDATES } from './outdated-reads';
 
 interface ModeratorActionsProps {
   message: ChatMessage;
@@ -20,7 +20,7 @@ const ModeratorActions: React.FC<ModeratorActionsProps> = ({
   const { t } = useTranslation();
   const [muting, setMuting] = useState(false);
   const remove = useAction(chatRoutes.deleteMessage, {
-    refreshes: MODERATING_OUTDATES,
+    refreshes: MODERATION_READS,
     onDone,
   });
   return muting ? (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { chatRoutes } from '../../../contract/chat/routes';
 import { useAction } from '../../libs/hooks/useAction';
+import { MODERATION_READS } from '../../libs/live/chat.live';
 import { toastSuccess } from '../../services/toast.service';
 import ConfirmedChoice from './ConfirmedChoice';
-import { MODERATING_OUTDATES } from './outdated-reads';
 
 interface MuteChoiceProps {
   memberId: string;
@@ -20,7 +20,7 @@ const SPANS = [
 const MuteChoice: React.FC<MuteChoiceProps> = ({ memberId, onDone }) => {
   const { t } = useTranslation();
   const mute = useAction(chatRoutes.mute, {
-    refreshes: MODERATING_OUTDATES,
+    refreshes: MODERATION_READS,
     onDone: ({ name }) => {
       onDone();
       toastSuccess(t('chat.nowMuted', { name }));

@@ -3,8 +3,8 @@ import { chatRoutes } from '../../../contract/chat/routes';
 import PagedList from '../../components/PagedList';
 import { usePagedApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
+import { MODERATION_READS } from '../../libs/live/chat.live';
 import MemberRow from './MemberRow';
-import { MODERATING_OUTDATES } from './outdated-reads';
 
 const MutedList: React.FC = () => {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ const MutedList: React.FC = () => {
           lift={{
             label: t('chat.unmute'),
             route: chatRoutes.unmute,
-            refreshes: MODERATING_OUTDATES,
+            refreshes: MODERATION_READS,
           }}
         />
       )}

@@ -13,9 +13,9 @@ import Label from '../../components/Label';
 import Row from '../../components/Row';
 import { useAction } from '../../libs/hooks/useAction';
 import { useFormat } from '../../libs/hooks/useFormat';
+import { MODERATION_READS } from '../../libs/live/chat.live';
 import MessageSheet from './MessageSheet';
 import MuteChoice from './MuteChoice';
-import { MODERATING_OUTDATES } from './outdated-reads';
 
 interface ReportCardProps {
   message: ReportedMessage;
@@ -26,10 +26,10 @@ const ReportCard: React.FC<ReportCardProps> = ({ message }) => {
   const [muting, setMuting] = useState(false);
   const stopMuting = (): void => setMuting(false);
   const keep = useAction(chatRoutes.dismissReports, {
-    refreshes: MODERATING_OUTDATES,
+    refreshes: MODERATION_READS,
   });
   const remove = useAction(chatRoutes.deleteMessage, {
-    refreshes: MODERATING_OUTDATES,
+    refreshes: MODERATION_READS,
   });
   const input = { params: { id: message.id } };
   const button = { small: true, needsNetwork: true, style: styles.button };
