@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
+import LoadingScreen from '../../components/LoadingScreen';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
 import { useApi } from '../../libs/hooks/useApi';
 import { useServerEvent } from '../../libs/hooks/useServerEvent';
 import { refresh } from '../../services/query.service';
 import type { ScreenProps } from '../../types/navigation.types';
-import LoadingScreen from '../Support/LoadingScreen';
 import AgentComposer from './AgentComposer';
 import AgentThread from './AgentThread';
 import CountryChange from './CountryChange';

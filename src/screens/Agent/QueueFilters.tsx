@@ -9,13 +9,13 @@ import {
 } from '../../../contract/support/agent-schemas';
 import { categorySchema } from '../../../contract/support/schemas';
 import Button from '../../components/Button';
+import ChipField from '../../components/ChipField';
 import Chips from '../../components/Chips';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import SectionTitle from '../../components/SectionTitle';
 import Sheet from '../../components/Sheet';
 import { space } from '../../libs/theme';
-import ChipField from '../Support/ChipField';
 
 interface QueueFiltersProps {
   filter: QueueFilter;

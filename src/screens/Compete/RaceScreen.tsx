@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { competeRoutes } from '../../../contract/compete/routes';
 import Banner from '../../components/Banner';
-import Body from '../../components/Body';
 import EmptyState from '../../components/EmptyState';
-import Loaded from '../../components/Loaded';
+import LoadingScreen from '../../components/LoadingScreen';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import { useUnit } from '../../libs/hooks/useUnit';
@@ -24,13 +23,7 @@ const RaceScreen: React.FC<ScreenProps<'Race'>> = ({ route: { params } }) => {
   const title = t('compete.race.title');
 
   if (!race) {
-    return (
-      <Screen title={title}>
-        <Body>
-          <Loaded query={query}>{() => null}</Loaded>
-        </Body>
-      </Screen>
-    );
+    return <LoadingScreen title={title} query={query} />;
   }
 
   const { status, me } = race;

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { supportRoutes } from '../../../contract/support/routes';
 import type { TicketAbout } from '../../../contract/support/schemas';
+import LoadingScreen from '../../components/LoadingScreen';
 import { useApi } from '../../libs/hooks/useApi';
 import type { ScreenProps } from '../../types/navigation.types';
-import LoadingScreen from './LoadingScreen';
 import TicketForm from './TicketForm';
 
 interface FilledInFormProps {

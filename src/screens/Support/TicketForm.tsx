@@ -15,6 +15,7 @@ import {
 import Body from '../../components/Body';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ChipField from '../../components/ChipField';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -28,7 +29,6 @@ import {
 import { refresh, updateCached } from '../../services/query.service';
 import { toastError } from '../../services/toast.service';
 import AttemptSheet from './AttemptSheet';
-import ChipField from './ChipField';
 import FormAttachments from './FormAttachments';
 import ItemHeading from './ItemHeading';
 import { titleOfItem } from './ticket-looks';

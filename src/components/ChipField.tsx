@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/Chip';
-import Column from '../../components/Column';
-import FieldError from '../../components/FieldError';
-import Label from '../../components/Label';
-import { space } from '../../libs/theme';
-import type { ChoiceProps } from '../../types/choice.types';
+import Chip from './Chip';
+import Column from './Column';
+import FieldError from './FieldError';
+import Label from './Label';
+import { space } from '../libs/theme';
+import type { ChoiceProps } from '../types/choice.types';
 
 interface ChipFieldProps<Value> extends ChoiceProps<Value> {
   label: string;

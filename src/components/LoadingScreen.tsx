@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import Body from '../../components/Body';
-import Loaded from '../../components/Loaded';
-import Screen from '../../components/Screen';
+import Body from './Body';
+import Loaded from './Loaded';
+import Screen from './Screen';
 
 interface LoadingScreenProps {
   title: string;
