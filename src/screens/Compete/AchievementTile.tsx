@@ -10,7 +10,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Label from '../../components/Label';
 import { useAction } from '../../libs/hooks/useAction';
-import { useFormat } from '../../libs/hooks/useFormat';
+import { useGoalText } from '../../libs/hooks/useGoalText';
 import { useLanguage } from '../../libs/hooks/useLanguage';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { TOUCH_TARGET, space } from '../../libs/theme';
@@ -34,7 +34,6 @@ const AchievementTile: React.FC<AchievementTileProps> = ({ achievement }) => {
     achievement;
   const { t } = useTranslation();
   const language = useLanguage();
-  const format = useFormat();
   const unit = useUnit();
   const claim = useAction(competeRoutes.claimAchievement, {
     refreshes: [competeRoutes.achievements, accountRoutes.me],
@@ -45,16 +44,9 @@ const AchievementTile: React.FC<AchievementTileProps> = ({ achievement }) => {
       );
     },
   });
-  const figure = metric === 'lifetimeCoins' ? unit.amount : format.number;
-  const goal = t(`bonuses.goals.${metric}`, {
-    count: threshold,
-    amount: unit.worded(threshold),
-  });
+  const { goal, soFar } = useGoalText(metric, threshold, progress);
   const note = {
-    locked: t('bonuses.progress', {
-      done: figure(progress),
-      total: figure(threshold),
-    }),
+    locked: soFar,
     unlocked: t('compete.achievement.unlocked'),
     claimed: t('bonuses.claimed'),
   }[status];

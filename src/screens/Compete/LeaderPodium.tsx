@@ -12,6 +12,7 @@ import Label from '../../components/Label';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { space } from '../../libs/theme';
 import Podium from './Podium';
+import { nameOfStanding } from './standing-name';
 
 interface LeaderPodiumProps {
   board: Leaderboard;
@@ -44,9 +45,7 @@ const LeaderPodium: React.FC<LeaderPodiumProps> = ({
       <Podium
         items={items}
         renderAbove={({ name, isMe, rank }) => {
-          const shownName = isMe
-            ? t('compete.you')
-            : (name ?? t('compete.formerMember'));
+          const shownName = nameOfStanding({ name, isMe }, t);
           return (
             <>
               {rank === 1 && <Icon name="crown" size={22} tone="brand" />}

@@ -9,6 +9,7 @@ import { useColors } from '../../libs/hooks/useColors';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useUnit } from '../../libs/hooks/useUnit';
 import { radius, space } from '../../libs/theme';
+import { nameOfStanding } from './standing-name';
 
 interface StandingRowProps {
   rank: number | null;
@@ -30,9 +31,7 @@ const StandingRow: React.FC<StandingRowProps> = ({
   const { tint } = useColors();
   const format = useFormat();
   const unit = useUnit();
-  const shownName = isMe
-    ? t('compete.you')
-    : (name ?? t('compete.formerMember'));
+  const shownName = nameOfStanding({ name, isMe }, t);
   return (
     <Row accessible style={[styles.row, isMe && { backgroundColor: tint }]}>
       <Label variant="control" center style={styles.rank}>

@@ -12,8 +12,7 @@ import Label from '../../components/Label';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { useFormat } from '../../libs/hooks/useFormat';
-import { useUnit } from '../../libs/hooks/useUnit';
+import { useGoalText } from '../../libs/hooks/useGoalText';
 import { space } from '../../libs/theme';
 import type { StackParams } from '../../types/navigation.types';
 
@@ -39,14 +38,8 @@ const StepRow: React.FC<StepRowProps> = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
-  const unit = useUnit();
   const [icon, destination] = METRICS[metric];
-  const figure = metric === 'coins' ? unit.amount : format.number;
-  const goal = t(`bonuses.goals.${metric}`, {
-    count: target,
-    amount: unit.worded(target),
-  });
+  const { goal, soFar } = useGoalText(metric, target, progress);
 
   return done ? (
     <Row accessible gap="m" style={styles.row}>
@@ -73,10 +66,7 @@ const StepRow: React.FC<StepRowProps> = ({
               />
             </Column>
             <Label variant="note" tone="muted">
-              {t('bonuses.progress', {
-                done: figure(progress),
-                total: figure(target),
-              })}
+              {soFar}
             </Label>
           </Row>
         </Column>
