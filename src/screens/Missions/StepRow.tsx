@@ -14,22 +14,18 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { useGoalText } from '../../libs/hooks/useGoalText';
 import { space } from '../../libs/theme';
+import { earnTab } from '../../libs/utils/tabs.utils';
 import type { StackParams } from '../../types/navigation.types';
 
 interface StepRowProps {
   step: MissionStep;
 }
 
-const SURVEYS = { screen: 'Earn', params: { segment: 'surveys' } } as const;
-
 /** Each step's icon, and where the member goes to work on it. */
 const METRICS: Record<MissionMetric, [IconName, StackParams['Tabs']]> = {
-  surveys: ['clipboard-text-outline', SURVEYS],
-  offers: [
-    'lightning-bolt-outline',
-    { screen: 'Earn', params: { segment: 'offers' } },
-  ],
-  coins: ['hand-coin-outline', SURVEYS],
+  surveys: ['clipboard-text-outline', earnTab('surveys')],
+  offers: ['lightning-bolt-outline', earnTab('offers')],
+  coins: ['hand-coin-outline', earnTab('surveys')],
   dailyBonuses: ['fire', { screen: 'Home' }],
 };
 

@@ -19,6 +19,7 @@ import { useApi } from '../../../libs/hooks/useApi';
 import { useChoice } from '../../../libs/hooks/useChoice';
 import { useUnit } from '../../../libs/hooks/useUnit';
 import { ATTEMPT_READS } from '../../../libs/live/surveys.live';
+import { earnTab } from '../../../libs/utils/tabs.utils';
 import { callApi } from '../../../services/api.service';
 import { findListed } from '../../../services/cached-lists.service';
 import { updateCached } from '../../../services/query.service';
@@ -127,11 +128,7 @@ const AttemptScreen: React.FC<ScreenProps<'Attempt'>> = ({
           launcher={launcher}
           link={{
             label: t('surveys.seeAll'),
-            onPress: () =>
-              navigation.popTo('Tabs', {
-                screen: 'Earn',
-                params: { segment: 'surveys' },
-              }),
+            onPress: () => navigation.popTo('Tabs', earnTab('surveys')),
           }}
         />
         {!attempt.overdue && !isDisputable && (
