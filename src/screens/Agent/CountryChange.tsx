@@ -5,7 +5,8 @@ import CountrySheet from '../../components/CountrySheet';
 import Dialog from '../../components/Dialog';
 import { useApi } from '../../libs/hooks/useApi';
 import { useCountryName } from '../../libs/hooks/useCountries';
-import { suggestReply, useTicketAction } from './useTicketAction';
+import { suggestReply } from './suggest-reply';
+import { useTicketAction } from './useTicketAction';
 
 interface CountryChangeProps {
   ticketId: string;

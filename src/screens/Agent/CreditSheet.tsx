@@ -12,8 +12,9 @@ import Sheet from '../../components/Sheet';
 import { useApi } from '../../libs/hooks/useApi';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { useLanguage } from '../../libs/hooks/useLanguage';
+import { suggestReply } from './suggest-reply';
 import type { TaskProps } from './task.types';
-import { suggestReply, useTicketAction } from './useTicketAction';
+import { useTicketAction } from './useTicketAction';
 
 const CreditForm: React.FC<TaskProps & { evidence: Evidence }> = ({
   ticket: { id },

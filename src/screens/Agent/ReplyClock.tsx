@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
-import { minutesSince, roughDuration } from './waits';
+import { minutesSince, roughDuration } from './elapsed-time';
 
 interface ReplyClockProps {
   dueAt: string;

@@ -8,8 +8,9 @@ import PickerSheet from '../../components/PickerSheet';
 import { useMe } from '../../libs/hooks/useMe';
 import CreditSheet from './CreditSheet';
 import HandOverSheet from './HandOverSheet';
+import { suggestReply } from './suggest-reply';
 import type { Task } from './task.types';
-import { suggestReply, useTicketAction } from './useTicketAction';
+import { useTicketAction } from './useTicketAction';
 import WaitSheet from './WaitSheet';
 
 interface TaskSheetProps {

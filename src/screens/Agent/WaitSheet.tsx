@@ -8,8 +8,9 @@ import Label from '../../components/Label';
 import Sheet from '../../components/Sheet';
 import { useFormat } from '../../libs/hooks/useFormat';
 import { serverNow } from '../../libs/utils/server-time.utils';
+import { suggestReply } from './suggest-reply';
 import type { TaskProps } from './task.types';
-import { suggestReply, useTicketAction } from './useTicketAction';
+import { useTicketAction } from './useTicketAction';
 
 const WAITS_IN_DAYS = [1, 3, 7, 14];
 

@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { TFunction } from 'i18next';
 import type { Evidence } from '../../../contract/support/evidence';
 import type { Format } from '../../libs/utils/format.utils';
-import { minutesSince, roughDuration } from './waits';
+import { minutesSince, roughDuration } from './elapsed-time';
 
 /** One line of evidence: for the member, against them, or neither. */
 export interface Finding {
