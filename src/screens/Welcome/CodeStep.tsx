@@ -12,7 +12,7 @@ import { useFormat } from '../../libs/hooks/useFormat';
 import { useSecondsUntil } from '../../libs/hooks/useSecondsUntil';
 import { TOUCH_TARGET } from '../../libs/theme';
 import { describeError, type ApiError } from '../../libs/utils/api-error.utils';
-import { enter } from './enter';
+import { finishSignIn } from './finish-sign-in';
 
 interface ResendButtonProps {
   resendAt: string;
@@ -67,7 +67,7 @@ const CodeStep: React.FC<CodeStepProps> = ({
   const signIn = useAction(accountRoutes.signIn, {
     onDone: admission =>
       'token' in admission
-        ? enter(admission.token)
+        ? finishSignIn(admission.token)
         : onNewcomer(admission.signUpPass),
     onError: error => {
       if (error.isRefusal) {

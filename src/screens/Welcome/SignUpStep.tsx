@@ -11,7 +11,7 @@ import { space } from '../../libs/theme';
 import BirthDateField from './BirthDateField';
 import ConsentField from './ConsentField';
 import CountryField from './CountryField';
-import { enter } from './enter';
+import { finishSignIn } from './finish-sign-in';
 import type { NewcomerForm } from './sign-in-forms';
 
 interface SignUpStepProps {
@@ -32,7 +32,7 @@ const SignUpStep: React.FC<SignUpStepProps> = ({
   const showTopFields = (): void => scroller.current?.scrollTo({ y: 0 });
 
   const signUp = useAction(accountRoutes.signUp, {
-    onDone: ({ token }) => enter(token, { isNewcomer: true }),
+    onDone: ({ token }) => finishSignIn(token, { isNewcomer: true }),
     onError: ({ code, details: { field } }) => {
       if (field === 'birthDate' || field === 'country') {
         setError(field, { type: code });

@@ -16,7 +16,7 @@ import { useLanguage } from '../../libs/hooks/useLanguage';
 import { usePasskeyAction } from '../../libs/hooks/usePasskeyAction';
 import { palettes, space } from '../../libs/theme';
 import { provePasskey, supportsPasskeys } from '../../services/passkey.service';
-import { enter } from './enter';
+import { finishSignIn } from './finish-sign-in';
 import SignInFlow from './SignInFlow';
 import SupportAddress from './SupportAddress';
 import WelcomeArt from './WelcomeArt';
@@ -26,7 +26,9 @@ const WelcomeScreen: React.FC = () => {
   const language = useLanguage();
   const [sheet, setSheet] = useState<'language' | 'signIn'>();
   const close = (): void => setSheet(undefined);
-  const passkey = usePasskeyAction(async () => enter(await provePasskey()));
+  const passkey = usePasskeyAction(async () =>
+    finishSignIn(await provePasskey()),
+  );
   const hasPasskeys = supportsPasskeys();
 
   return (
