@@ -3,7 +3,7 @@ import type { Moderation, MutedMember } from '../../contract/chat/schemas';
 import { PAGE_SIZE } from '../../contract/common';
 import type { Sql, Transaction } from '../libs/database';
 
-export interface Deed {
+export interface NewModeration {
   action: Moderation['action'];
   moderatorId: string;
   memberId: string;
@@ -11,9 +11,9 @@ export interface Deed {
   minutes?: number;
 }
 
-export const insertDeed = (
+export const insertModeration = (
   tx: Transaction,
-  { action, moderatorId, memberId, messageId, minutes }: Deed,
+  { action, moderatorId, memberId, messageId, minutes }: NewModeration,
   now: Date,
 ): Promise<number> =>
   tx.run(
@@ -22,7 +22,10 @@ export const insertDeed = (
     [action, moderatorId, memberId, messageId, minutes, now],
   );
 
-export const findDeedsBefore = (sql: Sql, id: number): Promise<Moderation[]> =>
+export const findModerationsBefore = (
+  sql: Sql,
+  id: number,
+): Promise<Moderation[]> =>
   sql.rows(
     `SELECT d.id, d.action, moderator.display_name AS moderator_name,
        m.display_name AS member_name, d.minutes, d.done_at AS at
@@ -56,12 +59,12 @@ export const liftMute = (
 /** In the order of the last thing done about each member. */
 export const findMutedBefore = (
   sql: Sql,
-  deedId: number,
+  moderationId: number,
   now: Date,
 ): Promise<(MutedMember & { seq: number })[]> =>
   sql.rows(
     `SELECT m.id, m.display_name AS name, m.muted_until, latest.seq
      FROM members m, LATERAL (SELECT max(id) AS seq FROM chat_moderations WHERE member_id = m.id) latest
      WHERE m.muted_until > $2 AND latest.seq < $1 ORDER BY latest.seq DESC LIMIT ${PAGE_SIZE + 1}`,
-    [deedId, now],
+    [moderationId, now],
   );

@@ -2,7 +2,7 @@ import { chatRoutes } from '../../contract/chat/routes';
 import type { Core } from '../libs/core';
 import { handle, type Handler } from '../libs/handler';
 import { seqBefore } from '../libs/paging';
-import { findDeedsBefore, findMutedBefore } from './moderation.queries';
+import { findModerationsBefore, findMutedBefore } from './moderation.queries';
 import type { Moderator } from './moderation.service';
 import { pageById, pageBySeq } from './pages';
 import { findReportedAfter } from './reports.queries';
@@ -20,7 +20,7 @@ export const moderationHandlers = (
     findMutedBefore(db, seqBefore(query.cursor), clock.now()).then(pageBySeq),
   ),
   handle(chatRoutes.log, ({ query }) =>
-    findDeedsBefore(db, seqBefore(query.cursor)).then(pageById),
+    findModerationsBefore(db, seqBefore(query.cursor)).then(pageById),
   ),
   handle(chatRoutes.deleteMessage, async ({ tx, caller, params }) => {
     await moderator.deleteMessage(tx, caller.id, params.id);

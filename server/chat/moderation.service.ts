@@ -5,7 +5,12 @@ import type { Transaction } from '../libs/database';
 import { Refusal, orNotFound } from '../libs/refusal';
 import type { Announce } from './delivery.service';
 import { lockMessage, wipeMessage } from './messages.queries';
-import { insertDeed, liftMute, setMute, type Deed } from './moderation.queries';
+import {
+  insertModeration,
+  liftMute,
+  setMute,
+  type NewModeration,
+} from './moderation.queries';
 import { closeReports } from './reports.queries';
 
 type Act<Target> = (
@@ -31,8 +36,8 @@ export const createModerator = (
   { clock, hub }: Core,
   announce: Announce,
 ): Moderator => {
-  const record = (tx: Transaction, deed: Deed): void => {
-    tx.pipeline(insertDeed(tx, deed, clock.now()));
+  const record = (tx: Transaction, moderation: NewModeration): void => {
+    tx.pipeline(insertModeration(tx, moderation, clock.now()));
     hub.publish(tx, 'role:moderator', { type: 'moderation' });
   };
 
