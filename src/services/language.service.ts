@@ -6,7 +6,7 @@ import {
   isLanguage,
   type Language,
 } from '../../contract/languages';
-import { speak } from '../libs/i18n';
+import { loadLanguage } from '../libs/i18n';
 import { useLanguageStore } from '../libs/stores/language.store';
 import { reportPreferences } from './member.service';
 import { queryClient } from './query.service';
@@ -18,7 +18,7 @@ const PHONE_KEY = 'phone-language';
 const UNSENT_KEY = 'unsent-language';
 
 const show = async (language: Language): Promise<void> => {
-  await speak(language);
+  await loadLanguage(language);
   useLanguageStore.setState({ language });
   // These hold from the next launch; until then the root view's direction does the mirroring.
   const isRtl = directionOf(language) === 'rtl';

@@ -21,9 +21,6 @@ const RETRY_EVERY_MS = 4000;
 
 let sending = false;
 
-export const isTicketOnScreen = (id: string): boolean =>
-  isOnScreen('Ticket', id);
-
 const replaceUnsent = (key: string, ...replacements: UnsentMessage[]): void => {
   useOutboxStore.setState(({ messages }) => ({
     messages: messages.flatMap(message =>
@@ -55,7 +52,7 @@ const deliver = async (
     updateCached(supportRoutes.ticket, { params }, () => ticket);
     refresh(supportRoutes.ticket, supportRoutes.list);
     replaceUnsent(key);
-    if (ticket.id !== ticketId && isTicketOnScreen(ticketId)) {
+    if (ticket.id !== ticketId && isOnScreen('Ticket', ticketId)) {
       openDestination({ name: 'Ticket', params });
     }
     return true;

@@ -5,12 +5,12 @@ import { AccessibilityInfo, View } from 'react-native';
 import Field from '../../src/components/Field';
 import Sheet from '../../src/components/Sheet';
 import Toasts from '../../src/components/Toasts';
-import { speak } from '../../src/libs/i18n';
+import { loadLanguage } from '../../src/libs/i18n';
 import { rootNavigation } from '../../src/services/navigation.service';
 import { toastSuccess } from '../../src/services/toast.service';
 
 jest.useFakeTimers();
-beforeAll(() => speak('en'));
+beforeAll(() => loadLanguage('en'));
 
 const pass = ms => act(async () => jest.advanceTimersByTime(ms));
 afterEach(() => pass(10_000));

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { LANGUAGES } from '../../contract/languages';
-import { speak } from '../../src/libs/i18n';
+import { loadLanguage } from '../../src/libs/i18n';
 import arabic from '../../src/libs/i18n/locales/ar.json';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   [11, 'many'],
   [100, 'other'],
 ])('in Arabic, %i coins take the form "%s"', async (count, form) => {
-  await speak('ar');
+  await loadLanguage('ar');
 
   expect(t('common.coins', { count, returnDetails: true })).toMatchObject({
     exactUsedKey: `common.coins_${form}`,
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('in Portuguese, no coins are plural', async () => {
-  await speak('pt');
+  await loadLanguage('pt');
 
   expect([0, 1].map(count => t('common.coins', { count }))).toEqual([
     '0 moedas',

@@ -31,7 +31,7 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const speak = async (language: Language): Promise<void> => {
+export const loadLanguage = async (language: Language): Promise<void> => {
   const catalogue = await catalogues[language]();
   i18next.addResourceBundle(language, 'translation', catalogue.default);
   await i18next.changeLanguage(language);

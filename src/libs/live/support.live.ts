@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
 import { supportRoutes } from '../../../contract/support/routes';
-import { isTicketOnScreen } from '../../services/outbox.service';
+import { isOnScreen } from '../../services/navigation.service';
 import { createPacedRefresh, refresh } from '../../services/query.service';
 import type { Reactions } from './live.types';
 
@@ -10,7 +10,7 @@ export const supportReactions: Reactions = {
     update: () =>
       refresh(supportRoutes.ticket, supportRoutes.list, supportRoutes.unread),
     notice: ({ id, number, news, preview }) =>
-      news && !isTicketOnScreen(id)
+      news && !isOnScreen('Ticket', id)
         ? {
             title: t(`support.notices.${news}`, { number }),
             body: preview,
