@@ -19,7 +19,7 @@ test('a link that the phone cannot open is said so, and can be tried again', asy
   fireEvent.press(await screen.findByText('Castle Tiles'));
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
 
-  await screen.findByText(/link did not open/);
+  await screen.findByText(/No app on this phone/);
   await screen.findByRole('button', { name: 'Continue' });
   await settle();
   expect(Linking.openURL).toHaveBeenCalledWith(

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { offerRoutes } from '../../../contract/offers/routes';
 import { hasEnded } from '../../../contract/offers/rules';
 import type { OfferDetail } from '../../../contract/offers/schemas';
 import Button from '../../components/Button';
 import { useAction } from '../../libs/hooks/useAction';
 import { serverNow } from '../../libs/utils/server-time.utils';
-import { toast } from '../../services/toast.service';
+import { openLink } from '../../services/link.service';
 
 interface StartOfferButtonProps {
   offer: OfferDetail;
@@ -20,11 +19,7 @@ const StartOfferButton: React.FC<StartOfferButtonProps> = ({ offer }) => {
   const start = useAction(offerRoutes.click, {
     refreshes: [offerRoutes.detail, offerRoutes.list, offerRoutes.started],
     // Outside the app, because most links lead on to an app store.
-    onDone: ({ url }) =>
-      navigation.isFocused() &&
-      Linking.openURL(url).catch(() =>
-        toast({ kind: 'error', title: t('offers.linkFailed') }),
-      ),
+    onDone: ({ url }) => navigation.isFocused() && openLink(url),
   });
 
   const nothingLeft = click?.progress.every(step => step.status !== 'todo');
