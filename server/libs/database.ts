@@ -87,8 +87,8 @@ export const openDatabase = (
     idleTimeoutMillis: 600_000,
     pipeline: true,
     // On large tables a short statement can look costly, and would be compiled at every run.
-    // PgBouncer refuses this as a startup option.
-    onConnect: client => client.query('SET jit = off'),
+    // PgBouncer refuses these as startup options.
+    onConnect: client => client.query("SET jit = off; SET TIME ZONE 'UTC'"),
     types: columnTypes,
   });
   // Without a listener on both, a dropped connection would end the process.

@@ -1,15 +1,17 @@
 import pg from 'pg';
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp: (text: string) => Date =
-  pg.types.getTypeParser(TIMESTAMPTZ);
+
+/** From `2027-01-07 22:00:00.12+00`, since every connection is set to UTC. Going through a Date slows every list. */
+const toIsoText = (text: string): string => {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+};
 
 export const columnTypes = new pg.TypeOverrides();
 columnTypes.setTypeParser(INT8, Number);
 columnTypes.setTypeParser(DATE, String);
-columnTypes.setTypeParser(TIMESTAMPTZ, text =>
-  parseTimestamp(text).toISOString(),
-);
+columnTypes.setTypeParser(TIMESTAMPTZ, toIsoText);
 
 interface Shape {
   keys: string[];
