@@ -98,6 +98,10 @@ export const lockMember = (tx: Transaction, id: string): Promise<Member> =>
     [id],
   );
 
+/** The same lock, for a caller that needs nothing from the row. */
+export const takeMemberLock = (tx: Transaction, id: string): Promise<number> =>
+  tx.run('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [id]);
+
 export const findMemberByEmail = (
   sql: Sql,
   email: string,

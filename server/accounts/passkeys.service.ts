@@ -13,7 +13,7 @@ import type { RouteRequest, RouteResponse } from '../../contract/route';
 import type { Core } from '../libs/core';
 import type { Sql, Transaction } from '../libs/database';
 import { Refusal } from '../libs/refusal';
-import { getMember, lockMember } from './members.queries';
+import { getMember, takeMemberLock } from './members.queries';
 import {
   deleteChallenge,
   findCredentialIds,
@@ -99,7 +99,7 @@ export const createPasskeys = (
     add: async (tx, memberId, { challenge, credential, deviceName }) => {
       const now = clock.now();
       const [, , wasAsked] = await Promise.all([
-        lockMember(tx, memberId),
+        takeMemberLock(tx, memberId),
         checkRoom(tx, memberId),
         deleteChallenge(tx, challenge, memberId, now),
       ]);

@@ -93,7 +93,7 @@ export const createSessions = ({
       throw new Refusal('signed_out');
     }
     return {
-      caller: { ...caller, tokenExpiresAt: claims.exp * 1000 },
+      caller: { tokenExpiresAt: claims.exp * 1000, ...caller },
       checkedAt,
     };
   };

@@ -38,7 +38,7 @@ export const observeRequests = (
         route: String((request as Request).route?.path ?? 'none'),
         status: response.statusCode,
       };
-      log.debug({ ...labels, seconds: stopTimer(labels) }, 'Request');
+      log.debug({ seconds: stopTimer(labels), ...labels }, 'Request');
     });
     answer(request, response);
   };

@@ -98,8 +98,8 @@ export const listStartedOffers = async (
     clicks,
     click => click.seq,
     click => ({
-      ...presentOffer(click, member.language),
       click: presentClick(click),
+      ...presentOffer(click, member.language),
     }),
   );
 };

@@ -97,9 +97,9 @@ export const savedRepliesFor = (
   const builtIn = BUILT_IN.filter(
     ({ id }) => !configured.some(reply => reply.id === id),
   ).map(reply => ({
-    ...reply,
     title: templateOf(agent.language, `support.saved.${reply.id}.title`),
     body: templateOf(language, `support.saved.${reply.id}.body`),
+    ...reply,
   }));
   return [...configured, ...builtIn].map(reply => ({
     ...reply,

@@ -8,7 +8,7 @@ import {
   type SurveyPay,
 } from '../../../contract/surveys/schemas';
 import { deviceIdOf } from '../../accounts/devices.queries';
-import { lockMember } from '../../accounts/members.queries';
+import { takeMemberLock } from '../../accounts/members.queries';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
 import { Refusal, orNotFound } from '../../libs/refusal';
@@ -126,10 +126,8 @@ export const createAttempts = (
     start: async write => {
       const { tx, caller, client, params } = write;
       // Statements run in order, so the member is read under the lock.
-      const [, member] = await Promise.all([
-        lockMember(tx, caller.id),
-        respondents.loadIn(tx, caller, client.deviceKind),
-      ]);
+      tx.pipeline(takeMemberLock(tx, caller.id));
+      const member = await respondents.loadIn(tx, caller, client.deviceKind);
       const earlier =
         member.tried.has(params.id) &&
         (await findAttemptAtSurvey(tx, caller.id, params.id));
@@ -145,7 +143,6 @@ export const createAttempts = (
       }
       const { survey } = match.listing;
       const attempt = await insert(tx, {
-        ...toCard(match, match.partner),
         memberId: caller.id,
         surveyId: survey.id,
         partnerId: survey.partnerId,
@@ -153,6 +150,7 @@ export const createAttempts = (
         exclusionGroup: survey.exclusionGroup,
         url: survey.url,
         questions: traitsOf(survey.qualifications.concat(...survey.fullQuotas)),
+        ...toCard(match, match.partner),
       });
       return open(write, member.facts, attempt);
     },
