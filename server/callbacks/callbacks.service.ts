@@ -17,7 +17,7 @@ interface ReceivedCall {
 /** Resolves once the call, and whatever it credited, is committed. */
 export type TakeCall = (call: ReceivedCall) => Promise<Verdict>;
 
-const MAX_BATCH = 20;
+const MAX_BATCH = 16;
 const BATCHES_AT_ONCE = 3;
 
 /** Credits the calls that may be credited, and adds what became of each. */

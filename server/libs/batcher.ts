@@ -6,8 +6,6 @@ interface Waiting<Item, Result> {
   reject(error: unknown): void;
 }
 
-const WELL_FILLED = 12;
-
 /**
  * Group commit: items that arrive while one batch is being written share the
  * next. A lone item waits for nothing. `work` returns a result for each item.
@@ -32,26 +30,25 @@ export const createBatcher = <Item, Result>(
     }
   };
 
+  // A batch beside others is worth its overhead only when it is full.
+  const isDue = (others: number): boolean =>
+    others < maxAtOnce && queue.length >= (others > 0 ? maxSize : 1);
+
   const drain = async (): Promise<void> => {
     running += 1;
-    do {
-      // Lets in everything that this turn of the event loop brings.
+    // Each wait lets in everything that this turn of the event loop brings.
+    await nextTurn();
+    while (isDue(running - 1)) {
+      await settle(queue.splice(0, maxSize));
       await nextTurn();
-      if (queue.length > 0) {
-        await settle(queue.splice(0, maxSize));
-      }
-    } while (queue.length > 0);
+    }
     running -= 1;
   };
 
   return item =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      // Another batch beside the first is worth its overhead only when it is well filled.
-      if (
-        running === 0 ||
-        (running < maxAtOnce && queue.length >= WELL_FILLED)
-      ) {
+      if (isDue(running)) {
         drain();
       }
     });
