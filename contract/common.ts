@@ -30,7 +30,10 @@ export const typedText = (max: number, min: number = 1): z.ZodString =>
     .trim()
     .min(min)
     .check(({ value, issues }) => {
-      if (value.length > max * 2 || countCharacters(value) > max) {
+      if (
+        value.length > max &&
+        (value.length > max * 2 || countCharacters(value) > max)
+      ) {
         issues.push({
           code: 'too_big',
           origin: 'string',

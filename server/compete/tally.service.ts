@@ -46,9 +46,16 @@ const DELAY_MS = 1000;
 const leaderboardMoves = (changes: ScoreChange[], now: Date): ScoreMove[] =>
   periodSchema.options.flatMap(period => {
     const current = boardAt(period, now).key;
+    // Calls that were settled together share their instant.
+    const boards = new Map(
+      [...new Set(changes.map(change => change.confirmedAt))].map(at => [
+        at,
+        at && boardAt(period, new Date(at)).key,
+      ]),
+    );
     const moves = new Map<string, ScoreMove>();
     for (const { memberId, coins, confirmedAt } of changes) {
-      const board = confirmedAt && boardAt(period, new Date(confirmedAt)).key;
+      const board = boards.get(confirmedAt);
       // The reversal of an older reward takes nothing from this day or week.
       if (board && board >= current) {
         const earlier = moves.get(board + memberId);

@@ -15,12 +15,14 @@ export interface Ledger {
   /** Adds one confirmed entry. For a debit, lock the member and check the balance first. */
   post(tx: Transaction, posting: Posting): Promise<Entry>;
   /** Locks the wallets, lets `work` change them, then saves and announces what it did. */
-  withBook<Result>(
+  withBook<Result, Read = undefined>(
     tx: Transaction,
     memberIds: string[],
-    work: (book: Book) => Result | Promise<Result>,
+    work: (book: Book, read: Read) => Result | Promise<Result>,
+    /** Sent with the lock and run under it. `work` is given its result. */
+    read?: () => Promise<Read>,
   ): Promise<Result>;
-  /** Heard with the saved book, its wallets still locked. One book may hold many members' changes. */
+  /** Heard with the saved book, its wallets still locked. One book may hold many members' changes. Only one listener may move coins. */
   saved: Signal<Book>;
 }
 
@@ -46,12 +48,18 @@ export const createLedger = ({ clock, hub }: Core): Ledger => {
     await saved.emit(tx, book);
   };
 
-  const withBook: Ledger['withBook'] = async (tx, memberIds, work) => {
-    const book = new Book(
-      await lockWallets(tx, memberIds),
-      clock.now().toISOString(),
-    );
-    const result = await work(book);
+  const withBook = async <Result, Read>(
+    tx: Transaction,
+    memberIds: string[],
+    work: (book: Book, read: Read) => Result | Promise<Result>,
+    read?: () => Promise<Read>,
+  ): Promise<Result> => {
+    const [wallets, found] = await Promise.all([
+      lockWallets(tx, memberIds),
+      read && tx.alongside(read()),
+    ]);
+    const book = new Book(wallets, clock.now().toISOString());
+    const result = await work(book, found as Read);
     if (book.changes.length > 0) {
       await save(tx, book);
     }

@@ -16,7 +16,11 @@ import {
   savePartnerTransactions,
 } from './rewards.queries';
 import { countScreenOutsToday } from './screen-outs.service';
-import { loadRewards, paidElsewhere } from './stray-reports';
+import {
+  loadRewards,
+  paidElsewhere,
+  type EntriesByReward,
+} from './stray-reports';
 
 /** A verified call from a partner. */
 export interface RewardCall extends PartnerWord {
@@ -48,7 +52,7 @@ export interface RewardOutcome {
 export interface RewardSubject {
   /** Finds each call's attempt or step. Runs before the wallets are locked, so it must lock no row. */
   match(sql: Sql, calls: RewardCall[]): Promise<Map<RewardCall, RewardMatch>>;
-  /** Hears the calls that changed something, in order, with their wallets locked. */
+  /** Hears the calls that changed something, in order, with their wallets locked and their entries still being saved. */
   record(tx: Transaction, outcomes: RewardOutcome[]): Promise<void>;
 }
 
@@ -127,10 +131,9 @@ export const createRewards = (
     tx: Transaction,
     book: Book,
     matched: Matched[],
+    rewards: EntriesByReward,
   ): Promise<RewardOutcome[]> => {
     const limits = config.get(limitsSection);
-    const keys = matched.map(({ transaction }) => transaction.rewardKey);
-    const rewards = await loadRewards(tx, keys, keys.filter(isStray));
     for (const { transaction } of matched) {
       if (transaction.memberId && !book.has(transaction.memberId)) {
         transaction.memberId = null;
@@ -179,22 +182,10 @@ export const createRewards = (
     });
   };
 
-  return async (tx, calls) => {
-    const matched = await matchAll(tx, calls);
-    const transactions = [
-      ...new Set(matched.map(({ transaction }) => transaction)),
-    ];
-    const memberIds = transactions.flatMap(({ memberId }) => memberId ?? []);
-    const outcomes = await ledger.withBook(tx, memberIds, book =>
-      applyAll(tx, book, matched),
-    );
-    tx.pipeline(
-      savePartnerTransactions(
-        tx,
-        transactions.filter(({ status }) => status),
-      ),
-    );
-
+  const tellSubjects = async (
+    tx: Transaction,
+    outcomes: RewardOutcome[],
+  ): Promise<void> => {
     for (const [kind, subject] of Object.entries(subjects)) {
       const own = outcomes.filter(
         ({ verdict, transaction }) =>
@@ -206,6 +197,31 @@ export const createRewards = (
         await subject.record(tx, own);
       }
     }
+  };
+
+  return async (tx, calls) => {
+    const matched = await matchAll(tx, calls);
+    const transactions = [
+      ...new Set(matched.map(({ transaction }) => transaction)),
+    ];
+    const memberIds = transactions.flatMap(({ memberId }) => memberId ?? []);
+    const keys = transactions.map(({ rewardKey }) => rewardKey);
+    const outcomes = await ledger.withBook(
+      tx,
+      memberIds,
+      async (book, rewards: EntriesByReward) => {
+        const applied = await applyAll(tx, book, matched, rewards);
+        tx.alongside(tellSubjects(tx, applied));
+        return applied;
+      },
+      () => loadRewards(tx, keys, keys.filter(isStray)),
+    );
+    tx.pipeline(
+      savePartnerTransactions(
+        tx,
+        transactions.filter(({ status }) => status),
+      ),
+    );
     return outcomes;
   };
 };

@@ -21,6 +21,8 @@ export interface Transaction extends Sql {
   afterCommit(action: () => void): void;
   /** Saves the wait for a single statement whose result is not needed. If it fails, so does the commit. */
   pipeline(statement: Promise<unknown>): void;
+  /** For work of several statements that shares round trips with other work. The transaction ends only after it. */
+  alongside<Result>(task: Promise<Result>): Promise<Result>;
 }
 
 export interface Database extends Sql {
@@ -116,20 +118,29 @@ export const openDatabase = (
       const failures: unknown[] = [];
       const pipeline = (statement: Promise<unknown>): unknown =>
         statement.catch(error => failures.push(error));
+      const tasks: Promise<unknown>[] = [];
+      const alongside: Transaction['alongside'] = task => {
+        tasks.push(task);
+        pipeline(task);
+        return task;
+      };
       const result = await withClient(async execute => {
         pipeline(execute('BEGIN'));
         try {
           const value = await work({
             afterCommit: action => actions.push(action),
             pipeline,
+            alongside,
             ...sqlOver(execute),
           });
+          await Promise.all(tasks);
           // PostgreSQL answers COMMIT with ROLLBACK if any statement has failed.
           if ((await execute('COMMIT')).command !== 'COMMIT') {
             throw new Error('The transaction was rolled back');
           }
           return value;
         } catch (error) {
+          await Promise.allSettled(tasks);
           await execute('ROLLBACK').catch(noteLoss);
           throw failures[0] ?? error;
         }

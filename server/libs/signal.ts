@@ -7,6 +7,7 @@ type Listener<Payload> = (
 
 /** Lets a higher subject act inside a lower one's transaction, without being imported by it. */
 export interface Signal<Payload> {
+  /** Listeners run side by side, so no two may change the same rows. */
   listen(listener: Listener<Payload>): void;
   emit(tx: Transaction, payload: Payload): Promise<void>;
 }
@@ -16,9 +17,9 @@ export const createSignal = <Payload>(): Signal<Payload> => {
   return {
     listen: listener => listeners.push(listener),
     emit: async (tx, payload) => {
-      for (const listener of listeners) {
-        await listener(tx, payload);
-      }
+      await Promise.all(
+        listeners.map(listener => tx.alongside(listener(tx, payload))),
+      );
     },
   };
 };

@@ -33,6 +33,7 @@ export const memberIdOf = (
 ): string | null =>
   alias && /^[0-9a-f]{32}$/i.test(alias)
     ? decipherFor(vault.keyFor(`alias:${partnerId}`))
-        .update(alias, 'hex', 'hex')
+        .update(Buffer.from(alias, 'hex'))
+        .toString('hex')
         .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-')
     : null;

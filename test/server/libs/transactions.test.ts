@@ -23,3 +23,28 @@ test('a pipelined statement that fails takes its transaction with it, under its 
   await insertAll(['a', 'b']);
   expect(announced).toBe(true);
 });
+
+test('work alongside commits with its transaction, or not at all', async () => {
+  const { db } = server.core;
+  const run = (name, { inTask = () => {}, inMain = () => {} }) =>
+    db.transaction(async tx => {
+      tx.alongside(
+        tx
+          .run('SELECT 1')
+          .then(() => tx.run(INSERT, [name]))
+          .then(inTask),
+      );
+      inMain();
+    });
+  const fail = () => {
+    throw new Error('refused');
+  };
+
+  await run('side-kept', {});
+  await expect(run('side-a', { inTask: fail })).rejects.toThrow('refused');
+  await expect(run('side-b', { inMain: fail })).rejects.toThrow('refused');
+
+  expect(
+    await db.rows("SELECT name FROM config_sections WHERE name LIKE 'side-%'"),
+  ).toEqual([{ name: 'side-kept' }]);
+});
