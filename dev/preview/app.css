@@ -34,3 +34,9 @@ div:has(+ input[role='switch']) {
 [aria-modal] [aria-label]:empty {
   outline: none;
 }
+
+/* Weight comes with the font's name, but axe needs to know which text is bold. */
+[style*='-Bold'] {
+  font-weight: bold !important;
+  font-synthesis: none;
+}
