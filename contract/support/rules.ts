@@ -47,6 +47,9 @@ export const isReplyVariable = (name: string): name is ReplyVariable =>
 export const placeholdersIn = (text: string): string[] =>
   Array.from(text.matchAll(PLACEHOLDER), ([, name = '']) => name);
 
+export const withBlanks = (text: string): string =>
+  text.replace(PLACEHOLDER, '____');
+
 /** A variable with no value stays in place, for the agent to replace. */
 export const fillReply = (text: string, values: ReplyValues): string =>
   text.replace(

@@ -29,7 +29,7 @@ const Field: React.FC<FieldProps> = ({
   const colors = useColors();
   const appDirection = useDirection();
   const [focused, setFocused] = useState(false);
-  const restingEdge = focused ? colors.brand : colors.card;
+  const restingEdge = focused ? colors.brand : colors.track;
   return (
     <Column gap="xs">
       <Label variant="note" weight="semibold">

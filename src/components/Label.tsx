@@ -24,7 +24,7 @@ export interface LabelProps extends TextProps {
 }
 
 /** iOS shrinks fitted text to nothing when its frame is rounded a hair below its line. */
-const LINE_SLACK = 0.05;
+const LINE_SLACK = Platform.OS === 'ios' ? 0.05 : 0;
 
 const ONE_WORD = /^[a-zà-žа-яё]+$/i;
 const LETTERS_THAT_FIT_ANYWHERE = 9;

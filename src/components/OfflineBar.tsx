@@ -22,9 +22,9 @@ const OfflineBar: React.FC = () => {
   }
   const updatedAt = cachedAt(accountRoutes.me, {});
   return (
-    <Row role="status" style={[styles.bar, { backgroundColor: colors.button }]}>
-      <Icon name="cloud-off-outline" size={16} tone="onButton" />
-      <Label variant="note" weight="medium" tone="onButton">
+    <Row role="status" style={[styles.bar, { backgroundColor: colors.ink }]}>
+      <Icon name="cloud-off-outline" size={16} tone="white" />
+      <Label variant="note" weight="medium" tone="white">
         {updatedAt
           ? t('common.offlineSince', {
               moment: format.momentInSentence(new Date(updatedAt)),

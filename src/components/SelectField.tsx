@@ -27,7 +27,7 @@ const SelectField: React.FC<SelectFieldProps> = ({
   error,
   onPress,
 }) => {
-  const { card, bad } = useColors();
+  const { card, track, bad } = useColors();
   return (
     <Column gap="xs">
       <Label variant="note" weight="semibold">
@@ -38,7 +38,7 @@ const SelectField: React.FC<SelectFieldProps> = ({
         onPress={() => onPress()}
         style={[
           styles.box,
-          { backgroundColor: card, borderColor: error ? bad : card },
+          { backgroundColor: card, borderColor: error ? bad : track },
         ]}
       >
         <Label

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { agentRoutes } from '../../../contract/support/agent-routes';
+import { withBlanks } from '../../../contract/support/rules';
 import Card from '../../components/Card';
 import Label from '../../components/Label';
 import Loaded from '../../components/Loaded';
@@ -35,7 +36,7 @@ const SavedRepliesSheet: React.FC<SavedRepliesSheetProps> = ({
             >
               <Label variant="control">{title}</Label>
               <Label variant="note" tone="muted" numberOfLines={3} ownDirection>
-                {body}
+                {withBlanks(body)}
               </Label>
             </Card>
           ))
