@@ -4,6 +4,7 @@ import { checkCountry } from '../accounts/countries';
 import { getMember } from '../accounts/members.queries';
 import { changeMember } from '../accounts/members.service';
 import type { Sessions } from '../accounts/sessions.service';
+import { daysFrom } from '../libs/calendar';
 import type { Caller } from '../libs/caller';
 import { Refusal, orNotFound } from '../libs/refusal';
 import type { Payouts } from '../payouts';
@@ -11,7 +12,6 @@ import { listAgents } from './queue.queries';
 import { endHold } from './signals.service';
 import type { TicketEdit } from './ticket-edit';
 import { mailReply } from './ticket-mail';
-import { daysFrom } from './ticket-state';
 
 const checkSeen = (
   { ticket }: TicketEdit,

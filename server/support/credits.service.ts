@@ -4,13 +4,14 @@ import { creditFault } from '../../contract/support/rules';
 import type { Ledger } from '../ledger/ledger.service';
 import { unpaidPartOf } from '../ledger/reward-cap';
 import { loadRewards, paidElsewhere } from '../ledger/stray-reports';
+import { daysFrom } from '../libs/calendar';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
 import { limitsSection } from '../libs/limits';
 import { Refusal } from '../libs/refusal';
 import { sumCreditsOfAgent } from './credits.queries';
 import type { TicketEdit } from './ticket-edit';
-import { daysFrom, type TicketState } from './ticket-state';
+import { type TicketState } from './ticket-state';
 
 /** A ticket with no reward behind it is capped under a key of its own. */
 const rewardKeyOf = ({ id, itemKey, rewardCoins }: TicketState): string =>

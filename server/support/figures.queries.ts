@@ -1,6 +1,6 @@
 import type { Desk } from '../../contract/support/agent-schemas';
+import { daysFrom } from '../libs/calendar';
 import type { Sql } from '../libs/database';
-import { daysFrom } from './ticket-state';
 
 const RECENT_DAYS = 30;
 const RECENT_TICKETS = 200;

@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns';
+import { daysFrom } from '../libs/calendar';
 import type { Core } from '../libs/core';
 import type { Job } from '../libs/jobs';
 import { limitsSection } from '../libs/limits';
 import { lockDueTickets, type Sweep } from './sweeps.queries';
 import { TicketEdit } from './ticket-edit';
 import { mailReminder } from './ticket-mail';
-import { daysFrom } from './ticket-state';
 
 const IDLE_ASSIGNMENT_HOURS = 4;
 

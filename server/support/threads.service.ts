@@ -1,6 +1,7 @@
 import type { Page } from '../../contract/common';
 import type { AgentTicket } from '../../contract/support/agent-schemas';
 import type { Ticket, TicketSummary } from '../../contract/support/schemas';
+import { daysFrom } from '../libs/calendar';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
@@ -13,7 +14,7 @@ import {
   findMemberThread,
   listMemberTickets,
 } from './threads.queries';
-import { daysFrom, type TicketState } from './ticket-state';
+import { type TicketState } from './ticket-state';
 import { findTicket } from './tickets.queries';
 
 /** On their own ticket an agent is a member, and must not see its notes or work it. */

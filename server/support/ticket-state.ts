@@ -97,7 +97,3 @@ export const moveTo = (
   ticket.statusAt = now;
   ticket.reminded = false;
 };
-
-/** In whole periods of 24 hours, whatever the server's time zone. */
-export const daysFrom = (instant: string | Date, days: number): string =>
-  new Date(new Date(instant).getTime() + days * 86_400_000).toISOString();

@@ -1,5 +1,6 @@
 import { canReopen } from '../../contract/support/rules';
 import type { NewTicket, Ticket } from '../../contract/support/schemas';
+import { daysFrom } from '../libs/calendar';
 import type { Caller } from '../libs/caller';
 import type { Core } from '../libs/core';
 import type { Transaction } from '../libs/database';
@@ -7,7 +8,7 @@ import { Refusal, orNotFound } from '../libs/refusal';
 import type { FindLink } from './links.service';
 import { readMemberThread } from './threads.service';
 import { TicketEdit } from './ticket-edit';
-import { daysFrom, type TicketStart, type TicketState } from './ticket-state';
+import { type TicketStart, type TicketState } from './ticket-state';
 import {
   countMemberTickets,
   findFollower,
