@@ -40,7 +40,6 @@ export const attemptSchema = shownSurveySchema.extend({
   dueAt: instantSchema.nullable(),
   /** The partner's latest word. */
   partnerStatus: partnerStatusSchema.nullable(),
-  partnerStatusAt: instantSchema.nullable(),
   /** Confirmed coins from the partner, support or a screen-out; cashback apart. */
   paidCoins: z.int(),
   paidBySupport: z.boolean(),

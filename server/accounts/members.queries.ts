@@ -20,7 +20,6 @@ export interface Member extends NewMember, WalletTotals {
   timeZoneChangedAt: string | null;
   previousTimeZone: string | null;
   displayUnit: DisplayUnit;
-  confirmedSurveys: number;
   streakDays: number;
   lastDailyClaim: string | null;
   mutedUntil: string | null;
@@ -42,7 +41,7 @@ export type MemberChanges = Partial<
 
 export const MEMBER_COLUMNS = `id, email, birth_date, display_name, role, country, language, survey_languages,
   time_zone, time_zone_changed_at, previous_time_zone, display_unit, confirmed_coins,
-  pending_coins, lifetime_coins, confirmed_surveys, wallet_version, streak_days,
+  pending_coins, lifetime_coins, wallet_version, streak_days,
   last_daily_claim, muted_until, created_at, deletion_requested_at`;
 
 /** Returns nothing when the address already has an account. */

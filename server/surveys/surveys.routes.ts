@@ -3,7 +3,6 @@ import { surveyRoutes as routes } from '../../contract/surveys/routes';
 import type { Core } from '../libs/core';
 import { handle, handlePrepared, type Handler } from '../libs/handler';
 import type { Attempts } from './attempts/attempts.service';
-import { listAttempts } from './attempts/evidence.service';
 import type { Matcher } from './matching/matching.service';
 import {
   deleteAnswers,
@@ -17,7 +16,7 @@ import type { Respondents } from './profile/respondents.service';
 const done = (): Record<string, never> => ({});
 
 export const surveyHandlers = (
-  { db, clock }: Core,
+  { clock }: Core,
   respondents: Respondents,
   matcher: Matcher,
   attempts: Attempts,
@@ -54,7 +53,7 @@ export const surveyHandlers = (
   handle(routes.finish, attempts.finish),
   handle(routes.rate, request => attempts.rate(request, request.body.stars)),
   handle(routes.attempts, ({ caller, query }) =>
-    listAttempts(db, caller.id, clock.now(), query.cursor),
+    attempts.list(caller.id, query.cursor),
   ),
   handle(routes.attempt, ({ caller, params }) =>
     attempts.get(caller.id, params.id),

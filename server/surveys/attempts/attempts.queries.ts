@@ -28,12 +28,12 @@ export interface Progress extends Pick<
   | 'finishedBy'
   | 'dueAt'
   | 'partnerStatus'
-  | 'partnerStatusAt'
   | 'rating'
 > {
   memberId: string;
   partnerId: string;
   openedAt: string | null;
+  partnerStatusAt: string | null;
   /** The partner's transaction that gave the latest word. */
   transactionRef: string | null;
 }
@@ -112,13 +112,12 @@ export const findAttemptAtSurvey = (
 export const findAttemptsWithFigures = (
   sql: Sql,
   ids: string[],
-  references: string[],
 ): Promise<(AttemptRow & { figures: Measured | null })[]> =>
   sql.rows(
     `SELECT ${COLUMNS}, pay.*,
        (SELECT figures FROM survey_figures f WHERE f.survey_id = a.survey_id)
-     FROM ${WITH_PAY} WHERE a.id = ANY ($1) OR a.reference = ANY ($2)`,
-    [ids, references],
+     FROM ${WITH_PAY} WHERE a.id = ANY ($1)`,
+    [ids],
   );
 
 export const findAttemptsBefore = (

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { subDays } from 'date-fns';
+import type { Page } from '../../../contract/common';
 import { finishPath, type Attempt } from '../../../contract/surveys/attempts';
 import { traitsOf, type Facts } from '../../../contract/surveys/matching';
 import {
@@ -11,6 +12,7 @@ import { deviceIdOf } from '../../accounts/devices.queries';
 import { takeMemberLock } from '../../accounts/members.queries';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
+import { seqBefore, toPage } from '../../libs/paging';
 import { Refusal, orNotFound } from '../../libs/refusal';
 import { entryLink } from '../../partners/entry-link';
 import { findPartner } from '../../partners/partners.config';
@@ -20,6 +22,7 @@ import type { Respondents } from '../profile/respondents.service';
 import { toPartnerAnswers } from '../supply/question-map';
 import {
   findAttemptAtSurvey,
+  findAttemptsBefore,
   findLatestUnfinished,
   findOwnAttempt,
   insertAttempt,
@@ -43,6 +46,8 @@ export interface Attempts {
   leave(write: Write): Promise<Attempt>;
   finish(write: Write): Promise<Attempt>;
   rate(write: Write, stars: number): Promise<Attempt>;
+  /** Newest first. */
+  list(memberId: string, cursor?: string): Promise<Page<Attempt>>;
   get(memberId: string, id: string): Promise<Attempt>;
   latestUnfinished(memberId: string): Promise<Attempt | null>;
   payOf(memberId: string): Promise<SurveyPay>;
@@ -166,6 +171,13 @@ export const createAttempts = (
         }
         return { ...attempt, rating };
       }).then(present),
+    list: async (memberId, cursor) =>
+      toPage(
+        await findAttemptsBefore(db, memberId, seqBefore(cursor)),
+        row => row.seq,
+        present,
+      ),
+
     get: async (memberId, id) =>
       present(orNotFound(await findOwnAttempt(db, memberId, id))),
     latestUnfinished: async memberId => {

@@ -1,13 +1,8 @@
-import { idSchema, type Page } from '../../../contract/common';
+import { idSchema } from '../../../contract/common';
 import type { Attempt } from '../../../contract/surveys/attempts';
 import { typicalMinutesOf } from '../../../contract/surveys/ranking';
 import type { Sql } from '../../libs/database';
-import { seqBefore, toPage } from '../../libs/paging';
-import {
-  REWARD_KEY_PREFIX,
-  findAttemptsBefore,
-  findAttemptsWithFigures,
-} from './attempts.queries';
+import { REWARD_KEY_PREFIX, findAttemptsWithFigures } from './attempts.queries';
 import { presentAttempt } from './present-attempt';
 
 /** An attempt as support sees it. */
@@ -21,16 +16,15 @@ export interface AttemptEvidence extends Attempt {
   typicalMinutes: number;
 }
 
-/** Takes any text, and leaves out what is no attempt's id or reference. Whose it is, is the caller's to check. */
+/** Takes any text, and leaves out what is no attempt's id. Whose it is, is the caller's to check. */
 export const findAttemptEvidence = async (
   sql: Sql,
-  idsOrReferences: string[],
+  ids: string[],
   now: Date,
 ): Promise<AttemptEvidence[]> => {
   const rows = await findAttemptsWithFigures(
     sql,
-    idsOrReferences.flatMap(text => idSchema.safeParse(text).data ?? []),
-    idsOrReferences.map(text => text.trim().toUpperCase()),
+    ids.flatMap(text => idSchema.safeParse(text).data ?? []),
   );
   return rows.map(row => ({
     ...presentAttempt(row, now),
@@ -42,16 +36,3 @@ export const findAttemptEvidence = async (
       (row.figures && typicalMinutesOf(row.figures)) ?? row.minutes,
   }));
 };
-
-/** A member's attempts, newest first. */
-export const listAttempts = async (
-  sql: Sql,
-  memberId: string,
-  now: Date,
-  cursor?: string,
-): Promise<Page<Attempt>> =>
-  toPage(
-    await findAttemptsBefore(sql, memberId, seqBefore(cursor)),
-    row => row.seq,
-    row => presentAttempt(row, now),
-  );

@@ -23,7 +23,6 @@ export const presentAttempt = (row: AttemptRow, now: Date): Attempt => ({
   finishedBy: row.finishedBy,
   dueAt: row.dueAt,
   partnerStatus: row.partnerStatus,
-  partnerStatusAt: row.partnerStatusAt,
   paidCoins: row.paidCoins,
   paidBySupport: row.paidBySupport,
   overdue:

@@ -71,10 +71,9 @@ describe('an attempt', () => {
     expect(await outcomeFor(member, attempt)).toBe('overdue');
 
     const { db } = server.core;
-    const { reference } = await attemptOf(member, attempt);
     const [evidence] = await findAttemptEvidence(
       db,
-      [reference.toLowerCase(), 'junk'],
+      [attempt.id, 'junk'],
       server.clock.now(),
     );
     expect(evidence).toMatchObject({
