@@ -1,4 +1,4 @@
-import { strayPrefixOf } from '../ledger/offer-keys';
+import { strayPrefixOf } from '../ledger/reward-keys';
 import type { Sql } from '../libs/database';
 import type { PartnerEvent } from '../partners/partner-call';
 import { HELD, REFUSED, type Verdict } from './verdicts';

@@ -1,5 +1,5 @@
 import type { Sql, Transaction } from '../libs/database';
-import { CLICK_KEY_LENGTH } from './offer-keys';
+import { CLICK_KEY_LENGTH } from './reward-keys';
 import type { PartnerTransaction } from './partner-transaction';
 
 /** Advisory locks also cover transactions that have no row yet. They come before any wallet's. */

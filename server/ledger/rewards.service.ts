@@ -4,7 +4,7 @@ import type { Sql, Transaction } from '../libs/database';
 import { limitsSection } from '../libs/limits';
 import type { Book } from './book';
 import type { Ledger } from './ledger.service';
-import { isStray } from './offer-keys';
+import { isStray } from './reward-keys';
 import {
   applyWord,
   isScreenOut,

@@ -1,7 +1,7 @@
 import type { Sql } from '../libs/database';
 import type { Entry } from './book';
 import { findEntriesOfRewards } from './ledger.queries';
-import { clickKeyOf, isStray } from './offer-keys';
+import { clickKeyOf, isStray } from './reward-keys';
 import { paidPartOf } from './reward-cap';
 import { findRewardKeysOfClicks } from './rewards.queries';
 

@@ -1,6 +1,6 @@
 import type { StepProgress } from '../../contract/offers/schemas';
 import { findEntriesOfRewards } from '../ledger/ledger.queries';
-import { stepRewardKey } from '../ledger/offer-keys';
+import { stepRewardKey } from '../ledger/reward-keys';
 import type { Sql } from '../libs/database';
 import { findClick, type Click } from './clicks.queries';
 import { titleOfStep } from './matching.service';

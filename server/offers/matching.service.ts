@@ -1,7 +1,7 @@
 import { idSchema, inLanguage } from '../../contract/common';
 import type { Entry } from '../ledger/book';
 import { findEntriesOfRewards } from '../ledger/ledger.queries';
-import { stepRewardKey, strayRewardKey } from '../ledger/offer-keys';
+import { stepRewardKey, strayRewardKey } from '../ledger/reward-keys';
 import type {
   RewardCall,
   RewardMatch,

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import type { OfferClick, StepProgress } from '../../contract/offers/schemas';
 import type { Entry } from '../ledger/book';
-import { stepRewardKey } from '../ledger/offer-keys';
+import { stepRewardKey } from '../ledger/reward-keys';
 import { loadRewards } from '../ledger/stray-reports';
 import type { Sql } from '../libs/database';
 import type { Click } from './clicks.queries';

@@ -1,6 +1,6 @@
 import { isCompletion } from '../../contract/ledger/rules';
 import type { Entry } from '../ledger/book';
-import { stepRewardKey } from '../ledger/offer-keys';
+import { stepRewardKey } from '../ledger/reward-keys';
 import type { RewardCall } from '../ledger/rewards.service';
 import type { Click } from './clicks.queries';
 import type { Step } from './feed-item';

@@ -14,6 +14,7 @@ import { outcomeOf } from '../../contract/surveys/attempts';
 import type { Entry } from '../ledger/book';
 import { presentEntry } from '../ledger/history.service';
 import { findEntriesOfRewards, findEntry } from '../ledger/ledger.queries';
+import { readRewardKey } from '../ledger/reward-keys';
 import type { Core } from '../libs/core';
 import type { Sql } from '../libs/database';
 import { findOfferStep } from '../offers/evidence.service';
@@ -57,13 +58,8 @@ const originOf = ({
   if (CASH_OUT_SOURCES.includes(source)) {
     return { kind: 'withdrawal', id: refId };
   }
-  if (!rewardKey || rewardKey === refId) {
-    return undefined;
-  }
-  const [, kind, id, step] =
-    rewardKey.match(/^(attempt|offer):([\da-f-]{36}):?(.*)$/s) ?? [];
-  return id
-    ? { kind: kind === 'offer' ? 'offerStep' : 'attempt', id, step }
+  return rewardKey && rewardKey !== refId
+    ? readRewardKey(rewardKey)
     : undefined;
 };
 

@@ -1,5 +1,5 @@
 import { surveyRoutes } from '../../../contract/surveys/routes';
-import { REWARD_KEY_PREFIX } from '../../../server/surveys/attempts/attempts.queries';
+import { ATTEMPT_KEY_PREFIX } from '../../../server/ledger/reward-keys';
 import type { SignedIn } from '../../api-client';
 import { devRoutes } from '../../routes.contract';
 import { fillSampleProfile } from '../../seed/surveys.seed';
@@ -54,7 +54,7 @@ const liveThrough = async (
         memberId: member.id,
         source: 'support',
         refId: id,
-        rewardKey: REWARD_KEY_PREFIX + id,
+        rewardKey: ATTEMPT_KEY_PREFIX + id,
         coins,
       }),
     );

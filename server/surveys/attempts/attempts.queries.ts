@@ -2,6 +2,7 @@ import { PAGE_SIZE } from '../../../contract/common';
 import type { Attempt, ShownSurvey } from '../../../contract/surveys/attempts';
 import type { Trait } from '../../../contract/surveys/questions';
 import type { Measured } from '../../../contract/surveys/ranking';
+import { ATTEMPT_KEY_PREFIX } from '../../ledger/reward-keys';
 import type { Sql, Transaction } from '../../libs/database';
 import { opaque } from '../../libs/plans';
 import { TOUCH_PROFILE } from '../profile/profile.queries';
@@ -42,8 +43,6 @@ export type AttemptRow = Omit<Attempt, 'overdue' | 'resumable'> &
   NewAttempt &
   Progress;
 
-export const REWARD_KEY_PREFIX = 'attempt:';
-
 const PROGRESS = `a.id, a.member_id, a.partner_id, a.minutes, a.status, a.opened_at, a.seconds_spent,
   a.finished_at, a.finished_by, a.due_at, a.partner_status, a.partner_status_at,
   a.transaction_ref, a.rating`;
@@ -55,7 +54,7 @@ const WITH_PAY = `survey_attempts a, LATERAL (
   SELECT coalesce(sum(coins), 0) AS paid_coins,
     coalesce(bool_or(source = 'support'), false) AS paid_by_support
   FROM ledger_entries
-  WHERE reward_key = '${REWARD_KEY_PREFIX}' || a.id AND status = 'confirmed' AND source <> 'cashback'
+  WHERE reward_key = '${ATTEMPT_KEY_PREFIX}' || a.id AND status = 'confirmed' AND source <> 'cashback'
 ) pay`;
 
 /** What an attempt's entry link is made from. */

@@ -1,8 +1,9 @@
 import { idSchema } from '../../../contract/common';
 import type { Attempt } from '../../../contract/surveys/attempts';
 import { typicalMinutesOf } from '../../../contract/surveys/ranking';
+import { ATTEMPT_KEY_PREFIX } from '../../ledger/reward-keys';
 import type { Sql } from '../../libs/database';
-import { REWARD_KEY_PREFIX, findAttemptsWithFigures } from './attempts.queries';
+import { findAttemptsWithFigures } from './attempts.queries';
 import { presentAttempt } from './present-attempt';
 
 /** An attempt as support sees it. */
@@ -31,7 +32,7 @@ export const findAttemptEvidence = async (
     memberId: row.memberId,
     surveyId: row.surveyId,
     partnerId: row.partnerId,
-    rewardKey: REWARD_KEY_PREFIX + row.id,
+    rewardKey: ATTEMPT_KEY_PREFIX + row.id,
     typicalMinutes:
       (row.figures && typicalMinutesOf(row.figures)) ?? row.minutes,
   }));

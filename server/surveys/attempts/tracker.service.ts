@@ -1,11 +1,11 @@
 import { subMinutes } from 'date-fns';
 import { idSchema } from '../../../contract/common';
+import { ATTEMPT_KEY_PREFIX } from '../../ledger/reward-keys';
 import type { RewardCall, RewardSubject } from '../../ledger/rewards.service';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
 import { findPartner } from '../../partners/partners.config';
 import {
-  REWARD_KEY_PREFIX,
   findAttemptsByClues,
   lockOpenedBefore,
   lockProgress,
@@ -110,13 +110,13 @@ export const createTracker = ({
         return new Map(
           found.map(({ place, id, memberId, title }) => [
             calls[place] as RewardCall,
-            { memberId, title, rewardKey: REWARD_KEY_PREFIX + id },
+            { memberId, title, rewardKey: ATTEMPT_KEY_PREFIX + id },
           ]),
         );
       },
       record: async (tx, outcomes) => {
         const ids = outcomes.map(({ transaction }) =>
-          transaction.rewardKey.slice(REWARD_KEY_PREFIX.length),
+          transaction.rewardKey.slice(ATTEMPT_KEY_PREFIX.length),
         );
         const attempts = await lockProgress(tx, ids);
         save(

@@ -1,3 +1,7 @@
+// A reward key names what was earned, so that a partner and support pay it once between them.
+
+export const ATTEMPT_KEY_PREFIX = 'attempt:';
+
 /** `offer:` and the click's id, which begin every reward key of that click. */
 export const CLICK_KEY_LENGTH = 42;
 
@@ -19,3 +23,14 @@ export const strayPrefixOf = (rewardKey: string): string | undefined =>
 
 export const isStray = (rewardKey: string): boolean =>
   strayPrefixOf(rewardKey) === rewardKey.slice(0, CLICK_KEY_LENGTH + 1);
+
+/** The attempt or click that a key names, and the step of a click. */
+export const readRewardKey = (
+  rewardKey: string,
+): { kind: 'attempt' | 'offerStep'; id: string; step?: string } | undefined => {
+  const [, kind, id, step] =
+    rewardKey.match(/^(attempt|offer):([\da-f-]{36}):?(.*)$/s) ?? [];
+  return id
+    ? { kind: kind === 'offer' ? 'offerStep' : 'attempt', id, step }
+    : undefined;
+};
