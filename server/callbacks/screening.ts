@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { isTakeBack } from '../../contract/ledger/rules';
-import type { RewardCall } from '../ledger/rewards.service';
+import type { RewardCall } from '../ledger/reward-matching';
 import type { Core } from '../libs/core';
 import type { Interpretation, PartnerEvent } from '../partners/partner-call';
 import type { Endpoint } from '../partners/endpoints';

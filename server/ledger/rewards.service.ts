@@ -1,6 +1,6 @@
 import type { RewardKind } from '../../contract/ledger/schemas';
 import type { Core } from '../libs/core';
-import type { Sql, Transaction } from '../libs/database';
+import type { Transaction } from '../libs/database';
 import { limitsSection } from '../libs/limits';
 import type { Book } from './book';
 import type { Ledger } from './ledger.service';
@@ -9,8 +9,13 @@ import {
   applyWord,
   isScreenOut,
   type PartnerTransaction,
-  type PartnerWord,
 } from './partner-transaction';
+import {
+  matchCalls,
+  type RewardCall,
+  type RewardOutcome,
+  type RewardSubject,
+} from './reward-matching';
 import {
   lockPartnerTransactions,
   savePartnerTransactions,
@@ -21,40 +26,6 @@ import {
   paidElsewhere,
   type EntriesByReward,
 } from './stray-reports';
-
-/** A verified call from a partner. */
-export interface RewardCall extends PartnerWord {
-  partnerId: string;
-  kind: RewardKind;
-  transactionId: string;
-  step: string;
-  memberId: string | null;
-  /** Our attempt or click as the partner echoed it, so any text at all. */
-  attemptId?: string;
-  /** The partner's own id for the survey or offer. */
-  itemId?: string;
-}
-
-export interface RewardMatch {
-  memberId: string;
-  rewardKey: string;
-  title: string | null;
-}
-
-export interface RewardOutcome {
-  call: RewardCall;
-  verdict: 'applied' | 'repeated' | 'unmatched';
-  /** As this call left it. */
-  transaction: PartnerTransaction;
-}
-
-/** How surveys and offers tie partners' calls to what members did. Both take whole batches. */
-export interface RewardSubject {
-  /** Finds each call's attempt or step. Runs before the wallets are locked, so it must lock no row. */
-  match(sql: Sql, calls: RewardCall[]): Promise<Map<RewardCall, RewardMatch>>;
-  /** Hears the calls that changed something, in order, with their wallets locked and their entries still being saved. */
-  record(tx: Transaction, outcomes: RewardOutcome[]): Promise<void>;
-}
 
 export type SettleRewards = (
   tx: Transaction,
@@ -75,31 +46,13 @@ export const createRewards = (
   ledger: Ledger,
   subjects: Record<RewardKind, RewardSubject>,
 ): SettleRewards => {
-  const askSubjects = async (
-    tx: Transaction,
-    calls: RewardCall[],
-  ): Promise<Map<RewardCall, RewardMatch>> => {
-    const matches = new Map<RewardCall, RewardMatch>();
-    for (const [kind, subject] of Object.entries(subjects)) {
-      const own = calls.filter(
-        call => call.kind === kind && (call.attemptId || call.itemId),
-      );
-      if (own.length > 0) {
-        (await subject.match(tx, own)).forEach((match, call) =>
-          matches.set(call, match),
-        );
-      }
-    }
-    return matches;
-  };
-
   const matchAll = async (
     tx: Transaction,
     calls: RewardCall[],
   ): Promise<Matched[]> => {
     const [stored, matches] = await Promise.all([
       lockPartnerTransactions(tx, calls.map(refIdOf)),
-      askSubjects(tx, calls),
+      matchCalls(tx, subjects, calls),
     ]);
     const transactions = new Map(
       stored.map(transaction => [transaction.refId, transaction]),
@@ -111,7 +64,7 @@ export const createRewards = (
       const transaction = transactions.get(refId) ?? {
         refId,
         memberId: null,
-        kind: call.kind,
+        kind: match?.kind ?? call.kind,
         rewardKey: refId,
         status: null,
         coins: 0,

@@ -1,4 +1,4 @@
-import type { RewardSubject } from '../ledger/rewards.service';
+import type { RewardSubject } from '../ledger/reward-matching';
 import type { Core } from '../libs/core';
 import type { Subject } from '../libs/subject';
 import { pollFeed } from '../partners/feed.service';

@@ -6,7 +6,7 @@ import type {
   RewardCall,
   RewardMatch,
   RewardSubject,
-} from '../ledger/rewards.service';
+} from '../ledger/reward-matching';
 import type { Sql } from '../libs/database';
 import {
   clickIdFor,

@@ -1,7 +1,7 @@
 import { isCompletion } from '../../contract/ledger/rules';
 import type { Entry } from '../ledger/book';
 import { stepRewardKey } from '../ledger/reward-keys';
-import type { RewardCall } from '../ledger/rewards.service';
+import type { RewardCall } from '../ledger/reward-matching';
 import type { Click } from './clicks.queries';
 import type { Step } from './feed-item';
 

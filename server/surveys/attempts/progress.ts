@@ -4,7 +4,7 @@ import {
   type AttemptStatus,
 } from '../../../contract/surveys/attempts';
 import { isScreenOut } from '../../ledger/partner-transaction';
-import type { RewardOutcome } from '../../ledger/rewards.service';
+import type { RewardOutcome } from '../../ledger/reward-matching';
 import type { Progress } from './attempts.queries';
 
 /** A survey left open this long was walked away from. */

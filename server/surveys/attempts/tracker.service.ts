@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { idSchema } from '../../../contract/common';
 import { ATTEMPT_KEY_PREFIX } from '../../ledger/reward-keys';
-import type { RewardCall, RewardSubject } from '../../ledger/rewards.service';
+import type { RewardCall, RewardSubject } from '../../ledger/reward-matching';
 import type { Core } from '../../libs/core';
 import type { Transaction } from '../../libs/database';
 import { findPartner } from '../../partners/partners.config';

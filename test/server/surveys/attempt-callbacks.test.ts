@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { sendCallbackFor } from '../../../dev/partners/stand-in-partner';
 import { balanceOf, withServer } from '../../support/server';
 import {
   attemptOf,
@@ -34,6 +35,27 @@ describe('an attempt', () => {
         paidCoins,
         finishedBy: 'link',
       });
+    },
+  );
+
+  test.each([undefined, 'tea'])(
+    'is paid as itself when its callback says "offer", with item %s',
+    async itemId => {
+      const attempt = await start(member, 'tea');
+      await sendCallbackFor(server, {
+        partnerId: 'northlight',
+        memberId: member.id,
+        kind: 'offer',
+        attemptId: attempt.id,
+        itemId,
+        transactionId: `first-${attempt.id}`,
+        status: 'confirmed',
+        coins: 500,
+      });
+      await panelSays(server, member, attempt, 'confirmed', 500);
+
+      expect(await outcomeFor(member, attempt)).toBe('confirmed');
+      expect((await balanceOf(member)).confirmed).toBe(500);
     },
   );
 
