@@ -1,9 +1,9 @@
-import { hash } from 'node:crypto';
 import express, { Router, type Request, type RequestHandler } from 'express';
 import { Counter } from 'prom-client';
 import { DEFAULT_MAX_BODY_BYTES } from '../../contract/route';
 import type { Core } from '../libs/core';
 import { Refusal } from '../libs/refusal';
+import { isSameSecret } from '../libs/same-secret';
 import type { RawCall } from '../partners/partner-call';
 import { findEndpoint } from '../partners/endpoints';
 import { findPartner } from '../partners/partners.config';
@@ -37,11 +37,12 @@ export const callbackRouter = (core: Core, take: TakeCall): Router => {
   const answer: RequestHandler<Params> = async (request, response) => {
     const { partnerId, token, name = '' } = request.params;
     const endpoint = findEndpoint(findPartner(config, partnerId), name);
-    // Digests are compared so that timing tells nothing of the token.
     if (
       !endpoint ||
-      hash('sha256', token) !==
-        hash('sha256', settings.secretNamed(endpoint.tokenEnv))
+      !isSameSecret(
+        Buffer.from(token),
+        Buffer.from(settings.secretNamed(endpoint.tokenEnv)),
+      )
     ) {
       throw new Refusal('not_found');
     }

@@ -1,4 +1,5 @@
-import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
+import { createHash, createHmac } from 'node:crypto';
+import { isSameSecret } from '../../libs/same-secret';
 import type { RawCall } from '../partner-call';
 import type { ValueOf } from './call-values';
 import { QUERY_SPELLINGS, type SignatureConfig } from './endpoint.config';
@@ -64,9 +65,7 @@ export const signingOf = (
       )
         .update(textWith(secret))
         .digest();
-      return (
-        given.length === expected.length && timingSafeEqual(given, expected)
-      );
+      return isSameSecret(given, expected);
     },
     maskedText: textWith('{secret}'),
     values: placeholdersOf(text).map(name =>
