@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -10,9 +11,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const Touchable: React.FC<TouchableProps> = ({ style, ...pressable }) => (
+const Touchable: React.FC<TouchableProps> = ({
+  role = 'button',
+  style,
+  ...pressable
+}) => (
   <Pressable
-    role="button"
+    // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+    role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
     {...pressable}
     style={({ pressed }) => [style, pressed && styles.pressed]}
   />

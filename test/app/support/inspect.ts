@@ -95,6 +95,7 @@ export const faultsOnShow = () => [
 /** Equal for the rows of one list, and different for controls that run different code. */
 export const kindOf = control =>
   [
-    control.props.role === 'tab' && stringsIn(control).map(({ text }) => text),
+    control.props.accessibilityState?.selected !== undefined &&
+      stringsIn(control).map(({ text }) => text),
     ...ancestry(control).map(({ type, props }) => [type.name, props.onPress]),
   ].join();
