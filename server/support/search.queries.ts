@@ -4,7 +4,9 @@ import { opaque } from '../libs/plans';
 import { QUEUE_COLUMNS, type QueueRow } from './queue.queries';
 
 const NEWEST_PAGE = `ORDER BY number DESC LIMIT ${PAGE_SIZE + 1}`;
-const SAMPLE_EVERY = 47;
+// Neighbours share their pages, so a run of them costs little more than one.
+const SAMPLE_RUN = 6;
+const SAMPLE_EVERY = 293;
 const READ_BACK_TICKETS = 3000;
 
 export const searchByNumber = (
@@ -40,9 +42,9 @@ const MATCHES = `words @@ ${opaque('$2', 'tsquery')}`;
 const BY_WORDS = `WITH bounds AS MATERIALIZED (
     SELECT ARRAY(SELECT number FROM tickets WHERE member_id = $1) || $4::int AS left_out, coalesce(
       (SELECT newest - ${READ_BACK_TICKETS}
-       FROM (SELECT max(number) AS newest FROM ticket_words WHERE number < $3) top, LATERAL (
-         SELECT words FROM ticket_words WHERE number = ANY (ARRAY(
-           SELECT generate_series(newest, newest - ${READ_BACK_TICKETS}, -${SAMPLE_EVERY}))) OFFSET 0) w
+       FROM (SELECT max(number) AS newest FROM ticket_words WHERE number < $3) top,
+         generate_series(newest, newest - ${READ_BACK_TICKETS}, -${SAMPLE_EVERY}) run, LATERAL (
+         SELECT words FROM ticket_words WHERE number <= run ORDER BY number DESC LIMIT ${SAMPLE_RUN}) w
        WHERE ${MATCHES} LIMIT 1), $3) AS read_from)
   SELECT ${QUEUE_COLUMNS} FROM tickets t WHERE number = ANY (ARRAY(
     SELECT number FROM bounds, LATERAL (
