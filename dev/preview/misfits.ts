@@ -29,10 +29,12 @@ const faultOf = (text: Text, label: HTMLElement): string | undefined => {
   const frame = label.parentElement?.getBoundingClientRect() ?? box;
   // What people wrote runs in its own direction, and may be shortened or split.
   const isOurWording = label.style.direction !== '';
-  const isCut =
-    label.scrollWidth > label.clientWidth ||
-    (getComputedStyle(label).overflowY !== 'visible' &&
-      label.scrollHeight > label.clientHeight + 12);
+  const { overflowY, lineHeight } = getComputedStyle(label);
+  // A tall font's empty margin overflows too, but by less than a hidden line would.
+  const hidesALine =
+    overflowY !== 'visible' &&
+    label.scrollHeight > label.clientHeight + parseFloat(lineHeight) / 2;
+  const isCut = label.scrollWidth > label.clientWidth || hidesALine;
   const split = isOurWording && !text.data.includes('@') && splitWordIn(text);
 
   if (isOurWording && UNTRANSLATED.test(text.data)) {
